@@ -1,0 +1,10 @@
+/** Maximum text lengths in code points. A test compares them with the OpenAPI file. */
+export const TEXT_LIMITS = {
+  inboxItemText: 2000,
+  taskTitle: 200,
+  goalTitle: 120,
+  goalNote: 5000,
+  commentBody: 5000,
+  contextName: 60,
+  displayName: 60,
+} as const;
