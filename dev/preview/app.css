@@ -1,0 +1,29 @@
+@import './fonts.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+}
+
+/* A phone shows neither scroll bars at rest nor a focus ring around a text field. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* Under display: none, FlashList measures every row as 0 px and mounts all of them. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

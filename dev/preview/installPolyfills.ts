@@ -1,0 +1,7 @@
+import { TextInput } from 'react-native';
+
+/** Adds the React Native APIs that the app's libraries call and react-native-web lacks. */
+export function installPolyfills(): void {
+  // @gorhom/bottom-sheet calls it whenever a text input loses focus.
+  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+}
