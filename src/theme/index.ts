@@ -1,0 +1,6 @@
+export { TONES, type ColorName, type ColorPair, type Colors, type Tone } from './colors';
+export { RADII, SHADOWS, SIZES, SPACING } from './metrics';
+export type { Appearance, Theme } from './theme';
+export { ThemeProvider, useTheme } from './ThemeProvider';
+export { FONTS, TYPOGRAPHY, type FontWeight, type TextVariant } from './typography';
+export { useStyles } from './useStyles';
