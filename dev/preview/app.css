@@ -10,6 +10,7 @@ body,
 
 #root {
   display: flex;
+  user-select: none;
 }
 
 /* A phone shows neither scroll bars at rest nor a focus ring around a text field. */

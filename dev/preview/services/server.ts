@@ -1,0 +1,52 @@
+import { AxiosError } from 'axios';
+import { createServerConnection } from '../../../src/services/createServerConnection';
+import type { ServerConnection } from '../../../src/services/server';
+import { API_PROXY_PATH } from '../proxyPaths.mts';
+import type { PreviewNetwork } from './network';
+
+export interface PreviewServerConnection extends ServerConnection {
+  getPendingRequestCount(): number;
+}
+
+/** The real server connection, except that it fails while `network` is offline. */
+export function createPreviewServerConnection(network: PreviewNetwork): PreviewServerConnection {
+  const connection = createServerConnection(location.origin + API_PROXY_PATH);
+  let pendingRequestCount = 0;
+
+  return {
+    baseUrl: connection.baseUrl,
+    getPendingRequestCount: () => pendingRequestCount,
+
+    async httpAdapter(config) {
+      if (!network.isOnline()) {
+        throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+      }
+      pendingRequestCount += 1;
+      try {
+        return await connection.httpAdapter(config);
+      } finally {
+        pendingRequestCount -= 1;
+      }
+    },
+
+    openSocket(url, protocols, handlers) {
+      if (!network.isOnline()) {
+        setTimeout(handlers.onClose);
+        return { close() {} };
+      }
+      const socket = connection.openSocket(url, protocols, {
+        ...handlers,
+        onClose() {
+          unsubscribe();
+          handlers.onClose();
+        },
+      });
+      const unsubscribe = network.onConnectivityChange((isOnline) => {
+        if (!isOnline) {
+          socket.close();
+        }
+      });
+      return socket;
+    },
+  };
+}
