@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import { RADII, SIZES, SPACING, type Theme } from '../../theme';
+
+export const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    card: {
+      gap: SPACING.md,
+      paddingVertical: 18,
+      paddingHorizontal: SPACING.gutter,
+      borderRadius: RADII.hero,
+      backgroundColor: colors.tint,
+    },
+    row: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      gap: SPACING.md,
+    },
+    icon: {
+      width: SIZES.touchTarget,
+      height: SIZES.touchTarget,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADII.pill,
+      backgroundColor: colors.surface,
+    },
+    // The action wraps to its own line when it would leave the titles less than flexBasis.
+    titles: { flexGrow: 1, flexBasis: 90, gap: 1 },
+  });

@@ -1,0 +1,78 @@
+import { memo } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated from 'react-native-reanimated';
+import Svg, { Path, type PathProps } from 'react-native-svg';
+import { styles } from './Plant.styles';
+import { PLANT_ARTWORK } from './plantArtwork.generated';
+import type { PlantSpecies, PlantStage } from './plantTypes';
+import { useFoliageStyle } from './useFoliageStyle';
+
+export type { PlantSpecies, PlantStage };
+
+export interface PlantProps {
+  species: PlantSpecies;
+  stage: PlantStage;
+  isWilted?: boolean;
+  /** Height in points; the width is 6/7 of it. */
+  size: number;
+  /** Sways, springs when `stage` rises and droops on wilting. Leave it off for small plants. */
+  isAnimated?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+const VIEW_BOX_WIDTH = 120;
+const VIEW_BOX_HEIGHT = 140;
+
+/** A potted plant, hidden from screen readers. */
+export const Plant = memo(function Plant({
+  species,
+  stage,
+  isWilted = false,
+  size,
+  isAnimated = false,
+  style,
+}: PlantProps) {
+  const artworkName = `${species}-${stage}-${isWilted ? 'wilted' : 'healthy'}` as const;
+  const { ground, foliage, pot } = PLANT_ARTWORK[artworkName];
+  const frame = { width: (size * VIEW_BOX_WIDTH) / VIEW_BOX_HEIGHT, height: size };
+  return (
+    <View aria-hidden testID={`plant-${artworkName}`} style={[frame, style]}>
+      {isAnimated ? (
+        <>
+          <Layer paths={ground} />
+          <AnimatedFoliage paths={foliage} stage={stage} isWilted={isWilted} />
+          <Layer paths={pot} />
+        </>
+      ) : (
+        <Layer paths={[...ground, ...foliage, ...pot]} />
+      )}
+    </View>
+  );
+});
+
+function Layer({ paths }: { paths: PathProps[] }) {
+  return (
+    <View style={styles.layer}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`}>
+        {paths.map((path, index) => (
+          <Path key={index} {...path} />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+interface AnimatedFoliageProps {
+  paths: PathProps[];
+  stage: PlantStage;
+  isWilted: boolean;
+}
+
+function AnimatedFoliage({ paths, stage, isWilted }: AnimatedFoliageProps) {
+  const foliageStyle = useFoliageStyle(stage, isWilted);
+  return (
+    <Animated.View style={[styles.layer, styles.foliage, foliageStyle]}>
+      <Layer paths={paths} />
+    </Animated.View>
+  );
+}

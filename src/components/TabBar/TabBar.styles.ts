@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+import { RADII, SHADOWS, SIZES, SPACING, type Theme } from '../../theme';
+import { TAB_BAR_MARGIN } from './useTabBarInset';
+
+export const createStyles = ({ colors, isDark }: Theme) =>
+  StyleSheet.create({
+    bar: {
+      position: 'absolute',
+      start: TAB_BAR_MARGIN,
+      end: TAB_BAR_MARGIN,
+      height: SIZES.tabBar,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: SPACING.xs,
+      paddingHorizontal: SPACING.sm,
+      borderRadius: RADII.pill,
+      // In the dark theme a shadow alone does not separate the bar from the cards under it.
+      borderWidth: isDark ? 1 : 0,
+      borderColor: colors.border,
+      backgroundColor: colors.surface,
+      boxShadow: SHADOWS.floating,
+    },
+    group: { flex: 1, flexDirection: 'row', alignSelf: 'stretch' },
+    tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+    badge: { position: 'absolute', top: -5, start: 16 },
+    captureButton: {
+      width: 54,
+      height: 54,
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: RADII.pill,
+      backgroundColor: colors.primary,
+    },
+  });

@@ -1,0 +1,23 @@
+export interface Toast {
+  message: string;
+  /** A button such as Undo. Pressing it hides the toast. */
+  action?: { label: string; onPress: () => void };
+  /** Default: `bottom`, above the tab bar. Over an open sheet a toast is always at the top. */
+  position?: 'top' | 'bottom';
+}
+
+type ToastListener = (toast: Toast) => void;
+
+const listeners = new Set<ToastListener>();
+
+/** Shows `toast` in place of the current one. Callable outside React. */
+export function showToast(toast: Toast): void {
+  listeners.forEach((listener) => listener(toast));
+}
+
+export function subscribeToToasts(listener: ToastListener): () => void {
+  listeners.add(listener);
+  return () => {
+    listeners.delete(listener);
+  };
+}
