@@ -1,0 +1,40 @@
+import { removeOverlaps } from '../textRanges';
+import type { DateOptions } from '../types';
+import { ENGLISH_GRAMMAR } from './en/grammar';
+import { NUMERIC_RULES } from './numericRules';
+import type { DateGrammar, DateMatch, DateRule } from './types';
+
+const GRAMMARS = [ENGLISH_GRAMMAR];
+
+function matchRule(line: string, rule: DateRule, grammars: DateGrammar[], options: DateOptions) {
+  const matches: DateMatch[] = [];
+  const { pattern, readFields, resolve } = rule;
+  // `exec` resets `lastIndex` when it fails. `matchAll` would copy the pattern on every call.
+  for (let match = pattern.exec(line); match; match = pattern.exec(line)) {
+    const fields = readFields(match);
+    const date = resolve(fields, options);
+    matches.push({
+      start: match.index,
+      end: pattern.lastIndex,
+      rule,
+      grammars,
+      fields,
+      date: date && date >= options.referenceDate ? date : null,
+    });
+  }
+  return matches;
+}
+
+/**
+ * Finds the date phrases of a normalized `line` in text order. Of overlapping phrases the first and
+ * longest is kept, even if its date is null, so that "last Friday" hides "Friday".
+ */
+export function matchDateRules(line: string, options: DateOptions): DateMatch[] {
+  const grammars = GRAMMARS.filter(({ script }) => script.test(line));
+  return removeOverlaps([
+    ...grammars.flatMap((grammar) =>
+      grammar.rules.flatMap((rule) => matchRule(line, rule, [grammar], options)),
+    ),
+    ...NUMERIC_RULES.flatMap((rule) => matchRule(line, rule, grammars, options)),
+  ]);
+}

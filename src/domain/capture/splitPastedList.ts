@@ -1,0 +1,53 @@
+import { findTextEdit } from './textEdits';
+import type { TextEdit } from './textEdits';
+import { isBlank, LINE_BREAK } from './textRanges';
+
+/** A paste with more items than this is refused. */
+export const MAX_PASTED_LINES = 200;
+
+// Joiners are not listed: they are part of emoji.
+const INVISIBLE_CHARACTERS =
+  /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g;
+const EDGE_JOINERS = /^[\u200c\u200d]|[\u200c\u200d]$/g;
+// A spreadsheet quotes a cell that holds a line break, a tab or a quote, and doubles its quotes.
+const QUOTED_CELL = /(?<=^|[\t\n\r])"((?:[^"]|"")*)"(?=$|[\t\n\r])/g;
+const MAIL_QUOTE = /^(?:[>＞] ?)+/;
+const BULLET =
+  /^(?:[-*+–—−－＊](?: |$)|[-*–－＊](?=[^\d\s*–－＊.-])(?![^*]*\*)|[•◦‣⁃∙·▪▫■□●○◯◎◆◇▶▸►➢➤→・･※★☆\uf0a7\uf0b7]\ufe0f?)/;
+const NUMBER =
+  /^(?:[\d０-９]{1,3}(?:[.)] |[.)．](?![\d０-９])|[）、])|(?:\d{1,2}\.){2,3} |[(（][\d０-９]{1,3}[)）]|[①-⑳]|\d\ufe0f?\u20e3|[a-zא-י][.)] )/;
+const CHECKBOX = /^(?:\[[ xX✓]?\](?!\()|［ ?］|[☐☑☒✓✔✅⬜◻]\ufe0f?)/;
+const HORIZONTAL_RULE = /^[-*_=—─ ]*$/;
+
+function unquoteCell(cell: string, content: string): string {
+  const needsQuotes = /["\t\n\r]/.test(content);
+  return needsQuotes ? content.replace(/""/g, '"').replace(/\s+/g, ' ') : cell;
+}
+
+function cleanLine(line: string): string {
+  // A single ideographic space is ordinary Japanese punctuation.
+  const spacedLine = line
+    .replace(/\s{2,}|[^\S\u3000]/g, ' ')
+    .replace(EDGE_JOINERS, '')
+    .trim();
+  return [MAIL_QUOTE, BULLET, NUMBER, CHECKBOX].reduce(
+    (item, marker) => item.slice(marker.exec(item.replace(/\u3000/g, ' '))?.[0].length).trim(),
+    spacedLine,
+  );
+}
+
+/** Splits pasted `text` into one item a line, without list markers and blank lines. */
+export function splitPastedList(text: string): string[] {
+  return text
+    .replace(INVISIBLE_CHARACTERS, '')
+    .replace(QUOTED_CELL, unquoteCell)
+    .split(LINE_BREAK)
+    .map(cleanLine)
+    .filter((item) => !isBlank(item) && !HORIZONTAL_RULE.test(item));
+}
+
+/** Returns the edit from `previousText` to `newText` if it inserts more than one item. */
+export function findMultilinePaste(previousText: string, newText: string): TextEdit | null {
+  const edit = findTextEdit(previousText, newText);
+  return splitPastedList(edit.insertedText).length > 1 ? edit : null;
+}
