@@ -1,8 +1,7 @@
-import { NestFactory } from '@nestjs/core';
-import { AppModule } from './app.module.js';
+import { loadEnvironment, parseConfig } from './config/config.js';
+import { createApp } from './create-app.js';
 
-async function bootstrap() {
-  const app = await NestFactory.create(AppModule);
-  await app.listen(process.env.PORT ?? 3000);
-}
-await bootstrap();
+const config = parseConfig(loadEnvironment());
+const app = await createApp(config);
+app.enableShutdownHooks();
+await app.listen(config.PORT, config.HOST);

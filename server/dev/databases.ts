@@ -1,0 +1,43 @@
+import { sql } from 'drizzle-orm';
+import { useDatabase, type Database } from '../src/database/database.js';
+
+export const DEVELOPMENT_DATABASE_URL =
+  process.env.DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/tendril';
+
+export function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+/** Returns the URL of the database `name` on the same PostgreSQL server. */
+export function replaceDatabaseName(databaseUrl: string, name: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = name;
+  return url.href;
+}
+
+/** Runs `operation` on the server's `postgres` database, from which others are created. */
+export function useMaintenanceDatabase<T>(
+  databaseUrl: string,
+  operation: (db: Database) => Promise<T>,
+): Promise<T> {
+  return useDatabase(replaceDatabaseName(databaseUrl, 'postgres'), operation);
+}
+
+export function createDatabaseIfAbsent(databaseUrl: string): Promise<void> {
+  const name = getDatabaseName(databaseUrl);
+  return useMaintenanceDatabase(databaseUrl, async (db) => {
+    const { rowCount } = await db.execute(sql`select from pg_database where datname = ${name}`);
+    if (rowCount === 0) {
+      await db.execute(
+        sql`create database ${sql.identifier(name)} encoding 'UTF8' template template0`,
+      );
+    }
+  });
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const name = sql.identifier(getDatabaseName(databaseUrl));
+  await useMaintenanceDatabase(databaseUrl, (db) =>
+    db.execute(sql`drop database if exists ${name} with (force)`),
+  );
+}

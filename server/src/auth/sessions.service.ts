@@ -1,0 +1,79 @@
+import { randomBytes } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { addMilliseconds, Clock, DAY_MS } from '../common/clock.js';
+import { hashSha256 } from '../common/hash.js';
+import { defineStatement, isAnyOf } from '../database/database.js';
+import { DatabaseService } from '../database/database.service.js';
+import { sessions } from '../database/schema/index.js';
+import { WriteService } from '../sync/write.service.js';
+import type { SessionActor } from './actor.js';
+import type { Session } from './auth.schemas.js';
+
+/** A session ends after this long without a request. */
+const SESSION_LIFETIME_MS = 90 * DAY_MS;
+
+const getFindSessionStatement = defineStatement((db) =>
+  db
+    .select({ sessionId: sessions.id, userId: sessions.userId, expiresAt: sessions.expiresAt })
+    .from(sessions)
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
+    .prepare('find_session'),
+);
+
+export function parseBearerToken(authorization: string | undefined): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(authorization ?? '')?.[1];
+}
+
+@Injectable()
+export class SessionsService {
+  constructor(
+    private readonly database: DatabaseService,
+    private readonly writes: WriteService,
+    private readonly clock: Clock,
+  ) {}
+
+  /** Signs in a user whose identity the caller has verified. */
+  async createSession(userId: string): Promise<Session> {
+    const token = randomBytes(32).toString('base64url');
+    const user = await this.writes.runAndLoad({ userId }, 'user', userId, ({ db, now }) =>
+      db.insert(sessions).values({
+        userId,
+        tokenHash: hashSha256(token),
+        expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS),
+      }),
+    );
+    return { token, user };
+  }
+
+  /** Returns the token's session if it has not expired, and extends it at most once a day. */
+  async findSession(token: string): Promise<SessionActor | undefined> {
+    const { db } = this.database;
+    const now = this.clock.getNow();
+    const [session] = await getFindSessionStatement(db).execute({ tokenHash: hashSha256(token) });
+    if (!session || session.expiresAt <= now) return undefined;
+
+    if (session.expiresAt < addMilliseconds(now, SESSION_LIFETIME_MS - DAY_MS)) {
+      await db
+        .update(sessions)
+        .set({ expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS) })
+        .where(eq(sessions.id, session.sessionId));
+    }
+    return { sessionId: session.sessionId, userId: session.userId };
+  }
+
+  async filterActiveSessionIds(sessionIds: string[]): Promise<Set<string>> {
+    const rows = await this.database.db
+      .select({ id: sessions.id })
+      .from(sessions)
+      .where(and(isAnyOf(sessions.id, sessionIds), gt(sessions.expiresAt, this.clock.getNow())));
+    return new Set(rows.map((row) => row.id));
+  }
+
+  deleteSession(actor: SessionActor): Promise<void> {
+    return this.writes.run(actor, async (write) => {
+      await write.db.delete(sessions).where(eq(sessions.id, actor.sessionId));
+      write.closeSockets(actor.sessionId);
+    });
+  }
+}

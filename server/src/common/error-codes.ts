@@ -1,0 +1,31 @@
+/** Every error code of the API, with its HTTP status. The app translates by code. */
+export const ERROR_STATUSES = {
+  invalid_request: 400,
+  unauthorized: 401,
+  forbidden: 403,
+  not_found: 404,
+  version_conflict: 409,
+  cursor_expired: 410,
+  payload_too_large: 413,
+  already_clarified: 422,
+  code_invalid: 422,
+  comment_not_actionable: 422,
+  creator_as_member: 422,
+  email_rejected: 422,
+  id_in_use: 422,
+  invitation_limit_reached: 422,
+  member_unavailable: 422,
+  multiple_delegates: 422,
+  no_recipients: 422,
+  nudged_recently: 422,
+  result_changed: 422,
+  suggestion_not_pending: 422,
+  task_not_open: 422,
+  too_many_members: 422,
+  rate_limited: 429,
+  internal_error: 500,
+  database_unavailable: 503,
+  mail_unavailable: 503,
+} as const;
+
+export type ErrorCode = keyof typeof ERROR_STATUSES;

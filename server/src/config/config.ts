@@ -1,0 +1,63 @@
+import { existsSync } from 'node:fs';
+import * as v from 'valibot';
+
+const createIntegerSetting = (defaultValue: number, minimum = 1, maximum = 1_000_000_000) =>
+  v.optional(
+    v.pipe(v.string(), v.digits(), v.toNumber(), v.minValue(minimum), v.maxValue(maximum)),
+    String(defaultValue),
+  );
+
+const ListSetting = v.optional(
+  v.pipe(
+    v.string(),
+    v.transform((list) => list.split(/[\s,]+/).filter(Boolean)),
+  ),
+  '',
+);
+
+const ConfigSchema = v.object(
+  {
+    DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL')),
+    DATABASE_POOL_SIZE: createIntegerSetting(10),
+    SMTP_URL: v.pipe(v.string(), v.regex(/^smtps?:\/\//, 'must be an smtp:// or smtps:// URL')),
+    MAIL_FROM: v.optional(v.pipe(v.string(), v.includes('@')), 'Tendril <tendril@localhost>'),
+    HOST: v.optional(v.pipe(v.string(), v.nonEmpty()), '127.0.0.1'),
+    PORT: createIntegerSetting(3000, 0, 65_535),
+    LOG_LEVEL: v.optional(v.picklist(['fatal', 'error', 'warn', 'log']), 'log'),
+    CORS_ORIGINS: ListSetting,
+    TRUSTED_PROXIES: ListSetting,
+    RATE_LIMIT_PER_MINUTE: createIntegerSetting(600),
+    SIGN_IN_CODES_PER_EMAIL_PER_HOUR: createIntegerSetting(10),
+    SIGN_IN_CODES_PER_IP_PER_HOUR: createIntegerSetting(300),
+    INVITATIONS_PER_USER_PER_DAY: createIntegerSetting(200),
+  },
+  'is required',
+);
+
+export type Config = v.InferOutput<typeof ConfigSchema>;
+export type Environment = Record<string, string | undefined>;
+
+/** Injection token of the validated `Config`. */
+export const CONFIG = Symbol('CONFIG');
+
+/** Returns the process environment, completed by `.env` in the working directory. */
+export function loadEnvironment(): Environment {
+  if (existsSync('.env')) process.loadEnvFile();
+  return process.env;
+}
+
+function parseEnvironment<T>(schema: v.GenericSchema<unknown, T>, environment: Environment): T {
+  const result = v.safeParse(schema, environment);
+  if (result.success) return result.output;
+  const problems = result.issues.map((issue) => `${v.getDotPath(issue)}: ${issue.message}`);
+  throw new Error(`Invalid configuration (see .env.example). ${problems.join('; ')}`);
+}
+
+export function parseConfig(environment: Environment): Config {
+  return parseEnvironment(ConfigSchema, environment);
+}
+
+/** For commands that need the database and nothing else. */
+export function parseDatabaseUrl(environment: Environment): string {
+  return parseEnvironment(v.pick(ConfigSchema, ['DATABASE_URL']), environment).DATABASE_URL;
+}

@@ -1,0 +1,55 @@
+import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
+import pg from 'pg';
+import { describeError } from '../common/describe-error.js';
+import { CONFIG, type Config } from '../config/config.js';
+import { DatabaseConnectionError } from './database-errors.js';
+import { CONNECTION_TIMEOUT_MS, createDatabase, type Database } from './database.js';
+
+@Injectable()
+export class DatabaseService implements OnApplicationShutdown {
+  /** For reads. Changes to synced records go through `WriteService`. */
+  readonly db: Database;
+  private readonly pool: pg.Pool;
+  private readonly connectionDatabases = new WeakMap<pg.PoolClient, Database>();
+  private readonly logger = new Logger(DatabaseService.name);
+
+  constructor(@Inject(CONFIG) config: Config) {
+    this.pool = new pg.Pool({
+      connectionString: config.DATABASE_URL,
+      max: config.DATABASE_POOL_SIZE,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+      keepAlive: true,
+    });
+    // A lost connection emits `error` on the pool when idle and on the client when checked out.
+    // Either would end the process if it had no listener.
+    const logError = (error: Error) => this.logger.warn(describeError(error));
+    this.pool.on('error', logError).on('connect', (client) => client.on('error', logError));
+    this.db = createDatabase(this.pool);
+  }
+
+  /** Unlike Drizzle's `transaction`, reuses the connection's prepared statements. */
+  async runTransaction<T>(operation: (db: Database) => Promise<T>): Promise<T> {
+    const client = await this.pool.connect().catch((cause: unknown) => {
+      throw new DatabaseConnectionError('No connection to PostgreSQL is available.', { cause });
+    });
+    const db = this.connectionDatabases.get(client) ?? createDatabase(client);
+    this.connectionDatabases.set(client, db);
+    try {
+      await db.execute('begin');
+      const result = await operation(db);
+      await db.execute('commit');
+      client.release();
+      return result;
+    } catch (error) {
+      await client.query('rollback').then(
+        () => client.release(),
+        (rollbackError: Error) => client.release(rollbackError),
+      );
+      throw error;
+    }
+  }
+
+  onApplicationShutdown(): Promise<void> {
+    return this.pool.end();
+  }
+}

@@ -1,0 +1,50 @@
+import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+
+/** Runs queries on the pool, or on the one connection of a transaction. */
+export type Database = NodePgDatabase;
+
+export const CONNECTION_TIMEOUT_MS = 5000;
+
+export function createDatabase(client: pg.Pool | pg.PoolClient | pg.Client): Database {
+  return drizzle({ client, casing: 'snake_case' });
+}
+
+/** Runs `operation` on a connection of its own, for commands that run outside the application. */
+export async function useDatabase<T>(
+  databaseUrl: string,
+  operation: (db: Database) => Promise<T>,
+): Promise<T> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect();
+  try {
+    return await operation(createDatabase(client));
+  } finally {
+    await client.end();
+  }
+}
+
+/** Builds a prepared statement once per `Database`. For the queries that most requests run. */
+export function defineStatement<T>(prepare: (db: Database) => T): (db: Database) => T {
+  const statements = new WeakMap<Database, T>();
+  return (db) => {
+    const statement = statements.get(db) ?? prepare(db);
+    statements.set(db, statement);
+    return statement;
+  };
+}
+
+/** Like `inArray` for a UUID column, with one parameter however long `ids` is. */
+export function isAnyOf(column: Column, ids: readonly string[] | Placeholder): SQL {
+  return sql`${column} = any(${Array.isArray(ids) ? sql.param(ids) : ids}::uuid[])`;
+}
+
+/** Returns the row of a statement that always produces one. */
+export function getOnlyRow<T>([row]: T[]): T {
+  if (row === undefined) throw new Error('The statement returned no row.');
+  return row;
+}

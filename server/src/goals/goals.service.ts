@@ -1,0 +1,34 @@
+import { Injectable } from '@nestjs/common';
+import { eq } from 'drizzle-orm';
+import { lockOwnedRow } from '../access/ownership.js';
+import type { Actor } from '../auth/actor.js';
+import { assertVersion } from '../common/api-error.js';
+import { goals } from '../database/schema/index.js';
+import { WriteService } from '../sync/write.service.js';
+import type { GoalUpdate, NewGoal } from './goals.schemas.js';
+import { insertGoal, recordGoalActivity } from './goals.writes.js';
+
+@Injectable()
+export class GoalsService {
+  constructor(private readonly writes: WriteService) {}
+
+  createGoal(actor: Actor, goal: NewGoal) {
+    return this.writes.runAndLoad(actor, 'goal', goal.id, (write) => insertGoal(write, goal));
+  }
+
+  updateGoal(actor: Actor, id: string, { version, ...changes }: GoalUpdate) {
+    return this.writes.runAndLoad(actor, 'goal', id, async (write) => {
+      const goal = await lockOwnedRow(write, goals, id);
+      assertVersion(goal, version);
+      await write.db
+        .update(goals)
+        .set({ ...changes, lastActivityAt: write.now, version: version + 1 })
+        .where(eq(goals.id, id));
+      write.markChanged('goal', id);
+    });
+  }
+
+  createGoalCheckIn(actor: Actor, id: string) {
+    return this.writes.runAndLoad(actor, 'goal', id, (write) => recordGoalActivity(write, id));
+  }
+}

@@ -1,0 +1,34 @@
+import { and, eq, sql } from 'drizzle-orm';
+import { requireFound } from '../common/api-error.js';
+import { defineStatement } from '../database/database.js';
+import { goals } from '../database/schema/index.js';
+import type { Write } from '../sync/write.js';
+import type { NewGoal } from './goals.schemas.js';
+
+export async function insertGoal(write: Write, goal: NewGoal): Promise<void> {
+  await write.db
+    .insert(goals)
+    .values({ ...goal, ownerId: write.userId, lastActivityAt: write.now, createdAt: write.now });
+  write.markChanged('goal', goal.id);
+}
+
+const getActivityStatement = defineStatement((db) =>
+  db
+    .update(goals)
+    .set({ lastActivityAt: sql`${sql.placeholder('now')}` })
+    .where(
+      and(eq(goals.id, sql.placeholder('goalId')), eq(goals.ownerId, sql.placeholder('ownerId'))),
+    )
+    .returning({ id: goals.id })
+    .prepare('record_goal_activity'),
+);
+
+/** Sets `lastActivityAt` without a version change. Throws 404 unless `ownerId` owns the goal. */
+export async function recordGoalActivity(
+  write: Write,
+  goalId: string,
+  ownerId = write.userId,
+): Promise<void> {
+  const [goal] = await getActivityStatement(write.db).execute({ goalId, ownerId, now: write.now });
+  write.markChanged('goal', requireFound(goal, goalId).id, [ownerId]);
+}

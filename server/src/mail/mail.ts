@@ -1,0 +1,12 @@
+import type { Locale } from '../common/enums.js';
+
+/** Every field is plain text. `renderMail` escapes it for the headers and the HTML part. */
+export interface Mail {
+  to: string;
+  locale: Locale;
+  subject: string;
+  introduction: string;
+  /** The one thing to read: a code or a task's title. */
+  highlight: string;
+  closing: string;
+}
