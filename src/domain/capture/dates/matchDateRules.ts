@@ -1,10 +1,13 @@
 import { removeOverlaps } from '../textRanges';
 import type { DateOptions } from '../types';
 import { ENGLISH_GRAMMAR } from './en/grammar';
+import { SPANISH_GRAMMAR } from './es/grammar';
+import { HEBREW_GRAMMAR } from './he/grammar';
+import { JAPANESE_GRAMMAR } from './ja/grammar';
 import { NUMERIC_RULES } from './numericRules';
 import type { DateGrammar, DateMatch, DateRule } from './types';
 
-const GRAMMARS = [ENGLISH_GRAMMAR];
+const GRAMMARS = [ENGLISH_GRAMMAR, SPANISH_GRAMMAR, HEBREW_GRAMMAR, JAPANESE_GRAMMAR];
 
 function matchRule(line: string, rule: DateRule, grammars: DateGrammar[], options: DateOptions) {
   const matches: DateMatch[] = [];

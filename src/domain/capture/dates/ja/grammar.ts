@@ -1,0 +1,22 @@
+import type { DateGrammar } from '../types';
+import { JAPANESE_RULES } from './rules';
+
+const DEADLINE_NOUN = '締め?切り?|〆切|しめきり|期限|期日|納期';
+const TIME_OF_DAY =
+  '[\\d一二三四五六七八九十]+(?:時|:\\d)|午前|午後|朝(?!礼|会|食|刊|ご)|昼(?![食ご])|夕方|夜|晩(?!ご|御|飯)|正午|お昼|ランチ後';
+
+export const JAPANESE_GRAMMAR: DateGrammar = {
+  script: /[\u3040-\u30ff\u4e00-\u9fff]/,
+  rules: JAPANESE_RULES,
+  prefix: new RegExp(`(?:(?:${DEADLINE_NOUN})(?:は|が|:)? ?|遅くとも)$`),
+  suffix: new RegExp(
+    `^(?: ?(?:まで|迄)(?:には?|の)?|(?:中|じゅう)(?:には?|(?![\u4e00-\u9fff]{1,2}[をにへで]))|のうちに| ?が?(?:${DEADLINE_NOUN}|必着)[のでだ]?|(?:頃|ごろ|あたり)?(?:には?(?!んじん|もつ)|は(?!がき|さみ))|こそ|の(?=${TIME_OF_DAY}))`,
+  ),
+  deadlineAffix: new RegExp(`まで|迄|中|じゅう|うち|必着|遅くとも|${DEADLINE_NOUN}`),
+  rejectedBefore: /(?:毎週|毎月|毎年|隔週|毎|各)の? ?$/,
+  // の makes the date a description of the noun after it: 明日の会議 is "tomorrow's meeting".
+  rejectedAfter: new RegExp(
+    `^(?:の(?!${TIME_OF_DAY})|から|以降|より|以外|ごと|毎|おき|分|間|目|前|付|号|用|坊主|連続|時点|現在|払い|締め|[~〜]|(?:だっ|でし)た)`,
+  ),
+  pastAfter: /^に[^、。 ]{0,8}(?:[っしいんきれけえめ]た|[んい]だ)(?![いらり])/,
+};
