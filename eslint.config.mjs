@@ -71,7 +71,8 @@ export default defineConfig(
     languageOptions: { globals: globals.jest },
   },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    // The entry points contain JSX, which typescript-eslint parses.
+    files: ['**/*.{ts,tsx,mts}', 'index.js', 'dev/index.js'],
     extends: [tseslint.configs.recommended],
     rules: {
       eqeqeq: ['error', 'smart'],

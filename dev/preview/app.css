@@ -6,6 +6,7 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
+  background: white;
 }
 
 #root {

@@ -1,0 +1,23 @@
+/** Regenerates the OpenAPI file and the API client, and fails if that changes any file. */
+import { execFileSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+function readGeneratedFiles(): Map<string, string> {
+  const clientPaths = readdirSync('src/api/generated', { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => path.join(entry.parentPath, entry.name));
+  const filePaths = ['server/openapi.json', ...clientPaths];
+  return new Map(filePaths.map((filePath) => [filePath, readFileSync(filePath, 'utf8')]));
+}
+
+const previousFiles = readGeneratedFiles();
+execFileSync('npm', ['run', '--silent', 'generate:api'], { stdio: 'inherit' });
+const currentFiles = readGeneratedFiles();
+
+for (const filePath of new Set([...previousFiles.keys(), ...currentFiles.keys()])) {
+  if (previousFiles.get(filePath) !== currentFiles.get(filePath)) {
+    console.error(`${filePath} was out of date. It has been regenerated: commit it.`);
+    process.exitCode = 1;
+  }
+}

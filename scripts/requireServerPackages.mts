@@ -1,0 +1,9 @@
+import { existsSync } from 'node:fs';
+
+/** Exits with an explanation unless the server's packages are installed. */
+export function requireServerPackages(): void {
+  if (!existsSync(new URL('../server/node_modules', import.meta.url))) {
+    console.error('The server\'s packages are missing: run "npm ci --prefix server" first.');
+    process.exit(1);
+  }
+}
