@@ -1,0 +1,7 @@
+export { expect } from '@playwright/test';
+export { createAccount, createEmailAddress, receiveCode, signIn, type Account } from './accounts';
+export type { Device } from './Device';
+export { API_URL, MAIL_URL } from './environment.mts';
+export { test } from './fixtures';
+export { drag, longPress, swipe } from './gestures';
+export { saveScreenshot } from './saveScreenshot';

@@ -1,0 +1,59 @@
+/**
+ * Runs the preview and the API on a temporary database until SIGINT or SIGTERM. It serves a build
+ * of the preview or, with `--watch`, runs Vite's development server.
+ */
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import pg from 'pg';
+import { build, createServer, preview, type InlineConfig } from 'vite';
+import { requireServerPackages } from '../../scripts/requireServerPackages.mts';
+import { DATABASE_NAME, getDatabaseUrl, PREVIEW_URL, SERVER_ENVIRONMENT } from './environment.mts';
+
+async function dropDatabase(): Promise<void> {
+  const client = new pg.Client(getDatabaseUrl('postgres'));
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    console.error(`Cannot connect to PostgreSQL (${error.code}): start it, or set DATABASE_URL.`);
+    process.exit(1);
+  });
+  await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(DATABASE_NAME)} WITH (FORCE)`);
+  await client.end();
+}
+
+async function startPreview(): Promise<void> {
+  const config: InlineConfig = { configFile: 'dev/preview/vite.config.mts', logLevel: 'error' };
+  if (process.argv.includes('--watch')) {
+    await (await createServer(config)).listen();
+  } else {
+    await build(config);
+    // Closing a device resets its socket, which the proxy would log as an error.
+    await preview({
+      ...config,
+      logLevel: 'silent',
+      preview: { port: Number(process.env.PREVIEW_PORT) },
+    });
+  }
+  // Vite exits on SIGTERM, which would leave the database behind.
+  process.removeAllListeners('SIGTERM');
+}
+
+requireServerPackages();
+Object.assign(process.env, SERVER_ENVIRONMENT);
+const apiEnvironment = { ...process.env };
+
+// The preview's port is bound first, so a second run fails before it can drop this run's database.
+await startPreview();
+await dropDatabase();
+console.log(`Serving the end-to-end preview at ${PREVIEW_URL}`);
+
+const api = spawn('npm', ['run', '--silent', 'dev'], {
+  cwd: 'server',
+  env: apiEnvironment,
+  stdio: ['ignore', 'inherit', 'inherit'],
+});
+for (const signal of ['SIGINT', 'SIGTERM'] as const) {
+  process.on(signal, () => api.kill(signal));
+}
+
+const [exitCode] = await once(api, 'exit');
+await dropDatabase();
+process.exit(exitCode);
