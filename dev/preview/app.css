@@ -29,3 +29,12 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone swaps left and right text alignment in a right-to-left layout, except in inputs. */
+[dir='rtl'] [style*='text-align: left']:not(input, textarea) {
+  text-align: right !important;
+}
+
+[dir='rtl'] [style*='text-align: right']:not(input, textarea) {
+  text-align: left !important;
+}

@@ -1,4 +1,10 @@
 import { countDaysBetween, toCalendarDate, type CalendarDate } from '../domain/dates/calendarDate';
+import {
+  MINUTES_PER_DAY,
+  MINUTES_PER_HOUR,
+  getTimeOfDay,
+  type TimeOfDay,
+} from '../domain/dates/timeOfDay';
 import type { Language } from '../domain/languages';
 import { formatList } from './formatList';
 import { i18n } from './i18n';
@@ -18,6 +24,8 @@ export interface Formatters {
   formatDateAs(date: CalendarDate, style: DateStyle): string;
   /** "9:39" or "9:39 AM", in the device's time zone. */
   formatTime(instant: Instant): string;
+  /** Like `formatTime`, for minutes after midnight. */
+  formatTimeOfDay(time: TimeOfDay): string;
   /** "Today, 9:39" or "Thu 11 Mar, 9:00". */
   formatDateTime(instant: Instant): string;
   /** Time elapsed since `instant`: "now", "2m", "3h" or "9d". */
@@ -30,8 +38,6 @@ export interface Formatters {
 }
 
 const MILLISECONDS_PER_MINUTE = 60_000;
-const MINUTES_PER_HOUR = 60;
-const MINUTES_PER_DAY = 1440;
 const DAYS_PER_WEEK = 7;
 const RELATIVE_DAY_KEYS = ['dates.yesterday', 'dates.today', 'dates.tomorrow'] as const;
 
@@ -66,10 +72,12 @@ export function createFormatters(
     return formatRelativeDate(date, isCurrentYear(date) ? 'short' : 'shortWithYear');
   }
 
+  function formatTimeOfDay(time: TimeOfDay) {
+    return getDateTimeFormat(locale, 'time').format(time * MILLISECONDS_PER_MINUTE);
+  }
+
   function formatTime(instant: Instant) {
-    const date = new Date(instant);
-    const wallClockTime = Date.UTC(2000, 0, 1, date.getHours(), date.getMinutes());
-    return getDateTimeFormat(locale, 'time').format(wallClockTime);
+    return formatTimeOfDay(getTimeOfDay(instant));
   }
 
   function formatAge(instant: Instant, now = new Date()) {
@@ -89,6 +97,7 @@ export function createFormatters(
     formatLongDate: (date) => formatDateAs(date, isCurrentYear(date) ? 'long' : 'longWithYear'),
     formatDateAs,
     formatTime,
+    formatTimeOfDay,
     formatDateTime: (instant) =>
       t('dates.dateTime', { date: formatDate(toCalendarDate(instant)), time: formatTime(instant) }),
     formatAge,
