@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/App';
@@ -6,7 +7,7 @@ import { createNativeServices } from './src/services/native';
 const services = createNativeServices();
 
 function Root() {
-  return <App services={services} />;
+  return createElement(App, { services });
 }
 
 AppRegistry.registerComponent(appName, () => Root);

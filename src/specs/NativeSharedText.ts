@@ -25,8 +25,8 @@ export type SharedTextEntry = {
 export interface Spec extends TurboModule {
   /** Returns every unacknowledged entry, oldest first. */
   getEntries(): Promise<SharedTextEntry[]>;
-  /** Removes the entry with `id`; idempotent. Call it only after the app has stored the text. */
-  acknowledgeEntry(id: string): Promise<void>;
+  /** Removes an entry; idempotent. Call it only after the app has stored the text. */
+  acknowledgeEntry(entryId: string): Promise<void>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('TendrilSharedText');
