@@ -2,6 +2,7 @@
 import { copyFileSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { basename, dirname, join } from 'node:path';
 import { chromium } from '@playwright/test';
+import { findChromium } from '../../e2e/harness/findChromium';
 
 interface Artwork {
   path: string;
@@ -90,9 +91,7 @@ function buildPage({ plantScale, canvasStyle = '', plantFilter = 'none' }: Artwo
 }
 
 async function renderArtwork(artworkList: Artwork[]): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-  });
+  const browser = await chromium.launch({ executablePath: findChromium() });
   const page = await browser.newPage();
   for (const artwork of artworkList) {
     mkdirSync(dirname(artwork.path), { recursive: true });
