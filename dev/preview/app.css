@@ -38,3 +38,8 @@ textarea {
 [dir='rtl'] [style*='text-align: right']:not(input, textarea) {
   text-align: left !important;
 }
+
+/* Focusing a field of a sheet that is still sliding in would scroll the sheet's container. */
+[style*='overflow: hidden']:has([role='dialog']) {
+  overflow: clip !important;
+}

@@ -1,7 +1,9 @@
-import { TextInput } from 'react-native';
+import { BackHandler, TextInput } from 'react-native';
 
 /** Adds the React Native APIs that the app's libraries call and react-native-web lacks. */
 export function installPolyfills(): void {
   // @gorhom/bottom-sheet calls it whenever a text input loses focus.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // A browser has no hardware back button, and react-native-web logs an error for each listener.
+  BackHandler.addEventListener = () => ({ remove: () => undefined });
 }

@@ -21,7 +21,7 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   endAccessory?: ReactNode;
   /** A `Switch`, `Chip` or button at the end, outside the row's touch target. */
   control?: ReactNode;
-  /** Default: true if the row has `onPress` and no `control`. */
+  /** Default: true if the row has `onPress`, no `control` and is not destructive. */
   hasChevron?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
@@ -39,8 +39,8 @@ export function ListRow({
   endAccessory,
   control,
   onPress,
-  hasChevron = onPress !== undefined && !control,
   isDestructive = false,
+  hasChevron = onPress !== undefined && !control && !isDestructive,
   isDisabled,
   ...accessibilityProps
 }: ListRowProps) {

@@ -12,6 +12,7 @@ export const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: 14,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  // The actions wrap to their own line when they would leave the titles less than flexBasis.
+  titles: { flexGrow: 1, flexBasis: 120 },
   actions: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
 });

@@ -8,7 +8,7 @@ import { useCallback, useEffect, useId, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING, useStyles } from '../../theme';
+import { SPACING, useStyles, useTheme } from '../../theme';
 import { createStyles } from './Sheet.styles';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { useSheetRegistration } from './SheetProvider';
@@ -96,6 +96,7 @@ function OpenSheet({ canSwipeToClose = true, ...contentProps }: Omit<SheetProps,
 }
 
 function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps & { onPress: () => void }) {
+  const { isDark } = useTheme();
   const styles = useStyles(createStyles);
   return (
     <BottomSheetBackdrop
@@ -105,7 +106,7 @@ function SheetBackdrop({ style, ...props }: BottomSheetBackdropProps & { onPress
       accessibilityLabel=""
       appearsOnIndex={0}
       disappearsOnIndex={-1}
-      opacity={0.45}
+      opacity={isDark ? 0.65 : 0.45}
       // Index 0 keeps the sheet in place, so that only `onPress` decides whether it closes.
       pressBehavior={0}
       style={[style, styles.backdrop]}
