@@ -1,1 +1,4 @@
 export { default as common } from './common.json';
+export { default as errors } from './errors.json';
+export { default as signIn } from './signIn.json';
+export { default as sync } from './sync.json';

@@ -1,0 +1,91 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { createSignedInServices, getOutboxRequests } from '../../../test/createTestStore';
+import { buildErrorResponse, type FakeResponse } from '../../../test/fakes/FakeServer';
+import { createTestGoal } from '../../../test/records';
+import { flushPromises, launchApp } from '../../../test/renderApp';
+import { scriptChanges } from '../../../test/scriptChanges';
+import { buildCreateGoalMutation } from '../../redux/mutations/goals';
+import { enqueueMutations } from '../../redux/thunks/outbox';
+
+const createGoal = () =>
+  enqueueMutations([buildCreateGoalMutation(createTestGoal({ title: 'Launch' }))]);
+
+/** Creates a goal that the server answers with `response`, or offline without one. */
+async function launchWithGoal(response?: FakeResponse) {
+  const services = await createSignedInServices();
+  services.network.setOnline(response !== undefined);
+  services.server.handleRoute('POST /goals', () => response ?? null);
+  scriptChanges(services.server);
+  const app = await launchApp(services);
+  await act(() => app.store.dispatch(createGoal()));
+  await flushPromises();
+  return app;
+}
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await flushPromises();
+}
+
+test('the offline bar counts the saved changes', async () => {
+  await launchWithGoal();
+
+  expect(screen.getByText('You’re offline. 1 change is saved here.')).toBeOnTheScreen();
+});
+
+test('the sheet says why a change is waiting', async () => {
+  await launchWithGoal(buildErrorResponse(503, 'database_unavailable'));
+
+  await pressButton(/^Sync: .*1 change waiting/);
+
+  expect(
+    await screen.findByText('The server is having trouble. Tendril keeps trying by itself.'),
+  ).toBeOnTheScreen();
+});
+
+test('a waiting change can be discarded', async () => {
+  const { store } = await launchWithGoal();
+
+  await pressButton(/^Sync:/);
+  await pressButton(/^Discard change: .*Launch/);
+  await pressButton('Discard');
+
+  expect(getOutboxRequests(store)).toEqual([]);
+});
+
+test('the text of a refused change can be copied', async () => {
+  const { services } = await launchWithGoal(buildErrorResponse(403, 'forbidden'));
+
+  await pressButton(/^Sync:/);
+  await pressButton('Copy');
+
+  expect(services.clipboard.copiedTexts).toEqual(['Launch']);
+});
+
+test('the text of a refused change can be sent to the Inbox', async () => {
+  const { store } = await launchWithGoal(buildErrorResponse(403, 'forbidden'));
+
+  await pressButton(/^Sync:/);
+  await pressButton('Send to Inbox');
+
+  expect(getOutboxRequests(store)).toMatchObject([
+    { operation: 'createInboxItem', body: { text: 'Launch' } },
+  ]);
+});
+
+test('an ended session offers to sign in again as the same user', async () => {
+  await launchWithGoal(buildErrorResponse(401, 'unauthorized'));
+
+  await pressButton('Sign in');
+
+  expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('owner@example.com');
+});
+
+test('a storage failure is reported', async () => {
+  const { store, services } = await launchWithGoal();
+  services.storage.isFull = true;
+
+  await act(() => store.dispatch(createGoal()));
+
+  expect(await screen.findByText(/Couldn’t save on this phone/)).toBeOnTheScreen();
+});

@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { SPACING, type Theme } from '../../theme';
+
+export const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    content: { flexGrow: 1 },
+    hero: {
+      justifyContent: 'space-between',
+      paddingBottom: SPACING.xl,
+      borderBottomStartRadius: 48,
+      borderBottomEndRadius: 48,
+      backgroundColor: colors.tint,
+    },
+    introduction: {
+      flexGrow: 1,
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.gutter,
+      paddingVertical: SPACING.xl,
+    },
+    form: { gap: 10, paddingHorizontal: SPACING.gutter },
+  });

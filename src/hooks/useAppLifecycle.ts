@@ -1,0 +1,36 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { urlReceived } from '../redux/slices/shellSlice';
+import { restoreSession } from '../redux/thunks/session';
+import { reconnect, setConnectivity, stopSync } from '../redux/thunks/sync';
+import { useAppDispatch } from './useAppStore';
+import { useServices } from './useServices';
+
+/** Restores the session, and passes connectivity, foregrounding and incoming URLs to the store. */
+export function useAppLifecycle(): void {
+  const dispatch = useAppDispatch();
+  const { network, deepLinks } = useServices();
+
+  useEffect(
+    () => network.onConnectivityChange((isOnline) => dispatch(setConnectivity(isOnline))),
+    [dispatch, network],
+  );
+
+  useEffect(() => {
+    void dispatch(restoreSession());
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') {
+        dispatch(reconnect());
+      }
+    });
+    return () => {
+      subscription.remove();
+      dispatch(stopSync());
+    };
+  }, [dispatch]);
+
+  useEffect(() => {
+    void deepLinks.getInitialUrl().then((url) => url && dispatch(urlReceived(url)));
+    return deepLinks.onUrl((url) => dispatch(urlReceived(url)));
+  }, [dispatch, deepLinks]);
+}

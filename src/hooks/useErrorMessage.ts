@@ -1,0 +1,18 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { RequestError } from '../api/RequestError';
+import { StorageError } from '../sync/DeviceStorage';
+
+/** Returns a function that explains an error in the user's language, by its code if it has one. */
+export function useErrorMessage(): (error: unknown) => string {
+  const { t } = useTranslation('errors');
+  return useCallback(
+    (error) => {
+      if (error instanceof RequestError) {
+        return t(`codes.${error.code}`, { defaultValue: t(`kinds.${error.kind}`) });
+      }
+      return error instanceof StorageError ? t('storageFull') : t('kinds.server');
+    },
+    [t],
+  );
+}

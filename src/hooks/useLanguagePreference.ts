@@ -1,0 +1,20 @@
+import { useLayoutEffect } from 'react';
+import type { Language } from '../domain/languages';
+import { i18n, resolveLanguage } from '../i18n';
+import { languagePreference } from '../redux/preferences';
+import { useAppSelector } from './useAppStore';
+import { useServices } from './useServices';
+
+/** Keeps the interface in the preferred language, and returns that language. */
+export function useLanguagePreference(): Language {
+  const { localization } = useServices();
+  const preference = useAppSelector(languagePreference.selectValue);
+  const language =
+    preference === 'system' ? resolveLanguage(localization.getLanguageCodes()) : preference;
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+  }, [language]);
+
+  return language;
+}

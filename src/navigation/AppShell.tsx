@@ -1,0 +1,34 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { ErrorBoundary } from 'react-error-boundary';
+import { DesignProvider } from '../components/DesignProvider/DesignProvider';
+import { CrashScreen } from '../components/ErrorScreen/CrashScreen';
+import { getLanguageDirection } from '../domain/languages';
+import { useAppLifecycle } from '../hooks/useAppLifecycle';
+import { useAppSelector } from '../hooks/useAppStore';
+import { useLanguagePreference } from '../hooks/useLanguagePreference';
+import { appearancePreference } from '../redux/preferences';
+import { SessionGate } from './SessionGate';
+
+/** The background of `DesignProvider` shows through, so the navigator needs no dark theme. */
+const NAVIGATION_THEME: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: 'transparent' },
+};
+
+/** Everything inside the store and the services: language, theme and navigation. */
+export function AppShell() {
+  useAppLifecycle();
+  const direction = getLanguageDirection(useLanguagePreference());
+  const appearance = useAppSelector(appearancePreference.selectValue);
+  return (
+    <NavigationContainer
+      direction={direction}
+      theme={NAVIGATION_THEME}
+      documentTitle={{ enabled: false }}
+    >
+      <DesignProvider appearance={appearance} direction={direction}>
+        <ErrorBoundary FallbackComponent={CrashScreen}></ErrorBoundary>
+      </DesignProvider>
+    </NavigationContainer>
+  );
+}

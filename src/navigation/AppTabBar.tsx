@@ -1,0 +1,35 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { TabBar, type Tab } from '../components/TabBar/TabBar';
+import { useAppDispatch } from '../hooks/useAppStore';
+import { sheetOpened } from '../redux/slices/shellSlice';
+import type { TabRoutes } from './routes';
+
+export function AppTabBar({ state, navigation }: BottomTabBarProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const tabsByRoute: Record<keyof TabRoutes, Omit<Tab, 'key'>> = {
+    Garden: { label: t('tabs.garden'), icon: 'sprout' },
+    Inbox: { label: t('tabs.inbox'), icon: 'inbox' },
+    Next: { label: t('tabs.next'), icon: 'circle-check-big' },
+    Feed: { label: t('tabs.feed'), icon: 'messages-square' },
+  };
+
+  function selectTab(routeKey: string) {
+    // Lists scroll to the top on this event.
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    const route = state.routes.find(({ key }) => key === routeKey);
+    if (route) {
+      navigation.navigate(route.name, route.params);
+    }
+  }
+
+  return (
+    <TabBar
+      tabs={state.routes.map(({ key, name }) => ({ key, ...tabsByRoute[name as keyof TabRoutes] }))}
+      activeKey={state.routes[state.index]?.key ?? ''}
+      onSelect={selectTab}
+      onCapture={() => dispatch(sheetOpened('capture'))}
+    />
+  );
+}

@@ -1,0 +1,24 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { SignInAgainScreen } from '../screens/SignIn/SignInAgainScreen';
+import { useTheme } from '../theme';
+import type { RootRoutes } from './routes';
+import { ScreenBoundary } from './ScreenBoundary';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+export function RootNavigator() {
+  const { colors } = useTheme();
+  return (
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+    >
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+      {/* A native modal presentation would cover sheets and toasts, which render at the root. */}
+      <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,22 @@
+import { SyncSheet } from '../components/Sync/SyncSheet';
+import { useSyncToasts } from '../components/Sync/useSyncToasts';
+import { RootNavigator } from './RootNavigator';
+import { useDeepLinks } from './useDeepLinks';
+
+/** The screens, the sheets that open over any of them, and the effects of a signed-in user. */
+export function SignedInApp() {
+  return (
+    <>
+      <RootNavigator />
+      <SyncSheet />
+      <SignedInEffects />
+    </>
+  );
+}
+
+/** A component of its own, so that the effects' subscriptions never render the navigator again. */
+function SignedInEffects() {
+  useDeepLinks();
+  useSyncToasts();
+  return null;
+}

@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { GardenScreen } from '../screens/Garden/GardenScreen';
+import { AppTabBar } from './AppTabBar';
+import type { TabRoutes } from './routes';
+import { ScreenBoundary } from './ScreenBoundary';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
+      tabBar={(props) => <AppTabBar {...props} />}
+    >
+      <Tabs.Screen name="Garden" component={GardenScreen} />
+    </Tabs.Navigator>
+  );
+}

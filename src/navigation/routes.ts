@@ -1,0 +1,45 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = {
+  Garden: undefined;
+  Inbox: undefined;
+  Next: undefined;
+  Feed: undefined;
+};
+
+export type RootRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  SignInAgain: undefined;
+
+  /** Without `itemId`, steps through the whole inbox. */
+  Clarify: { itemId: string } | undefined;
+
+  GoalDetail: { goalId: string };
+
+  TaskDetail: { taskId: string; commentId?: string };
+
+  ShareReview: { taskId: string };
+  Notifications: undefined;
+  BlockedPeople: undefined;
+
+  Contexts: undefined;
+  Places: undefined;
+  Permissions: undefined;
+
+  Reports: undefined;
+  Paywall: undefined;
+
+  Settings: undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<
+  RootRoutes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}

@@ -1,0 +1,25 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
+import { sheetClosed, urlHandled } from '../redux/slices/shellSlice';
+import { getDeepLinkAction } from './deepLinks';
+
+/** Opens the pending `tendril://` URLs in order. Call it after the navigator has mounted. */
+export function useDeepLinks(): void {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const pendingUrls = useAppSelector((state) => state.shell.pendingUrls);
+
+  useEffect(() => {
+    const [url] = pendingUrls;
+    if (url === undefined) {
+      return;
+    }
+    dispatch(urlHandled());
+    const action = getDeepLinkAction(url);
+    if (action) {
+      dispatch(sheetClosed());
+      navigation.dispatch(action);
+    }
+  }, [dispatch, navigation, pendingUrls]);
+}

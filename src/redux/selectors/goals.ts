@@ -1,0 +1,25 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { compareCreation } from '../../domain/compareCreation';
+import type { CalendarDate } from '../../domain/dates/calendarDate';
+import { summarizeGoal } from '../../domain/garden/summarizeGoal';
+import type { Goal } from '../../domain/records';
+import type { RootState } from '../store';
+import { createGroupSelector, selectRecords } from './records';
+
+/** Returns the goals that are not archived, in the Garden's order: oldest first. */
+export const selectActiveGoals = createSelector(
+  [(state: RootState) => selectRecords(state, 'goal')],
+  (goals) => goals.filter(({ archived }) => !archived).sort(compareCreation),
+);
+
+/** Returns a goal's tasks in every status, unordered. A null id selects the tasks without a goal. */
+export const selectGoalTasks = createGroupSelector('task', ({ goalId }) => goalId);
+
+export const selectGoalSummary = createSelector(
+  [
+    (_state: RootState, goal: Goal) => goal,
+    (state: RootState, goal: Goal) => selectGoalTasks(state, goal.id),
+    (_state: RootState, _goal: Goal, today: CalendarDate) => today,
+  ],
+  summarizeGoal,
+);

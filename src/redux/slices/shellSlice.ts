@@ -1,0 +1,38 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { userDataRemoved } from '../actions';
+
+/** The sheets that can open over any screen. */
+export type GlobalSheet = 'capture' | 'sync';
+
+interface ShellState {
+  openSheet: GlobalSheet | null;
+  /** `tendril://` URLs that wait until a user is signed in and the navigator is ready. */
+  pendingUrls: string[];
+}
+
+const initialState: ShellState = { openSheet: null, pendingUrls: [] };
+
+export const shellSlice = createSlice({
+  name: 'shell',
+  initialState,
+  reducers: {
+    sheetOpened(state, { payload: sheet }: PayloadAction<GlobalSheet>) {
+      state.openSheet = sheet;
+    },
+    sheetClosed(state) {
+      state.openSheet = null;
+    },
+    urlReceived(state, { payload: url }: PayloadAction<string>) {
+      state.pendingUrls.push(url);
+    },
+    urlHandled(state) {
+      state.pendingUrls.shift();
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(userDataRemoved, (state) => {
+      state.openSheet = null;
+    }),
+});
+
+export const { sheetOpened, sheetClosed, urlReceived, urlHandled } = shellSlice.actions;

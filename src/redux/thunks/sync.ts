@@ -1,0 +1,66 @@
+import type { CallOptions, Operation, OperationInput, OperationResult } from '../../api/createApi';
+import { RequestError } from '../../api/RequestError';
+import { SyncSession } from '../../sync/SyncSession';
+import { connectivityChanged, syncFailureChanged } from '../slices/syncSlice';
+import type { AppThunk } from '../store';
+
+export function startSync(token: string): AppThunk {
+  return (dispatch, _getState, context) => {
+    dispatch(stopSync());
+    dispatch(syncFailureChanged(null));
+    context.syncSession = new SyncSession(
+      context.services.server,
+      token,
+      context.replica,
+      (failure) => dispatch(syncFailureChanged(failure)),
+    );
+    dispatch(reconnect());
+  };
+}
+
+export function stopSync(): AppThunk {
+  return (_dispatch, _getState, context) => {
+    context.syncSession?.stop();
+    context.syncSession = null;
+  };
+}
+
+/** Opens a new socket and syncs. Call it when the app returns to the foreground. */
+export function reconnect(): AppThunk {
+  return (_dispatch, getState, { syncSession }) => {
+    if (getState().sync.isOnline) {
+      syncSession?.connect();
+    }
+  };
+}
+
+export function setConnectivity(isOnline: boolean): AppThunk {
+  return (dispatch, getState) => {
+    if (isOnline !== getState().sync.isOnline) {
+      dispatch(connectivityChanged(isOnline));
+      dispatch(reconnect());
+    }
+  };
+}
+
+/** Runs a sync cycle, and resolves when it has ended, whether or not it succeeded. */
+export function syncNow(): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, { syncSession }) => syncSession?.requestSync();
+}
+
+/**
+ * Calls the server directly, for jobs that cannot wait in the outbox: purchases, reports, export.
+ * Rejects with a `RequestError`.
+ */
+export function callApi<Name extends Operation>(
+  operation: Name,
+  input: OperationInput<Name>,
+  options?: CallOptions,
+): AppThunk<Promise<OperationResult<Name>>> {
+  return async (_dispatch, _getState, { syncSession }) => {
+    if (!syncSession) {
+      throw new RequestError('unauthorized');
+    }
+    return syncSession.api.call(operation, input, options);
+  };
+}

@@ -1,0 +1,23 @@
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { SyncBanner } from '../../components/Sync/SyncBanner';
+import { SyncRing } from '../../components/Sync/SyncRing';
+import { useToday } from '../../hooks/useToday';
+import { useFormatters } from '../../i18n';
+
+export function GardenScreen() {
+  const { t } = useTranslation();
+  const { formatLongDate } = useFormatters();
+  const today = useToday();
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('tabs.garden')}
+        greeting={formatLongDate(today)}
+        actions={<SyncRing />}
+      />
+      <SyncBanner />
+    </Screen>
+  );
+}

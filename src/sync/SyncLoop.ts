@@ -1,0 +1,89 @@
+import type { Api } from '../api/createApi';
+import { RequestError } from '../api/RequestError';
+import { getBackoffDelay } from './backoff';
+import { StorageError } from './DeviceStorage';
+import { pullChanges } from './pullChanges';
+import type { Replica } from './replica';
+import { sendOutbox } from './sendOutbox';
+
+export type SyncFailure = 'network' | 'server' | 'rateLimit' | 'storage' | 'unauthorized';
+
+/** Sends the outbox and pulls changes. One cycle runs at a time, and a failed one is retried. */
+export class SyncLoop {
+  private runningCycles: Promise<void> | null = null;
+  private isCycleRequested = false;
+  private isStopped = false;
+  private failureCount = 0;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(
+    private readonly api: Api,
+    private readonly replica: Replica,
+    private readonly onCycleEnd: (failure: SyncFailure | null) => void,
+  ) {}
+
+  /** Runs a cycle now, or after the current one. Resolves when the loop is idle; never rejects. */
+  requestSync(): Promise<void> {
+    this.isCycleRequested = true;
+    this.runningCycles ??= this.runCycles();
+    return this.runningCycles;
+  }
+
+  /** Stops for good. A request that is in flight no longer changes the replica. */
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.retryTimer);
+  }
+
+  private async runCycles(): Promise<void> {
+    // Lets `requestSync` store this promise before the loop can end and clear it.
+    await Promise.resolve();
+    while (this.isCycleRequested && !this.isStopped) {
+      this.isCycleRequested = false;
+      clearTimeout(this.retryTimer);
+      const error = await this.runCycle();
+      if (!this.isStopped) {
+        this.finishCycle(error);
+      }
+    }
+    this.runningCycles = null;
+  }
+
+  /** Resolves with the cycle's first error, if any. It pulls even when sending fails. */
+  private async runCycle(): Promise<unknown> {
+    const replica: Replica = {
+      getState: () => this.replica.getState(),
+      commit: (buildChange) =>
+        this.replica.commit((state) => {
+          if (this.isStopped) {
+            throw new Error('SyncLoop stopped before the commit');
+          }
+          return buildChange(state);
+        }),
+    };
+    const sendError = await sendOutbox(this.api, replica).catch((error: unknown) => error);
+    const pullError = this.isStopped
+      ? undefined
+      : await pullChanges(this.api, replica).catch((error: unknown) => error);
+    return sendError ?? pullError;
+  }
+
+  private finishCycle(error: unknown): void {
+    const failure = error === undefined ? null : getFailure(error);
+    this.failureCount = failure ? this.failureCount + 1 : 0;
+    if (failure) {
+      const retryAfterMs = error instanceof RequestError ? error.retryAfterMs : 0;
+      const delayMs = Math.max(getBackoffDelay(this.failureCount), retryAfterMs);
+      this.retryTimer = setTimeout(() => void this.requestSync(), delayMs);
+    }
+    this.onCycleEnd(failure);
+  }
+}
+
+function getFailure(error: unknown): SyncFailure {
+  if (error instanceof StorageError) {
+    return 'storage';
+  }
+  const kind = error instanceof RequestError ? error.kind : 'server';
+  return kind === 'conflict' || kind === 'refusal' ? 'server' : kind;
+}

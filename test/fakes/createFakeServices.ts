@@ -1,0 +1,58 @@
+import type { Services } from '../../src/services';
+import type { HapticEffect } from '../../src/services/haptics';
+import type { Credentials } from '../../src/services/keychain';
+import { Emitter } from './Emitter';
+import { FakeNetwork } from './FakeNetwork';
+import { FakeServer } from './FakeServer';
+import { FakeStorage } from './FakeStorage';
+
+/** In-memory services, each with the extra members that a test needs to drive or inspect it. */
+export function createFakeServices() {
+  const services = {
+    clipboard: createFakeClipboard(),
+    deepLinks: createFakeDeepLinks(),
+    haptics: createFakeHaptics(),
+    keychain: createFakeKeychain(),
+    keyCommands: createFakeKeyCommands(),
+    localization: { getLanguageCodes: () => ['en'], getRegionCode: (): string => 'GB' },
+    network: new FakeNetwork(),
+    server: new FakeServer(),
+    storage: new FakeStorage(),
+  };
+  return services satisfies Services;
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;
+
+function createFakeClipboard() {
+  const copiedTexts: string[] = [];
+  return { copiedTexts, copyText: (text: string) => void copiedTexts.push(text) };
+}
+
+function createFakeDeepLinks() {
+  const urls = new Emitter<string>();
+  return {
+    getInitialUrl: async (): Promise<string | null> => null,
+    onUrl: urls.subscribe,
+    openUrl: urls.emit,
+  };
+}
+
+function createFakeHaptics() {
+  const playedEffects: HapticEffect[] = [];
+  return { playedEffects, playEffect: (effect: HapticEffect) => void playedEffects.push(effect) };
+}
+
+function createFakeKeychain() {
+  let storedCredentials: Credentials | null = null;
+  return {
+    getCredentials: async () => storedCredentials,
+    setCredentials: async (credentials: Credentials) => void (storedCredentials = credentials),
+    removeCredentials: async () => void (storedCredentials = null),
+  };
+}
+
+function createFakeKeyCommands() {
+  const commands = new Emitter();
+  return { onCaptureCommand: commands.subscribe, pressCaptureCommand: commands.emit };
+}
