@@ -12,7 +12,10 @@ export type OperationInput<Name extends Operation> = Pick<
   'body' | 'path' | 'query'
 >;
 
-export type OperationResult<Name extends Operation> = Awaited<ReturnType<Sdk[Name]>>['data'];
+export type OperationResult<Name extends Operation> = Exclude<
+  Awaited<ReturnType<Sdk[Name]>>['data'],
+  undefined
+>;
 
 export interface CallOptions {
   idempotencyKey?: string;
@@ -43,7 +46,7 @@ export function createApi(server: ServerConnection, token?: string): Api {
   return {
     async call(operation, input, { idempotencyKey, timeoutMs, signal } = {}) {
       // TypeScript cannot correlate `operation` with the matching member of the SDK's union.
-      const sendRequest = sdk[operation] as (
+      const sendRequest = sdk[operation] as unknown as (
         options: object,
       ) => Promise<{ data: OperationResult<typeof operation> }>;
       try {

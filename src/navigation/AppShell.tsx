@@ -27,7 +27,9 @@ export function AppShell() {
       documentTitle={{ enabled: false }}
     >
       <DesignProvider appearance={appearance} direction={direction}>
-        <ErrorBoundary FallbackComponent={CrashScreen}></ErrorBoundary>
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          <SessionGate />
+        </ErrorBoundary>
       </DesignProvider>
     </NavigationContainer>
   );

@@ -19,7 +19,7 @@ interface LocalValueOptions<Value> {
   name: string;
   /** A stored value that does not match reads as `defaultValue`. */
   schema: v.GenericSchema<Value>;
-  defaultValue: Value;
+  defaultValue: NoInfer<Value>;
   /** `user` values, the default, are removed at sign-out. `device` values stay. */
   scope?: 'user' | 'device';
 }
