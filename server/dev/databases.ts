@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { useDatabase, type Database } from '../src/database/database.js';
 
@@ -9,10 +10,16 @@ export function getDatabaseName(databaseUrl: string): string {
 }
 
 /** Returns the URL of the database `name` on the same PostgreSQL server. */
-export function replaceDatabaseName(databaseUrl: string, name: string): string {
+function replaceDatabaseName(databaseUrl: string, name: string): string {
   const url = new URL(databaseUrl);
   url.pathname = name;
   return url.href;
+}
+
+/** Returns the URL of a uniquely named database beside the development one. */
+export function createTemporaryDatabaseUrl(purpose: string): string {
+  const name = `${getDatabaseName(DEVELOPMENT_DATABASE_URL)}_${purpose}_${randomBytes(4).toString('hex')}`;
+  return replaceDatabaseName(DEVELOPMENT_DATABASE_URL, name);
 }
 
 /** Runs `operation` on the server's `postgres` database, from which others are created. */

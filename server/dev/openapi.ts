@@ -6,8 +6,6 @@ import type { GenericSchema } from 'valibot';
 import { AppModule } from '../src/app.module.js';
 import { ApiErrorSchema } from '../src/common/api-error.js';
 import { parseConfig } from '../src/config/config.js';
-// Defines the ServerEvent component, which no HTTP route references.
-import '../src/events/events.schemas.js';
 
 function convertSchema(valibotSchema: unknown) {
   const { $schema, $defs, ...schema } = toJsonSchema(valibotSchema as GenericSchema, {

@@ -25,6 +25,19 @@ export async function lockOwnedRow<T extends OwnedTable>(
   return requireFound(row, id) as InferSelectModel<T>;
 }
 
+/** Deletes and returns the actor's own row, or throws 404. */
+export async function deleteOwnedRow<T extends OwnedTable>(
+  write: Write,
+  table: T,
+  id: string,
+): Promise<InferSelectModel<T>> {
+  const [row] = await write.db
+    .delete<PgTable>(table)
+    .where(isOwned(table, write.userId, [id]))
+    .returning();
+  return requireFound(row, id) as InferSelectModel<T>;
+}
+
 /** Throws 404 unless the actor owns every one of `ids`, which then stay until the commit. */
 export async function assertOwnedIds(
   write: Write,

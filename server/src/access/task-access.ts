@@ -1,5 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import { requireFound } from '../common/api-error.js';
+import { isAnyOf } from '../database/database.js';
 import { comments, taskMembers, tasks } from '../database/schema/index.js';
 import type { Write } from '../sync/write.js';
 import type { TaskRole } from './permissions.js';
@@ -17,21 +18,41 @@ export interface TaskAccess {
 }
 
 /**
- * Locks a task that the actor can see, or throws 404. Every write to a task or to one of its
- * records starts here, so its members cannot change before the commit.
+ * Locks the tasks that match `condition` and that the actor can see. Every write to a task or to
+ * one of its records starts here, so its members cannot change before the commit.
  */
-export async function lockTask(write: Write, taskId: string): Promise<TaskAccess> {
-  const [row] = await write.db
+export async function lockTasks(write: Write, condition: SQL | undefined): Promise<TaskAccess[]> {
+  const { db, userId } = write;
+  const rows = await db
     .select()
     .from(tasks)
-    .where(and(eq(tasks.id, taskId), isTaskVisible(write.userId)))
+    .where(and(condition, isTaskVisible(userId)))
+    .orderBy(tasks.id)
     .for('update');
-  const task = requireFound(row, taskId);
   // A separate statement sees the members that the previous holder of the lock committed.
-  const members = await write.db.select().from(taskMembers).where(eq(taskMembers.taskId, taskId));
-  const memberRole = members.find((member) => member.userId === write.userId)?.role;
-  const role = task.creatorId === write.userId ? 'creator' : memberRole;
-  return { task, members, role: requireFound<TaskRole>(role, taskId) };
+  const allMembers = await db
+    .select()
+    .from(taskMembers)
+    .where(
+      isAnyOf(
+        taskMembers.taskId,
+        rows.map(({ id }) => id),
+      ),
+    );
+  return rows.flatMap((task): TaskAccess[] => {
+    const members = allMembers.filter((member) => member.taskId === task.id);
+    const role =
+      task.creatorId === userId
+        ? 'creator'
+        : members.find((member) => member.userId === userId)?.role;
+    return role ? [{ task, members, role }] : [];
+  });
+}
+
+/** Locks a task that the actor can see, or throws 404. */
+export async function lockTask(write: Write, taskId: string): Promise<TaskAccess> {
+  const [access] = await lockTasks(write, eq(tasks.id, taskId));
+  return requireFound(access, taskId);
 }
 
 /** Locks the task of a comment that the actor can see, or throws 404. */
@@ -57,12 +78,14 @@ export function getTaskAudience({ task, members }: TaskAccess): string[] {
   return [task.creatorId, ...members.map((member) => member.userId)];
 }
 
+type CommentScope = Pick<CommentRow, 'visibility' | 'authorId'>;
+
+/** Whether a user who sees the comment's task also sees the comment. */
+export function isInCommentAudience(comment: CommentScope, userId: string): boolean {
+  return comment.visibility === 'shared' || comment.authorId === userId;
+}
+
 /** The ids of the users who see the comment. */
-export function getCommentAudience(
-  access: TaskAccess,
-  comment: Pick<CommentRow, 'visibility' | 'authorId'>,
-): string[] {
-  return getTaskAudience(access).filter(
-    (userId) => comment.visibility === 'shared' || comment.authorId === userId,
-  );
+export function getCommentAudience(access: TaskAccess, comment: CommentScope): string[] {
+  return getTaskAudience(access).filter((userId) => isInCommentAudience(comment, userId));
 }

@@ -5,6 +5,7 @@ import type { Actor } from '../auth/actor.js';
 import { assertVersion } from '../common/api-error.js';
 import { goals } from '../database/schema/index.js';
 import { WriteService } from '../sync/write.service.js';
+import { setGoalTasksArchived } from '../tasks/task-status.js';
 import type { GoalUpdate, NewGoal } from './goals.schemas.js';
 import { insertGoal, recordGoalActivity } from './goals.writes.js';
 
@@ -25,6 +26,8 @@ export class GoalsService {
         .set({ ...changes, lastActivityAt: write.now, version: version + 1 })
         .where(eq(goals.id, id));
       write.markChanged('goal', id);
+      const { archived = goal.archived } = changes;
+      if (archived !== goal.archived) await setGoalTasksArchived(write, id, archived);
     });
   }
 
