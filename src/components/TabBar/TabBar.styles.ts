@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { RADII, SHADOWS, SIZES, SPACING, type Theme } from '../../theme';
+import { RADII, SHADOWS, SIZES, type Theme } from '../../theme';
 import { TAB_BAR_MARGIN } from './useTabBarInset';
 
 export const createStyles = ({ colors, isDark }: Theme) =>
@@ -11,8 +11,7 @@ export const createStyles = ({ colors, isDark }: Theme) =>
       height: SIZES.tabBar,
       flexDirection: 'row',
       alignItems: 'center',
-      gap: SPACING.xs,
-      paddingHorizontal: SPACING.sm,
+      paddingHorizontal: 6,
       borderRadius: RADII.pill,
       // In the dark theme a shadow alone does not separate the bar from the cards under it.
       borderWidth: isDark ? 1 : 0,
