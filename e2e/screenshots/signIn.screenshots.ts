@@ -1,0 +1,30 @@
+import { createEmailAddress, expect, receiveCode, saveScreenshot, test } from '../harness';
+
+test('sign-in', async ({ openDevice, t }) => {
+  const email = createEmailAddress();
+  const { page } = await openDevice(null);
+  const emailField = page.getByRole('textbox', { name: t('signIn:email') });
+  const codeField = page.getByRole('textbox', { name: t('signIn:code') });
+  const sendButton = page.getByRole('button', { name: t('signIn:sendCode') });
+
+  await expect(emailField).toBeVisible();
+  await saveScreenshot(page, 'email');
+
+  await emailField.fill('ada@example');
+  await sendButton.tap();
+  await expect(page.getByText(t('signIn:invalidEmail'))).toBeVisible();
+  await saveScreenshot(page, 'invalidEmail');
+
+  await emailField.fill(email);
+  const code = await receiveCode(email, () => sendButton.tap());
+  await expect(codeField).toBeVisible();
+  await saveScreenshot(page, 'code');
+
+  await codeField.fill(code === '000000' ? '111111' : '000000');
+  await expect(page.getByText(t('errors:codes.code_invalid'))).toBeVisible();
+  await saveScreenshot(page, 'wrongCode');
+
+  await codeField.fill(code);
+  await expect(page.getByRole('textbox', { name: t('signIn:name') })).toBeVisible();
+  await saveScreenshot(page, 'displayName');
+});
