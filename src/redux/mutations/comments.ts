@@ -1,7 +1,12 @@
 import type { Comment, Task } from '../../domain/records';
 import { createId } from '../../sync/createId';
 import type { Mutation } from '../../sync/mutation';
-import { buildCreatePatch, buildUpdatePatch, type Patch } from '../../sync/patches';
+import {
+  buildCreatePatch,
+  buildDeletePatch,
+  buildUpdatePatch,
+  type Patch,
+} from '../../sync/patches';
 import { selectUser, selectUserId } from '../selectors/session';
 import type { RootState } from '../store';
 import { buildActivityPatches } from './goals';
@@ -49,5 +54,37 @@ export function buildCreateCommentMutation(task: Task, comment: Comment): Mutati
     patches: buildNewCommentPatches(task, comment),
     subject: task.title,
     typedText: comment.body,
+  };
+}
+
+export type CommentChanges = Partial<Pick<Comment, 'body' | 'actionable' | 'checked'>>;
+
+export function buildUpdateCommentMutation(
+  task: Task,
+  comment: Comment,
+  fields: CommentChanges,
+): Mutation {
+  return {
+    request: { operation: 'updateComment', path: { id: comment.id }, body: fields },
+    edit: { type: 'comment', id: comment.id, fields },
+    patches: [
+      buildUpdatePatch('comment', comment.id, {
+        ...fields,
+        ...(fields.body !== undefined && { editedAt: new Date().toISOString() }),
+        ...(fields.actionable === false && { checked: false }),
+      }),
+      ...buildActivityPatches(task.goalId),
+    ],
+    subject: task.title,
+    typedText: fields.body,
+  };
+}
+
+/** Sends no version, so that a teammate who checks the comment meanwhile does not block this. */
+export function buildDeleteCommentMutation(task: Task, comment: Comment): Mutation {
+  return {
+    request: { operation: 'deleteComment', path: { id: comment.id } },
+    patches: [buildDeletePatch('comment', comment.id), ...buildActivityPatches(task.goalId)],
+    subject: task.title,
   };
 }

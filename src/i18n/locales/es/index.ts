@@ -1,4 +1,5 @@
 export { default as common } from './common.json';
+export { default as conversation } from './conversation.json';
 export { default as errors } from './errors.json';
 export { default as signIn } from './signIn.json';
 export { default as sync } from './sync.json';
