@@ -1,19 +1,15 @@
 import { isBlank } from './textRanges';
 import type { CaptureToken } from './types';
 
-const SEPARATOR = /[\s,;:|、，：・–—-]/;
+const SEPARATOR = /[\s\u200b\u200e\u200f,;:|、，：・–—-]/;
+// A sign before a digit or a bracket belongs to a number or an emoticon.
+const LEADING_SEPARATORS = /^(?:[\s\u200b\u200e\u200f,、，：・]|[;:|–—-](?![\d()]))*/;
 const CLOSING_PUNCTUATION = /^[.!?)\]。！？）](?:[\s.!?。]|$)/;
 const BRACKET_PAIRS = ['()', '[]', '（）', '【】'];
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 const RANGE_START = /[\d０-９日][-–~〜～]$/;
 const LABEL_END = /(?::|\s[|–—-])\s+$/;
 const MIN_LABEL_WORD_COUNT = 3;
-
-function countLeadingSeparators(text: string): number {
-  let count = 0;
-  while (SEPARATOR.test(text.charAt(count))) count += 1;
-  return count;
-}
 
 function trimTrailingSeparators(text: string): string {
   let end = text.length;
@@ -24,7 +20,7 @@ function trimTrailingSeparators(text: string): string {
 /** Joins the texts on both sides of a removed token, without the punctuation that set it off. */
 function joinSegments(before: string, after: string): string {
   const head = trimTrailingSeparators(before);
-  const tail = after.slice(countLeadingSeparators(after));
+  const tail = after.replace(LEADING_SEPARATORS, '');
   if (BRACKET_PAIRS.includes(head.slice(-1) + tail.charAt(0))) {
     return joinSegments(head.slice(0, -1), tail.slice(1));
   }

@@ -1,3 +1,4 @@
+import { foldText } from '../text/foldText';
 import type { TextRange } from './types';
 
 /** A text prepared for matching, with the offsets that lead back to what was typed. */
@@ -9,7 +10,9 @@ export interface NormalizedText {
 }
 
 const CHARACTER_WITH_MARKS = /[^](?:\p{M}|[\uff9e\uff9f])*/gu;
-const LATIN_AND_HEBREW_MARKS = /[\u0300-\u036f\u0591-\u05bd\u05bf-\u05c7]/g;
+// Katakana marks where a Japanese word ends, and a circled number or a fraction is no date.
+const UNFOLDED_CHARACTER = /^[\u30a1-\u30ff\u00bc-\u00be\u2150-\u215f\u2460-\u2473]/;
+const HALF_WIDTH_KATAKANA = /^[\uff66-\uff9f]/;
 const INVISIBLE_CHARACTER = /^[\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/;
 
 function normalizeCharacter(character: string): string {
@@ -18,16 +21,9 @@ function normalizeCharacter(character: string): string {
   }
   if (INVISIBLE_CHARACTER.test(character)) return '';
   if (/^\s/.test(character)) return ' ';
-  if (/[‘’׳´]/.test(character)) return "'";
-  if (/[“”„״]/.test(character)) return '"';
   if (/[\u05be\u2010-\u2015\u2212]/.test(character)) return '-';
-  // NFKD would turn a circled list number or a fraction into digits that read as a date.
-  if (/[\u00bc-\u00be\u2150-\u215f\u2460-\u2473]/.test(character)) return character;
-  return character
-    .normalize('NFKD')
-    .replace(LATIN_AND_HEBREW_MARKS, '')
-    .normalize('NFC')
-    .toLowerCase();
+  if (HALF_WIDTH_KATAKANA.test(character)) return character.normalize('NFKC');
+  return UNFOLDED_CHARACTER.test(character) ? character.normalize('NFC') : foldText(character);
 }
 
 /**

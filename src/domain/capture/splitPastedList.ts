@@ -14,6 +14,7 @@ const QUOTED_CELL = /(?<=^|[\t\n\r])"((?:[^"]|"")*)"(?=$|[\t\n\r])/g;
 const MAIL_QUOTE = /^(?:[>＞] ?)+/;
 const BULLET =
   /^(?:[-*+–—−－＊](?: |$)|[-*–－＊](?=[^\d\s*–－＊.-])(?![^*]*\*)|[•◦‣⁃∙·▪▫■□●○◯◎◆◇▶▸►➢➤→・･※★☆\uf0a7\uf0b7]\ufe0f?)/;
+const WORD_PROCESSOR_BULLET = /^\s*[o§]\t/;
 const NUMBER =
   /^(?:[\d０-９]{1,3}(?:[.)] |[.)．](?![\d０-９])|[）、])|(?:\d{1,2}\.){2,3} |[(（][\d０-９]{1,3}[)）]|[①-⑳]|\d\ufe0f?\u20e3|[a-zא-י][.)] )/;
 const CHECKBOX = /^(?:\[[ xX✓]?\](?!\()|［ ?］|[☐☑☒✓✔✅⬜◻]\ufe0f?)/;
@@ -27,6 +28,7 @@ function unquoteCell(cell: string, content: string): string {
 function cleanLine(line: string): string {
   // A single ideographic space is ordinary Japanese punctuation.
   const spacedLine = line
+    .replace(WORD_PROCESSOR_BULLET, '')
     .replace(/\s{2,}|[^\S\u3000]/g, ' ')
     .replace(EDGE_JOINERS, '')
     .trim();

@@ -5,6 +5,7 @@ export interface TextEdit extends TextRange {
   insertedText: string;
 }
 
+const WORD_LETTER = /[a-zà-ÿא-ת]/;
 const LOW_SURROGATE = /[\udc00-\udfff]/;
 
 /** Returns the smallest single replacement that turns `previousText` into `newText`. */
@@ -54,6 +55,22 @@ export function findUnchangedRange(
   return { start, end: start + rangeText.length };
 }
 
+/** Extends a replacement to whole words: "Monday" over "Friday" leaves no "day" of the old word. */
+function extendToWords(edit: TextEdit, previousText: string): TextEdit {
+  if (edit.insertedText === '' || edit.start === edit.end) return edit;
+  let { start, end } = edit;
+  while (WORD_LETTER.test(previousText.charAt(start - 1))) start -= 1;
+  while (WORD_LETTER.test(previousText.charAt(end))) end += 1;
+  const insertedText =
+    previousText.slice(start, edit.start) + edit.insertedText + previousText.slice(edit.end, end);
+  return { start, end, insertedText };
+}
+
+/** Autocorrection capitalises weekdays. `toLowerCase` on all letters could change offsets. */
+function toAsciiLowerCase(text: string): string {
+  return text.replace(/[A-Z]/g, (letter) => letter.toLowerCase());
+}
+
 /** Returns what is left of `range` after an `edit` that overlaps it. */
 function findRemainingRange(range: TextRange, edit: TextEdit): TextRange | null {
   const insertedEnd = edit.start + edit.insertedText.length;
@@ -64,16 +81,17 @@ function findRemainingRange(range: TextRange, edit: TextEdit): TextRange | null 
 
 /**
  * Carries the ranges of dismissed chips from `previousText` to `newText`. A range follows its text
- * and ends only when all of that text has been deleted.
+ * and ends only when all of that text has been deleted or replaced.
  */
 export function mapDismissedRanges(
   ranges: readonly TextRange[],
   previousText: string,
   newText: string,
 ): TextRange[] {
-  const edit = findTextEdit(previousText, newText);
+  const lowerCaseText = toAsciiLowerCase(previousText);
+  const edit = extendToWords(findTextEdit(lowerCaseText, toAsciiLowerCase(newText)), lowerCaseText);
   return ranges.flatMap(
     (range) =>
-      findUnchangedRange(range, edit, previousText) ?? findRemainingRange(range, edit) ?? [],
+      findUnchangedRange(range, edit, lowerCaseText) ?? findRemainingRange(range, edit) ?? [],
   );
 }

@@ -1,4 +1,4 @@
-import type { DateFields, DateResolver, DateRule } from './types';
+import type { DateFields, DateRule } from './types';
 
 /** The words or digits that give one field its value. */
 export interface Term {
@@ -10,10 +10,9 @@ export interface Term {
 /** Maps spellings, separated by `|`, to their value. */
 export type Lexicon = Record<string, number>;
 
-export interface RuleDefinition extends Pick<DateRule, 'accept'> {
+export interface RuleDefinition extends Pick<DateRule, 'resolve' | 'prefix' | 'accept'> {
   /** A regular expression on normalized text. `{name}` is a term, and groups do not capture. */
   template: string;
-  resolve: DateResolver;
   /** Values of the fields that the phrase implies. */
   defaults?: DateFields;
 }
@@ -44,7 +43,7 @@ export function defineRules(
   [leadingBoundary, trailingBoundary]: readonly [string, string],
   definitions: readonly RuleDefinition[],
 ): DateRule[] {
-  return definitions.map(({ template, resolve, defaults, accept }) => {
+  return definitions.map(({ template, defaults, ...rule }) => {
     const capturedTerms: Term[] = [];
     const source = `${leadingBoundary}(${template})${trailingBoundary}`
       .replace(/\\.|\[[^\]]*\]|\((?!\?)/g, (syntax) => (syntax === '(' ? '(?:' : syntax))
@@ -64,6 +63,6 @@ export function defineRules(
       return fields;
     }
 
-    return { pattern: new RegExp(source, 'g'), readFields, resolve, accept };
+    return { ...rule, pattern: new RegExp(source, 'g'), readFields };
   });
 }

@@ -7,6 +7,8 @@ import type { DateMatch, PhraseContext } from './types';
 export interface DatePhrase extends TextRange {
   match: DateMatch;
   context: PhraseContext;
+  /** False if the rule's `accept` takes the match for something other than a date. */
+  isAccepted: boolean;
 }
 
 /** Context patterns see only this many characters, which keeps parsing linear. */
@@ -19,11 +21,11 @@ function findLongestMatch(patterns: (RegExp | undefined)[], text: string): strin
 }
 
 export function describePhrase(line: NormalizedText, match: DateMatch): DatePhrase {
-  const { start, end, grammars, fields } = match;
+  const { start, end, rule, grammars, fields, date } = match;
   const before = line.text.slice(Math.max(0, start - CONTEXT_LENGTH), start);
   const after = line.text.slice(end, end + CONTEXT_LENGTH);
   const prefix = findLongestMatch(
-    grammars.map((grammar) => grammar.prefix),
+    grammars.map((grammar) => rule.prefix ?? grammar.prefix),
     before,
   );
   const suffix = findLongestMatch(
@@ -31,19 +33,22 @@ export function describePhrase(line: NormalizedText, match: DateMatch): DatePhra
     after,
   );
   const sourceRange = toSourceRange(line, match);
+  const context: PhraseContext = {
+    text: line.text.slice(start, end),
+    fields,
+    date,
+    before,
+    after,
+    sourceText: line.sourceText.slice(sourceRange.start, sourceRange.end),
+    sourceAfter: line.sourceText.slice(sourceRange.end, sourceRange.end + CONTEXT_LENGTH),
+    hasAffix: prefix !== '' || suffix !== '',
+    isDeadline: grammars.some(({ deadlineAffix }) => deadlineAffix.test(`${prefix} ${suffix}`)),
+  };
   return {
     start: start - prefix.length,
     end: end + suffix.length,
     match,
-    context: {
-      text: line.text.slice(start, end),
-      fields,
-      before,
-      after,
-      sourceText: line.sourceText.slice(sourceRange.start, sourceRange.end),
-      sourceAfter: line.sourceText.slice(sourceRange.end, sourceRange.end + CONTEXT_LENGTH),
-      hasAffix: prefix !== '' || suffix !== '',
-      isDeadline: grammars.some(({ deadlineAffix }) => deadlineAffix.test(`${prefix} ${suffix}`)),
-    },
+    context,
+    isAccepted: rule.accept?.(context) ?? true,
   };
 }

@@ -1,10 +1,10 @@
-import { removeOverlaps } from '../textRanges';
 import type { DateOptions } from '../types';
 import { ENGLISH_GRAMMAR } from './en/grammar';
 import { SPANISH_GRAMMAR } from './es/grammar';
 import { HEBREW_GRAMMAR } from './he/grammar';
 import { JAPANESE_GRAMMAR } from './ja/grammar';
 import { NUMERIC_RULES } from './numericRules';
+import { getEarliestDueDate } from './resolveCalendarDates';
 import type { DateGrammar, DateMatch, DateRule } from './types';
 
 const GRAMMARS = [ENGLISH_GRAMMAR, SPANISH_GRAMMAR, HEBREW_GRAMMAR, JAPANESE_GRAMMAR];
@@ -22,22 +22,19 @@ function matchRule(line: string, rule: DateRule, grammars: DateGrammar[], option
       rule,
       grammars,
       fields,
-      date: date && date >= options.referenceDate ? date : null,
+      date: date && date >= getEarliestDueDate(fields, options.referenceDate) ? date : null,
     });
   }
   return matches;
 }
 
-/**
- * Finds the date phrases of a normalized `line` in text order. Of overlapping phrases the first and
- * longest is kept, even if its date is null, so that "last Friday" hides "Friday".
- */
+/** Finds every match of every rule in a normalized `line`, including those that overlap. */
 export function matchDateRules(line: string, options: DateOptions): DateMatch[] {
   const grammars = GRAMMARS.filter(({ script }) => script.test(line));
-  return removeOverlaps([
+  return [
     ...grammars.flatMap((grammar) =>
       grammar.rules.flatMap((rule) => matchRule(line, rule, [grammar], options)),
     ),
     ...NUMERIC_RULES.flatMap((rule) => matchRule(line, rule, grammars, options)),
-  ]);
+  ];
 }

@@ -18,7 +18,7 @@ const BOUNDARIES = [
   '(?![\\da-z%°"]|[/.:,]\\d)',
 ] as const;
 
-const COMMON_FRACTION = /^(?:1\/[234]|2\/3|3\/4|24\/7)$/;
+const FRACTION_OR_NAME = /^(?:1\/[234]|2\/3|3\/4|24\/7|[79]\/11)$/;
 const TOOL_SIZE = /^(?:[1357]\/8|1?[13579]\/16)$/;
 const HEBREW_LETTER = /[א-ת]/;
 const JAPANESE_CHARACTER = /[\u3040-\u30ff\u4e00-\u9fff]/;
@@ -27,13 +27,13 @@ const MAX_SHORT_YEAR_OFFSET = 15;
 /** A word after which a number is a label, a score or a size. */
 const LABEL_BEFORE = new RegExp(
   '(?:^|[^a-zא-ת])[ובלה]{0,2}(?:' +
-    'v|ver|version|release|build|ios|android|python|node|pages?|pp?|chapters?|ch|section|parts?|' +
-    'steps?|episodes?|season|lessons?|exercises?|questions?|size|room|apt|flat|unit|grade|year|' +
-    'scored?|rated?|rating|got|ratio|split|odds|a|an|' +
-    'paginas?|capitulos?|parte|paso|temas?|talla|nota|piso|puerta|ejercicios?|' +
-    "גרסה|גרסת|גירסה|עמוד|עמודים|עמ'|פרק|סעיף|חלק|שלב|תרגיל|שאלה|מידה|ציון|דירוג|דירה|חדר|רחוב|מחיר|ריבית" +
-    ')[.:]? ?$|(?:バージョン|サイズ|評価|進捗|残り|約|全体の|ページ)[はが:]? ?$',
+    'pages?|pp?|chapters?|ch|section|parts?|steps?|episodes?|season|exercises?|questions?|size|' +
+    'apt|apartment|unit|grade|scored?|rated?|rating|got|ratio|split|odds|a|an|' +
+    'paginas?|capitulos?|parte|paso|temas?|talla|nota|puerta|ejercicios?|' +
+    "עמוד|עמודים|עמ'|פרק|סעיף|חלק|שלב|תרגיל|שאלה|מידה|ציון|דירוג|מחיר|ריבית" +
+    ')[.:]? ?$|(?:サイズ|評価|進捗|残り|全体の|ページ|さじ|カップ)[はが:]? ?$',
 );
+const VERSION_BEFORE = /(?:[a-z]\.?|גי?רס[הת]|バージョン) ?$/;
 
 /** A unit after which a number is a quantity. */
 const UNIT_AFTER = new RegExp(
@@ -43,7 +43,7 @@ const UNIT_AFTER = new RegExp(
     'days?|price|off|full|done|size|scale|length|sleeves?|stars?|time|of|' +
     'de|pulgadas?|tazas?|cucharad(?:it)?as?|docenas?|horas?|metros?|libras?|estrellas|partes|' +
     'כוס|כוסות|כפית|כף|קילו|ק"ג|ליטר|מטר|מטרים|ס"מ|מ"מ|ק"מ|צול|אינץ|שעה|שעות|אחוז|ש"ח|שח|שקל|שקלים|מיליון|אלף|חדרים|כוכבים' +
-    ')(?![a-zא-ת])| ?(?:[₪€%]|カップ|インチ|サイズ|スケール|個|本|枚|量|程度|ずつ|カット|ページ|点|拍子|に(?:切|減|カット|縮)))',
+    ')(?![a-zא-ת])| ?(?:[₪€%]|カップ|インチ|サイズ|スケール)|[個本枚量点](?![一-龥])|程度|ずつ|カット|ページ|拍子|に(?:切|減|カット|縮))',
 );
 
 function isUnlabeled({ before, after }: PhraseContext): boolean {
@@ -57,7 +57,7 @@ function isSlashDate(context: PhraseContext): boolean {
   // Japanese lines commonly start with a date, and put a fraction after its noun.
   if (before === '' && JAPANESE_CHARACTER.test(after)) return true;
   const hasDateAffix = isDeadline || (hasAffix && !/\b(?:to|for|the|para) $/.test(before));
-  if (COMMON_FRACTION.test(text)) return hasDateAffix;
+  if (FRACTION_OR_NAME.test(text)) return hasDateAffix;
   if (TOOL_SIZE.test(text)) return hasDateAffix || isAtClauseEnd(context);
   return true;
 }
@@ -69,11 +69,17 @@ function isDottedDate(context: PhraseContext): boolean {
   if (!HEBREW_LETTER.test(before + after)) {
     return /^\d\d\.0\d$/.test(text) && context.hasAffix && isComplete(context);
   }
+  if (VERSION_BEFORE.test(before)) return false;
   if (isDeadline || /(?:^| )(?:ו?[בה]|תאריך|בתאריך)[- ]?$/.test(before)) return true;
-  const isDecimal = /^\d\.5$/.test(text) || /(?:[a-z] |ל[- ]?)$/.test(before);
+  const isDecimal = /^\d\.5$/.test(text) || /(?:^| )ל[- ]?$/.test(before);
   return (
     isBeforeTime(context) || (!isDecimal && (isAtClauseEnd(context) || isAtClauseStart(context)))
   );
+}
+
+/** "4-22" is usually a range or a score. */
+function isHyphenatedDate(context: PhraseContext): boolean {
+  return /\b(?:on|by|due|el) $/.test(context.before) && isUnlabeled(context) && isComplete(context);
 }
 
 /** "1.6.27" can be a version number. */
@@ -81,7 +87,7 @@ function isShortYearDate(context: PhraseContext): boolean {
   const { text, before, hasAffix } = context;
   if (!isUnlabeled(context)) return false;
   if (!text.includes('.') || /(?:^|\.)0/.test(text)) return true;
-  return !/[a-z] $/.test(before) || (hasAffix && !/\b(?:to|for) $/.test(before));
+  return !VERSION_BEFORE.test(before) || (hasAffix && !/\b(?:to|for) $/.test(before));
 }
 
 const resolveShortYearDate: DateResolver = (fields, options) => {
@@ -96,11 +102,10 @@ const resolveShortYearDate: DateResolver = (fields, options) => {
 
 /** Dates written in digits alone, which belong to no language. */
 export const NUMERIC_RULES = defineRules(TERMS, BOUNDARIES, [
-  { template: '{year}[-/.]{month}[-/.]{day}(?!-\\d)', resolve: resolveDay, accept: isUnlabeled },
+  { template: '{year}[-/.]{month}[-/.]{day}(?!-\\d)', resolve: resolveDay },
   {
     template: '{first}[-/.]{second}[-/.]{year}(?!-\\d)',
     resolve: resolveNumericDate,
-    accept: isUnlabeled,
   },
   {
     template: '{first}(/{second}/|\\.{second}\\.|-{second}-){shortYear}(?!-\\d)',
@@ -113,6 +118,11 @@ export const NUMERIC_RULES = defineRules(TERMS, BOUNDARIES, [
     resolve: resolveNumericDate,
     accept: isUnlabeled,
   },
+  {
+    template: '{first}-{second}(?!-\\d)',
+    resolve: resolveNumericDate,
+    accept: isHyphenatedDate,
+  },
   { template: '{first}/{second}(?!-\\d)', resolve: resolveNumericDate, accept: isSlashDate },
-  { template: '{first}\\.{second}(?!-\\d)', resolve: resolveNumericDate, accept: isDottedDate },
+  { template: '{day}\\.{month}(?!-\\d)', resolve: resolveDay, accept: isDottedDate },
 ]);

@@ -1,4 +1,4 @@
-import { getWeekday } from '../../dates/calendarDate';
+import { addDays, getWeekday } from '../../dates/calendarDate';
 import type { CalendarDate } from '../../dates/calendarDate';
 import {
   countDaysInMonth,
@@ -16,6 +16,16 @@ import type { DateFields, DateResolver } from './types';
 const YEAR_OFFSETS = [0, 1, 2, 3, 4];
 /** Far enough to reach the next 31st, and near enough for "Friday the 19th" to be no typo. */
 const MONTH_OFFSETS = [0, 1, 2];
+
+const MAX_OVERDUE_DAYS = 7;
+
+/** A date typed with its year may have just passed: it is then overdue, not a past reference. */
+export function getEarliestDueDate(
+  { year }: DateFields,
+  referenceDate: CalendarDate,
+): CalendarDate {
+  return year === undefined ? referenceDate : addDays(referenceDate, -MAX_OVERDUE_DAYS);
+}
 
 /** Lists the months that `fields` can mean, nearest first. */
 function listMonths(fields: DateFields, referenceDate: CalendarDate): MonthIndex[] {
@@ -37,7 +47,7 @@ function findNextOccurrence(
 ): CalendarDate | null {
   for (const monthIndex of listMonths(fields, referenceDate)) {
     const date = getDate(monthIndex);
-    if (date && date >= referenceDate) return date;
+    if (date && date >= getEarliestDueDate(fields, referenceDate)) return date;
   }
   return null;
 }
@@ -50,6 +60,12 @@ export const resolveDay: DateResolver = (fields, { referenceDate }) => {
     const checksWeekday = month === undefined && weekday !== undefined;
     return date && checksWeekday && getWeekday(date) !== weekday ? null : date;
   });
+};
+
+/** The next occurrence of `day`, but only if it is a `weekday`: "Friday 7" may be an hour. */
+export const resolveNextDayOnWeekday: DateResolver = ({ day, weekday }, options) => {
+  const date = resolveDay({ day }, options);
+  return date && getWeekday(date) === weekday ? date : null;
 };
 
 /** Day and month in the region's order, unless only the other order is valid. */

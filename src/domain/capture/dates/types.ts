@@ -37,6 +37,7 @@ export type DateResolver = (fields: DateFields, options: DateOptions) => Calenda
 export interface PhraseContext {
   text: string;
   fields: DateFields;
+  date: CalendarDate | null;
   /** The text before the phrase, including its preposition. */
   before: string;
   after: string;
@@ -51,6 +52,8 @@ export interface DateRule {
   pattern: RegExp;
   readFields: (match: RegExpExecArray) => DateFields;
   resolve: DateResolver;
+  /** Replaces the grammar's `prefix`. */
+  prefix?: RegExp;
   /** For a phrase with other meanings: whether its context shows that it is a date. */
   accept?: (context: PhraseContext) => boolean;
 }
@@ -81,5 +84,6 @@ export interface DateMatch extends TextRange {
   /** The languages whose prepositions and rejections apply. */
   grammars: DateGrammar[];
   fields: DateFields;
+  /** Null if the phrase names no valid date, or one in the past. */
   date: CalendarDate | null;
 }

@@ -8,6 +8,7 @@ import {
 import {
   resolveDay,
   resolveMonthPart,
+  resolveNextDayOnWeekday,
   resolveNthWeekday,
   resolveQuarterEnd,
 } from '../resolveCalendarDates';
@@ -24,6 +25,7 @@ import {
 } from '../resolveRelativeDates';
 import { PERIOD_PART } from '../types';
 import type { PhraseContext } from '../types';
+import { RELATIVE_DAY_PREFIX } from './prefixes';
 import { ENGLISH_TERMS } from './terms';
 
 const BOUNDARIES = ['\\b(?<!\\d[/.:])', '(?![a-z\\d]|[/:.]\\d)'] as const;
@@ -38,6 +40,9 @@ const TIME_SUFFIX = "('s? time|' time| time| from now)?";
 /** A word after which a number cannot be counting or ranking a noun. */
 const FUNCTION_WORD =
   /^ (?:at|to|for|with|and|or|so|if|re|about|before|after|by|in|on|from|then|please|pls|because|when|i|we)\b/;
+
+const RANKED_NOUN =
+  /^ (?:floor|street|st|avenue|ave|page|line|hole|tee|green|grade|anniversary|birthday|edition|century|try|attempt|day|week|item|slide|row|chapter|episode|amendment)/;
 
 function endsPhrase(context: PhraseContext): boolean {
   return isComplete(context) || FUNCTION_WORD.test(context.after);
@@ -54,43 +59,88 @@ function isNotName(context: PhraseContext): boolean {
 
 function isWeekday(context: PhraseContext): boolean {
   const { text, sourceText, before, hasAffix } = context;
-  if (!/^(?:sun|mon|wed|sat)$/.test(text)) return isNotName(context);
+  if (!/^(?:sun|mon|wed|sat)\.?$/.test(text)) return isNotName(context);
   if (isBeforeTime(context)) return true;
   if (
     sourceText === 'SAT' ||
     /\b(?:the|a|some|of|in|get|to|i|we|he|she|they|morning|full|direct|more|no) $/.test(before)
   )
     return false;
-  if (hasAffix) return endsPhrase(context) || (text !== 'sun' && !/^ nav/.test(context.after));
-  return isComplete(context) || (isAtClauseStart(context) && /^(?:mon|wed)$/.test(text));
+  if (isComplete(context)) return true;
+  // "Sun" starts too many compound nouns to list, and "sat" only a few.
+  if (text === 'sun') return hasAffix && endsPhrase(context);
+  const isCompound = /^ (?:nav|phone|prep|test|exam|scores?|practice|tutor|photos)/.test(
+    context.after,
+  );
+  return (hasAffix || isAtClauseStart(context)) && !isCompound;
+}
+
+/** A bare number before a plural counts it: "give Jan 20 dollars", "10 May flowers". */
+function isCount({ text, after, hasAffix }: PhraseContext): boolean {
+  return (
+    !hasAffix &&
+    !/\d(?:st|nd|rd|th)|\d{4}/.test(text) &&
+    /^ [a-z]{2,}[^su\W]s\b|^ people/.test(after)
+  );
 }
 
 function isMonthAndDay(context: PhraseContext): boolean {
-  // "May" and "march" are verbs, and a number word or an ordinal word often starts a noun phrase.
-  const isAmbiguous =
-    /^(?:may|march) \d+$|^[a-z. -]+$/.test(context.text) && !/ of /.test(context.text);
-  if (/\b(?:i|we|you|they|it|he|she) $/.test(context.before)) return false;
-  return !isAmbiguous || context.hasAffix || endsPhrase(context) || isAtClauseStart(context);
+  // "May" and "march" are verbs, and a number word often starts a noun phrase.
+  if (/\b(?:i|we|you|they|he|she) $/.test(context.before)) return false;
+  if (context.hasAffix || endsPhrase(context) || isAtClauseStart(context)) return true;
+  return /\d/.test(context.text) && !isCount(context);
 }
 
 function isDayAndMonth(context: PhraseContext): boolean {
-  return !/\d may$/.test(context.text) || !/^ (?:be|not|have|need|take)\b/.test(context.after);
+  const { text, after } = context;
+  if (/(?:4th|fourth) of july$/.test(text)) return endsPhrase(context);
+  if (/\d may$/.test(text) && /^ (?:be|not|have|need|take)\b/.test(after)) return false;
+  return isAtClauseStart(context) || !isCount(context);
 }
 
-/** "The 3rd" is a date only if no noun follows, and "the third" only after a preposition too. */
+/** "The 3rd" is a date only if it ranks no noun, and "the third" only after a preposition too. */
 function isDayAlone(context: PhraseContext): boolean {
-  const { text, before, hasAffix } = context;
-  if (/\b(?:to|for) (?:the )?$/.test(before) && !/\d/.test(text)) return false;
-  if (isAtClauseStart(context) && hasAffix) return isComplete(context);
-  return (hasAffix || (/^the \d/.test(text) && isComplete(context))) && endsPhrase(context);
+  const { text, before, after, hasAffix, isDeadline, fields } = context;
+  const isIntroduced = isDeadline || /\bon $/.test(before);
+  if (!/\d/.test(text)) return isIntroduced && text.startsWith('the') && endsPhrase(context);
+  if (!text.startsWith('the'))
+    return isDeadline ? endsPhrase(context) : hasAffix && isBeforeTime(context);
+  if (!isIntroduced) return isComplete(context);
+  if (endsPhrase(context)) return true;
+  return ((fields.day ?? 0) > 5 || before === 'on ') && !RANKED_NOUN.test(after);
 }
+
+/** Rejects titles such as "Around the World in 80 Days". */
+function isNotTitle(context: PhraseContext): boolean {
+  return isAtClauseStart(context) || !/\bDays?\b/.test(context.sourceText);
+}
+
+/** Holidays, titles and kinds of thing that contain a weekday or a relative day. */
+const NAMES = [
+  '(black|good|casual|freaky) friday|friday the 13th|(cyber|blue|manic|meatless|easter) monday',
+  '(palm|easter|bloody|mothering) sunday|(shrove|super|giving|taco|ruby|patch|fat) tuesday',
+  'ash wednesday|wednesday addams|(maundy|holy|throwback) thursday|monday (motivation|blues)',
+  'sunday (school|(news)?papers?|times|roast|league|crossword|best|scaries|funday|edition)',
+  '{weekday} night (live|lights|fever|football)|(?<!to |the )(usa|psychology|india) today',
+  'the (today|tonight) show|tomorrow never',
+].join('|');
 
 export const ENGLISH_RULES = defineRules(ENGLISH_TERMS, BOUNDARIES, [
   {
-    template: '(the )?(last|past|previous) {weekday}|(the )?day before yesterday|friday the 13th',
+    template: '(the )?(last|past|previous) {weekday}|(the )?day before yesterday',
     resolve: resolveNoDate,
   },
-  { template: '(later )?{relativeDay}', resolve: resolveRelativeDay, accept: isNotName },
+  {
+    template: NAMES,
+    resolve: resolveNoDate,
+    accept: ({ before }) => !/\b(?:on|by) $/.test(before),
+  },
+  {
+    template: '(?<!day after )(later )?{relativeDay}',
+    resolve: resolveRelativeDay,
+    prefix: RELATIVE_DAY_PREFIX,
+    accept: isNotName,
+  },
   {
     template:
       'this (morning|afternoon|evening|arvo)|(the )?end of (the )?day|eod|cob|close of business',
@@ -108,13 +158,20 @@ export const ENGLISH_RULES = defineRules(ENGLISH_TERMS, BOUNDARIES, [
     template: '(the )?day after (tomorrow|tmrw|tmr)|overmorrow',
     resolve: resolveRelativeDay,
     defaults: { dayOffset: 2 },
+    accept: isNotTitle,
   },
 
-  { template: '{weekday}', resolve: resolveWeekday, accept: isWeekday },
+  { template: '{weekday}((?<!day)\\.(?= ))?', resolve: resolveWeekday, accept: isWeekday },
   { template: '(the )?(this )?(next|nxt|coming|upcoming) {weekday}', resolve: resolveWeekday },
   { template: 'this {weekday}', resolve: resolveWeekday, defaults: { dayOffset: 0 } },
   { template: '(the )?{weekday} after next', resolve: resolveWeekday, defaults: { dayOffset: 8 } },
   { template: `{weekday},? (of )?${WEEK}|${WEEK},? (on |by )?{weekday}`, resolve: resolveWeekday },
+  {
+    template: '{weekday} week',
+    resolve: resolveWeekday,
+    defaults: { dayOffset: 8 },
+    accept: endsPhrase,
+  },
   { template: '{weekday},? in {count} weeks?', resolve: resolveWeekdayInWeeks },
   {
     template: '{weekday},? (the )?{ordinalDay}(?! (of )?{month}\\b)',
@@ -122,10 +179,11 @@ export const ENGLISH_RULES = defineRules(ENGLISH_TERMS, BOUNDARIES, [
     accept: endsPhrase,
   },
   {
-    template: '{weekday} (the )?{digitDay}(?! (of )?{month}\\b)',
-    resolve: resolveDay,
-    accept: endsPhrase,
+    template: '{weekday} {digitDay}(?! (of )?{month}\\b)',
+    resolve: resolveNextDayOnWeekday,
+    accept: (context) => context.date !== null && endsPhrase(context),
   },
+  { template: '{weekday} the {day}(?! (of )?{month}\\b)', resolve: resolveDay, accept: endsPhrase },
 
   {
     template: `(later |(the )?{part} )?${WEEK}|(the )?{part}[ -]?(the )?week`,
@@ -141,7 +199,11 @@ export const ENGLISH_RULES = defineRules(ENGLISH_TERMS, BOUNDARIES, [
       (context.hasAffix || /^(?:over|at|during)/.test(context.text)) && endsPhrase(context),
   },
 
-  { template: `${IN} {count} ?${UNIT}${TIME_SUFFIX}`, resolve: resolveDuration },
+  {
+    template: `${IN} {count} ?${UNIT}${TIME_SUFFIX}`,
+    resolve: resolveDuration,
+    accept: isNotTitle,
+  },
   {
     template: `${IN} {count} (and a half ${UNIT}|${UNIT} and a half)`,
     resolve: resolveDurationAndHalf,
@@ -149,6 +211,7 @@ export const ENGLISH_RULES = defineRules(ENGLISH_TERMS, BOUNDARIES, [
   {
     template: `(in )?{count} ${UNIT} ((from|after) (now|{relativeDay}|(next |this )?{weekday})|later)`,
     resolve: resolveDuration,
+    accept: isNotTitle,
   },
   {
     template: 'a {dayUnit} (on )?(today|{relativeDay}|{weekday})',
@@ -176,11 +239,11 @@ export const ENGLISH_RULES = defineRules(ENGLISH_TERMS, BOUNDARIES, [
     accept: isMonthAndDay,
   },
   {
-    template: `(the )?((\\d\\d?-)?{digitDay}[ -]?|{ordinalDay} |{day} (day )?of ){month}(-{year}|${YEAR})`,
+    template: `(the )?((\\d\\d?-)?{digitDay}(\\. ?|[ /-])?|{ordinalDay} |{day} (day )?of ){month}([-/]{year}|\\. {year}|${YEAR})`,
     resolve: resolveDay,
     accept: isDayAndMonth,
   },
-  { template: '{year},? {month} {digitDay}', resolve: resolveDay },
+  { template: '{year}(,? |[-/]){month}[ /-]{digitDay}', resolve: resolveDay },
   {
     template:
       '(the )?{day} (day )?of (the )?({monthOffset} )?month|(the )?{ordinalDay} {monthOffset} month|{monthOffset} month,? on the {day}',
@@ -204,5 +267,11 @@ export const ENGLISH_RULES = defineRules(ENGLISH_TERMS, BOUNDARIES, [
     resolve: resolveDay,
     defaults: { month: 12, day: 31 },
     accept: endsPhrase,
+  },
+  {
+    template: '(christmas|xmas)( day)?',
+    resolve: resolveDay,
+    defaults: { month: 12, day: 25 },
+    accept: (context) => context.isDeadline && endsPhrase(context),
   },
 ]);

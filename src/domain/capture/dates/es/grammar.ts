@@ -4,22 +4,21 @@ import { SPANISH_RULES } from './rules';
 const DEADLINE =
   'antes del?|(?:para antes del?)|hasta|a mas tardar|como (?:muy tarde|maximo|tarde)|no mas tarde del?|vence|(?:fecha )?limite:?|plazo:?|para';
 const NOT_DUE =
-  'cada|todos los|los|las|del?|desde|sobre|entre|hace|un|una|ese|aquel|mi|menos|excepto|salvo|santo|no';
-const NAME_START =
-  'calle|avenida|avda\\.?|av\\.?|plaza|paseo|hospital|colegio|metro|estacion|barrio|colonia|mercado|parque|periodico|diario|revista|programa';
-const NAME_END = 'santo|negro|de (?:ramos|ceniza|pascua|resurreccion|carnaval)|addams';
+  'cada|todos los|los|las|del?|desde|sobre|entre|hace|un|una|ese|aquel|mi|menos|excepto|salvo|no';
 const PAST_VERB =
   '[a-z]{2,}(?:aron|ieron)|fue|fui|hice|hizo|dijo|dije|tuve|tuvo|hubo|vino|llego|compre|pedi|recibi|hable|mande|mando|envio|presto|preste';
 
 export const SPANISH_GRAMMAR: DateGrammar = {
   script: /[a-z]/,
   rules: SPANISH_RULES,
-  prefix: new RegExp(`\\b(?:(?:${DEADLINE}|durante) (?:el )?|el |al )(?:dia )?$`),
+  prefix: new RegExp(
+    `\\b(?:(?:${DEADLINE}|durante) (?:el )?|el |al |(?<=la (?:manana|tarde|noche) )del )(?:dia )?$`,
+  ),
   suffix: /^ (?:a mas tardar|como (?:muy tarde|maximo))/,
   deadlineAffix: /\b(?:antes|hasta|tardar|tarde|maximo|vence|limite|plazo)\b/,
-  rejectedBefore: new RegExp(`\\b(?:${NOT_DUE}|${NAME_START}) $`),
+  rejectedBefore: new RegExp(`\\b(?:${NOT_DUE}) $`),
   rejectedAfter: new RegExp(
-    `^(?: ?%| (?:${NAME_END}|de cada|de todos los|por ciento|pasado|veces|euros|pesos)\\b)`,
+    `^(?: ?%| (?:de cada|de todos los|por ciento|pasado|veces|euros|pesos)\\b)`,
   ),
   pastBefore: new RegExp(`\\b(?:que (?:\\w{2,3} )?(?:${PAST_VERB})|fue|hubo)(?: \\w+){0,3} $`),
   subjectBefore: /\b(?:para(?: el)?|sobre(?: \w+){1,4}) $/,

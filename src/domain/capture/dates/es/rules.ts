@@ -45,14 +45,26 @@ function endsPhrase(context: PhraseContext): boolean {
   return isComplete(context) || FUNCTION_WORD.test(context.after);
 }
 
-/** After an article or an adjective, "mañana" is the morning. */
-function isRelativeDay({ text, before }: PhraseContext): boolean {
+/** After an article or an adjective "mañana" is the morning, and capitalised it starts a title. */
+function isRelativeDay(context: PhraseContext): boolean {
+  const { text, sourceText, before } = context;
+  if (/^[A-Z][^A-Z]/.test(sourceText) && !isAtClauseStart(context) && !endsPhrase(context))
+    return false;
   return text !== 'manana' || !/\b(?:la|una|media|cada|toda|esa|otra|misma|el) $/.test(before);
+}
+
+/** Streets and institutions are named after dates, "set" and "ago" are English, "mar" is the sea. */
+function isDayAndMonth({ text, before, hasAffix }: PhraseContext): boolean {
+  if (hasAffix) return true;
+  if (/\b(?:calle|avenida|avda?|av|plaza|paseo|hospital|metro|colonia)\.? $/.test(before))
+    return false;
+  return !/^\w+ (?:set|ago)$|^[a-z]+ (?:de )?mar$|may$/.test(text);
 }
 
 function isWeekday(context: PhraseContext): boolean {
   const { text, sourceText, before, hasAffix } = context;
-  if (/^(?:mar|dom)$/.test(text)) return isBeforeTime(context) && !/\b(?:a|al|con) $/.test(before);
+  if (/^(?:mar|dom)\.?$/.test(text))
+    return isBeforeTime(context) && !/\b(?:a|al|con) $/.test(before);
   if (text.length <= 4) return hasAffix || isComplete(context) || isAtClauseStart(context);
   if (/\bel (?:dia )?$/.test(before)) return true;
   // Domingo is also a given name, and weekdays are not capitalised within a sentence.
@@ -79,6 +91,11 @@ export const SPANISH_RULES = defineRules(SPANISH_TERMS, BOUNDARIES, [
     resolve: resolveNoDate,
   },
   {
+    template:
+      'santo domingo|{weekday} (santo|negro|addams|de (ramos|ceniza|pascua|resurreccion))|manana y (tarde|noche)',
+    resolve: resolveNoDate,
+  },
+  {
     template: '(el dia de )?{relativeDay}( mismo)?',
     resolve: resolveRelativeDay,
     accept: isRelativeDay,
@@ -88,7 +105,7 @@ export const SPANISH_RULES = defineRules(SPANISH_TERMS, BOUNDARIES, [
     resolve: resolveRelativeDay,
   },
 
-  { template: '{weekday}', resolve: resolveWeekday, accept: isWeekday },
+  { template: '{weekday}((?<=\\b\\w\\w\\w)\\.(?= ))?', resolve: resolveWeekday, accept: isWeekday },
   {
     template: `(este )?${NEXT} {weekday}|(este )?{weekday} (proximo|que? viene|q viene|que entra|siguiente)`,
     resolve: resolveWeekday,
@@ -115,7 +132,10 @@ export const SPANISH_RULES = defineRules(SPANISH_TERMS, BOUNDARIES, [
   },
   { template: WEEKEND, resolve: resolveWeekend, accept: ({ hasAffix }) => hasAffix },
 
-  { template: `${IN} {count} ${UNIT}( mas| a partir de hoy)?`, resolve: resolveDuration },
+  {
+    template: `${IN} {count} ${UNIT}( mas| a partir de hoy)?(?! de [a-z]{4})`,
+    resolve: resolveDuration,
+  },
   { template: `${IN} ({count} )?${UNIT} y medi[oa]`, resolve: resolveDurationAndHalf },
   {
     template: `(en )?{count} ${UNIT} (a partir del?|despues del?|desde( el)?) (ahora|{relativeDay}|{weekday})`,
@@ -132,23 +152,26 @@ export const SPANISH_RULES = defineRules(SPANISH_TERMS, BOUNDARIES, [
   },
 
   {
-    template: `(${NEXT} )?(dia )?(\\d\\d?-)?{day}( de | ?|[-/]){month}([-/]{year}|${YEAR})`,
+    template: `(${NEXT} )?(dia )?(\\d\\d?-)?({day}( de | ?|[-/])|{ordinalDay} de ){month}([-/]{year}|${YEAR})`,
     resolve: resolveDay,
-    // "Set" and "ago" are English words, and "mar" is the sea.
-    accept: ({ text, hasAffix }) =>
-      hasAffix || !/^\w+ (?:set|ago)$|^[a-z]+ (?:de )?mar$|may$/.test(text),
+    accept: isDayAndMonth,
   },
   {
-    template: `{month} {day}${YEAR}`,
+    template: `(en )?{month} {day}${YEAR}`,
     resolve: resolveDay,
     // Abril and Julio are given names.
     accept: (context) =>
-      /^[a-z]{4,} \d/.test(context.text) &&
+      /^(?:en )?[a-z]{4,} /.test(context.text) &&
       endsPhrase(context) &&
       !/\b(?:a|con) $/.test(context.before),
   },
   { template: `(dia )?{day} del? (${MONTH}|mes)|${MONTH},? el (dia )?{day}`, resolve: resolveDay },
-  { template: `(${NEXT} )?(dia )?{day}`, resolve: resolveDay, accept: isDayAlone },
+  {
+    template: `(?<=\\b(el|al|del) )(${NEXT} )?(dia )?{day}`,
+    resolve: resolveDay,
+    accept: isDayAlone,
+  },
+  { template: '(?<=\\bd?el ){day} del {digitMonth}', resolve: resolveDay, accept: endsPhrase },
   { template: `{ordinal} {weekday} del? ${ANY_MONTH}`, resolve: resolveNthWeekday },
   { template: `(al? )?{part} del? ${ANY_MONTH}|${MONTH}`, resolve: resolveMonthPart },
   {

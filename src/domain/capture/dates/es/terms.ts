@@ -13,13 +13,27 @@ const CARDINALS = enumerateWords(
   1,
 );
 
-const ORDINALS = [
-  'primer|primero|1er',
-  'segundo|2do',
-  'tercer|tercero|3er',
-  'cuarto|4to',
-  'quinto',
-];
+const ORDINALS =
+  'primer|primero|1er segundo|2do tercer|tercero|3er cuarto|4to quinto sexto septimo octavo noveno'.split(
+    ' ',
+  );
+
+function addTens(tens: string, units: string[]): string[] {
+  return units.map((words) => words.replace(/[^|]+/g, (word) => `${tens} ${word}|${tens}${word}`));
+}
+
+const DAY_ORDINALS = enumerateWords(
+  [
+    ...ORDINALS,
+    'decimo',
+    ...addTens('decimo', ORDINALS),
+    'vigesimo',
+    ...addTens('vigesimo', ORDINALS),
+    'trigesimo',
+    'trigesimo primero',
+  ],
+  1,
+);
 
 const MONTHS = (
   'enero|ene febrero|feb marzo|mar|mzo abril|abr mayo|may junio|jun julio|jul agosto|ago ' +
@@ -41,7 +55,7 @@ export const SPANISH_TERMS = {
     ayer: -1,
     hoy: 0,
     'manana|mnn|mnna|mna': 1,
-    'pasado manana|pasadomanana|pasao manana': 2,
+    'pasado manana|pasadomanana|pasao manana|dia despues de manana': 2,
   }),
   weekday: defineTerm(
     'weekday',
@@ -54,8 +68,13 @@ export const SPANISH_TERMS = {
   ),
   month: defineTerm('month', enumerateWords(MONTHS, 1)),
   day: defineTerm('day', { ...CARDINALS, 'primero|primer dia': 1 }, DIGIT_DAY),
+  ordinalDay: defineTerm('day', DAY_ORDINALS),
+  digitMonth: defineTerm('month', {}, '\\d\\d?'),
   year: defineTerm('year', {}, '(?:19|20)\\d\\d'),
-  ordinal: defineTerm('ordinal', { ...enumerateWords(ORDINALS, 1), ultimo: LAST_ORDINAL }),
+  ordinal: defineTerm('ordinal', {
+    ...enumerateWords(ORDINALS.slice(0, 5), 1),
+    ultimo: LAST_ORDINAL,
+  }),
   count: defineTerm(
     'count',
     {

@@ -4,22 +4,19 @@ import { HEBREW_RULES } from './rules';
 const DEADLINE = 'עד|לפני|לא יאוחר מ-?|לכל המאוחר|דדליין:?|תאריך יעד:?';
 const PREFIX_LETTER = '(?:[בלה]-? ?)';
 const NOT_DUE = 'כל|בכל|לכל|מדי|ימי|בימי|של|על|מאז|החל|בין|אחרי|לגבי|לא|חוץ';
-/** Nouns that a weekday completes, as in "Sabbath candles", and words that start an address. */
-const NAME_START =
-  "[ובלה]{0,2}(?:ארוחת|נרות|קבלת|פלטת|שעון|מוסף|עיתון|אולפן|חלות|בגדי|כניסת|צאת|שומר|מעלית|רחוב|רח'|שדרות|כיכר)";
 const PAST_VERB = 'ש(?:[א-ת]{2,}(?:תי|נו)|היה|הייתה|היתה|היו|הגיעה?|שלחה?|קרה|נשלחה?)';
 
 export const HEBREW_GRAMMAR: DateGrammar = {
   script: /[א-ת]/,
   rules: HEBREW_RULES,
   prefix: new RegExp(
-    `(?<![א-ת])(?:ו?(?:${DEADLINE}) ?(?:[בל]?תאריך )?${PREFIX_LETTER}?|ו?[בל]תאריך (?:ה-?)?|ו?[בל]-? ?|ה-|ו)$`,
+    `(?<![א-ת])(?:(?:${DEADLINE}) ?(?:[בל]?תאריך )?${PREFIX_LETTER}?|ו?[בל]תאריך (?:ה-?)?|ו?[בל]-? ?|ה-|ו)$`,
   ),
   suffix: /^ (?:לכל המאוחר|הכי מאוחר)/,
   deadlineAffix: /עד|לפני|יאוחר|מאוחר|דדליין|יעד/,
   // The prefix מ is "from", and ה before a word is the article of "the second".
-  rejectedBefore: new RegExp(`(?:^|[ (])(?:(?:${NOT_DUE}|${NAME_START}) |ו?מה?-?|ו?ה)$`),
-  rejectedAfter: /^(?: ?%| (?:בכל|לכל|כל) (?:שבוע|חודש|שנה)| שלום| שעבר)/,
+  rejectedBefore: new RegExp(`(?:^|[ (])(?:(?:${NOT_DUE}) |ו?מה?-?|ו?ה)$`),
+  rejectedAfter: /^(?: ?%| (?:בכל|לכל|כל) (?:שבוע|חודש|שנה)| שעבר)/,
   pastBefore: new RegExp(`(?:^| )${PAST_VERB}(?: [^ ]+){0,2} [בל]?-?$`),
   subjectBefore: /(?:^| )(?:ל-?|(?:על|לגבי)(?: [^ ]+){1,3} ב?-?)$/,
 };

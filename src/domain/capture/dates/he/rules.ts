@@ -37,11 +37,11 @@ const WEEKEND = '(סוף[ -]ה?שבוע|ה?סופ"?ש)';
 
 /** Nouns that "היום", "הערב" or "השבוע" completes: "agenda", "dish of the day", a newspaper. */
 const CONSTRUCT_NOUN =
-  /(?:^| )[ובלהמ]{0,2}(?:סדר|מנת|מרק|ישראל|אור|שעות|במשך|אמצע|ארוחת|שמלת|חדשות|משמרת|מעון|פרשת|סיכום|תכנון|עובד|מבצע|תפריט|מנורת|קרם|טיפ|שאר|המשך|תחילת|סוף|לאורך|תוכנית) $/;
+  /(?:^| )[ובלהמ]{0,2}(?:סדר|מנת|ישראל|במשך|אמצע|ארוחת|שמלת|פרשת|סיכום|עובד|מנורת|שאר|המשך|תחילת|לאורך|את) $/;
 
 /** Verbs and nouns after which a bare ordinal counts: "chapter three", "second round". */
 const COUNTED_NOUN =
-  /(?:^| )[ובלהמ]{0,2}(?:פרק|סבב|חלק|שלב|תואר|ילד|מקום|צד|מפתח|סט|עותק|דור|גלגל|רבעון|סמסטר|מועד|חיסון|תשלום|ניסיון|נסיון|ראיון|מסך|רכב|כרך|שיעור|מפגש|טיפול|עמוד|חוש|עולם|גיל|סיבוב|זוג|דבר|רושם|כיתה|סוג|חדר|עם|אצל|את) $/;
+  /(?:^| )[ובלהמ]{0,2}(?:פרק|סבב|חלק|שלב|תואר|ילד|מקום|צד|מפתח|סט|עותק|דור|גלגל|רבעון|סמסטר|מועד|חיסון|תשלום|ניסיון|נסיון|ראיון|מסך|רכב|כרך|שיעור|מפגש|טיפול|עמוד|חוש|עולם|גיל|סיבוב|זוג|דבר|רושם|כיתה|סוג|ארוחת|קבלת|חדר|עם|אצל|את) $/;
 
 const FUNCTION_WORD = /^ (?:עם|אצל|את|אחרי|לפני|[בל][א-ת]{2,})/;
 
@@ -60,11 +60,11 @@ function isWeekday(context: PhraseContext): boolean {
   if (text.endsWith("'")) return isDeadline && !/[א-ת]' עד $/.test(before);
   if (isDeadline) return text !== 'שני' || endsPhrase(context);
   if (/(?:^| )ו?ב$/.test(before)) return text !== 'שני' || endsPhrase(context);
-  if (/(?:^| )ו?ל$/.test(before)) return text !== 'שני' && isComplete(context);
+  if (/(?:^| )ו?ל$/.test(before)) return !/^(?:ראשון|שני|שבת)$/.test(text) && isComplete(context);
   if (COUNTED_NOUN.test(before)) return false;
   if (isBeforeTime(context)) return true;
   if (isAtClauseStart(context))
-    return /^(?:שלישי|רביעי|חמישי|שישי)$/.test(text) || isAtClauseEnd(context);
+    return !/^(?:ראשון|שני)$/.test(text) || after.startsWith(' ל') || isAtClauseEnd(context);
   return /^(?:רביעי|חמישי)$/.test(text) && isAtClauseEnd(context);
 }
 
@@ -77,7 +77,7 @@ function isDuration(context: PhraseContext): boolean {
 
 export const HEBREW_RULES = defineRules(HEBREW_TERMS, BOUNDARIES, [
   {
-    template: `(${WEEKDAY}|${WEEKEND}) (שעברה?|האחרו(ן|נה)|הקודמ?[םת])|ראשון לציון|שישי השחור`,
+    template: `(${WEEKDAY}|${WEEKEND}) (שעברה?|האחרו(ן|נה)|הקודמ?[םת])|ראשון לציון|שישי השחור|שבת שלום`,
     resolve: resolveNoDate,
   },
   { template: '(עוד |סוף )?{relativeDay}', resolve: resolveRelativeDay, accept: isNotConstruct },
@@ -103,7 +103,7 @@ export const HEBREW_RULES = defineRules(HEBREW_TERMS, BOUNDARIES, [
   },
 
   {
-    template: `(תחילת|אמצע) שבוע|{part} ה?שבוע {weekOffset}|{part} השבוע|(במהלך )?${WEEK}`,
+    template: `(תחילת|אמצע) שבוע|(?!(?<!עד )סוף){part} (ה?שבוע {weekOffset}|השבוע)|(במהלך )?${WEEK}`,
     resolve: resolveWeek,
     accept: isNotConstruct,
   },
@@ -136,7 +136,8 @@ export const HEBREW_RULES = defineRules(HEBREW_TERMS, BOUNDARIES, [
   {
     template: `(\\d\\d?-)?{day} ([בל]-?)?(חודש )?{month}${YEAR}`,
     resolve: resolveDay,
-    accept: ({ text }) => /\d|^.+ [בל]/.test(text),
+    accept: ({ text, before }) =>
+      /\d| [בל]/.test(text) && !/(?:רחוב|רח'|שדרות|כיכר) ה?-?$/.test(before),
   },
   {
     template: '{digitDay} [בל](-?{digitMonth}|{ordinalMonth})',
@@ -145,10 +146,10 @@ export const HEBREW_RULES = defineRules(HEBREW_TERMS, BOUNDARIES, [
   },
   { template: `{day} [בל](חודש( {monthOffset})?)|${MONTH} ב-?{digitDay}`, resolve: resolveDay },
   {
-    template: '{digitDay}',
-    resolve: resolveDay,
     // "ב-10" is usually a time or a price. The article marks a day of the month.
-    accept: (context) => /(?:^| )(?:עד|לפני) ה-?$/.test(context.before) && endsPhrase(context),
+    template: '(?<=(עד|לפני) ה-?){digitDay}',
+    resolve: resolveDay,
+    accept: endsPhrase,
   },
   {
     template: `${WEEKDAY},? ה-?{digitDay}(?! [בל]?{month})`,

@@ -26,6 +26,8 @@ const WEEKDAY = '{weekday}曜日?';
 const YEAR = '(({year}年|令和{reiwaYear}年|{yearOffset})の? ?)?';
 const ANY_MONTH = `(${YEAR}{month}月|{monthOffset})`;
 const UNIT = '({dayUnit}|{monthUnit})';
+/** 中, 内 and 頭 also start words: 中村, 内科, 頭金. */
+const PART = '{part}(?!(?<=[中内頭])[一-龥])';
 /** The weekday that calendars print after a date: "(金)". */
 const WEEKDAY_NOTE = '( ?\\([日月火水木金土](曜日?)?([・,]?祝)?\\))?';
 
@@ -37,14 +39,14 @@ function isRelativeDay(context: PhraseContext): boolean {
   const { text, before, after } = context;
   if (RELATIVE_DAY_WORD.test(text + after)) return false;
   // 説明日, 日本日程 and 勉強 written in kana (べんきょう) contain a relative day by accident.
-  if (text.startsWith('明日')) return !/[説証発判声照透不]$/.test(before);
+  if (text.startsWith('明日')) return !/[説証照透]$/.test(before);
   if (text.startsWith('本日')) return !/[日基見絵資\d]$/.test(before);
   return !/^(?:きょう|あす)/.test(text) || !/[ぁ-ん]$/.test(before) || /[をはにへで]$/.test(before);
 }
 
 /** Programmes, and weekdays that describe a kind of thing: 金曜ロードショー, 日曜大工. */
 function isWeekday({ after }: PhraseContext): boolean {
-  return !/^(?:ロードショー|ドラマ|劇場|大工|学校|市(?![役民場])|版|サスペンス|どうでしょう|美術館|討論|ダイヤ|限定|定休|休み|営業|診療|から夜ふかし|のダウンタウン|のたわわ)/.test(
+  return !/^(?:会(?![議社場計食])|ロードショー|ドラマ|劇場|大工|学校|市(?![役民場])|版|サスペンス|どうでしょう|美術館|討論|ダイヤ|限定|定休|休み|営業|診療|から夜ふかし|のダウンタウン|のたわわ)/.test(
     after,
   );
 }
@@ -52,7 +54,8 @@ function isWeekday({ after }: PhraseContext): boolean {
 /** Without a month, "3日" is also three days. */
 function isDayAlone(context: PhraseContext): boolean {
   const { text, before, after, isDeadline } = context;
-  if (/[泊第約週丸残計]$|(?:あと|残り|週に|月に|最低|最大)$/.test(before)) return false;
+  if (/[泊第週丸残]$|(?<![予契解節])約$|(?:あと|残り|週に|月に|最低|最大)$/.test(before))
+    return false;
   if (
     /^に\d*[\d一二三]+(?:回|度|本|錠)|^ ?[\d一二三]+(?:回|度|本|錠|分|時間|個|万|歩|ページ)/.test(
       after,
@@ -77,7 +80,7 @@ export const JAPANESE_RULES = defineRules(JAPANESE_TERMS, BOUNDARIES, [
     template: `(この前|こないだ|この間|前回|先日|前)の?${WEEKDAY}|昨年末|先週末`,
     resolve: resolveNoDate,
   },
-  { template: '{relativeDay}', resolve: resolveRelativeDay, accept: isRelativeDay },
+  { template: `{relativeDay}${WEEKDAY_NOTE}`, resolve: resolveRelativeDay, accept: isRelativeDay },
 
   {
     template: `((次|今度|つぎ|こんど)の|この)?${WEEKDAY}`,
@@ -90,8 +93,13 @@ export const JAPANESE_RULES = defineRules(JAPANESE_TERMS, BOUNDARIES, [
   },
   { template: `{count}週間?後の${WEEKDAY}`, resolve: resolveWeekdayInWeeks },
 
-  { template: '{weekOffset}(の?{part})?(?<!末)', resolve: resolveWeek },
+  { template: `{weekOffset}(の?${PART})?(?<!末)`, resolve: resolveWeek },
   { template: '週明け', resolve: resolveWeek, defaults: { weekOffset: 1 } },
+  {
+    template: '(この|今度の|次の|{weekOffset}の?)?土日',
+    resolve: resolveWeekend,
+    accept: isSetApart,
+  },
   { template: '週内', resolve: resolveWeek },
   { template: '{weekOffset}(の週)?末|(この|今度の|次の)週末', resolve: resolveWeekend },
   {
@@ -101,7 +109,7 @@ export const JAPANESE_RULES = defineRules(JAPANESE_TERMS, BOUNDARIES, [
   },
 
   {
-    template: `({relativeDay}から|今から)?{count}${UNIT}(後|以内)|あと{count}${UNIT}で`,
+    template: `({relativeDay}から|今から)?{count}${UNIT}(後|以内)|({relativeDay}から|今から|あと){count}${UNIT}で`,
     resolve: resolveDuration,
   },
   { template: `{count}${UNIT}半(後|以内)`, resolve: resolveDurationAndHalf },
@@ -125,11 +133,14 @@ export const JAPANESE_RULES = defineRules(JAPANESE_TERMS, BOUNDARIES, [
     accept: isDayAlone,
   },
   {
-    template: `(${ANY_MONTH}の? ?)?(第{ordinal}|{lastOrdinal})${WEEKDAY}`,
+    template: `${ANY_MONTH}の? ?(第{ordinal}|{lastOrdinal})${WEEKDAY}`,
     resolve: resolveNthWeekday,
   },
+  // Without a month, 第2水曜 is a monthly schedule.
+  { template: `(第{ordinal}|{lastOrdinal})${WEEKDAY}`, resolve: resolveNoDate },
+  { template: 'ついたち', resolve: resolveDay, defaults: { day: 1 } },
   { template: `${ANY_MONTH}の?最初の${WEEKDAY}`, resolve: resolveNthWeekday },
-  { template: `${ANY_MONTH}の?月?{part}`, resolve: resolveMonthPart },
+  { template: `${ANY_MONTH}の?月?${PART}`, resolve: resolveMonthPart },
   { template: '{monthOffset}', resolve: resolveMonthPart, accept: isSetApart },
   {
     template: '月末|月内',

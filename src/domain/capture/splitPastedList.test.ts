@@ -1,0 +1,56 @@
+import { findMultilinePaste, splitPastedList } from './splitPastedList';
+
+test.each([
+  ['a clean list', 'Buy milk\nCall Ann'],
+  ['CRLF and blank lines', '\r\nBuy milk\r\n\r\n  \r\nCall Ann\r\n'],
+  ['Unicode separators', 'Buy milk\u2028\u2029Call Ann\u0085'],
+  ['Markdown bullets', '- Buy milk\n---\n  * Call Ann'],
+  ['bullets without a space', '-Buy milk\n•Call Ann'],
+  ['Markdown checkboxes', '- [ ] Buy milk\n1. [x] Call Ann'],
+  ['bullets from Notes', '\t•\tBuy milk\n\t◦\tCall Ann'],
+  ['bullets from Word', '\uf0b7\tBuy milk\no\tCall Ann'],
+  ['checkbox symbols', '☐ Buy milk\n✅ Call Ann'],
+  ['numbers', '1. Buy milk\n2) Call Ann'],
+  ['letters and brackets', 'a) Buy milk\n(2) Call Ann'],
+  ['a quoted mail', '> - Buy milk\n>\n> > Call Ann'],
+  ['a spreadsheet column', 'Buy milk\t\r\n"Call\nAnn"\t\r\n'],
+  ['spreadsheet rows', 'Buy\tmilk\nCall\tAnn'],
+  ['invisible characters', '\ufeff\u200f-\u00a0Buy\u00a0milk\u200b\n\u200b\nCall \u202aAnn\u202c'],
+  ['Japanese bullets', '・Buy milk\n■\u3000Call Ann'],
+  ['full-width numbers', '１．Buy milk\n②Call Ann'],
+])('gives the same items for %s', (_name, text) => {
+  expect(splitPastedList(text)).toEqual(['Buy milk', 'Call Ann']);
+});
+
+test('unescapes the quotes of a spreadsheet cell', () => {
+  expect(splitPastedList('"Read ""Dune"""\nCall Ann')).toEqual(['Read "Dune"', 'Call Ann']);
+});
+
+test.each([
+  '1.5 kg of flour',
+  '3/4 inch pipe',
+  '-5 degrees',
+  '"Dune"',
+  '*Really* call',
+  '#Launch plan',
+  '4月8日\u3000入学式',
+  'Call 👨‍👩‍👧',
+])('keeps "%s" whole', (item) => {
+  expect(splitPastedList(item)).toEqual([item]);
+});
+
+test('finds a paste of several lines within a draft', () => {
+  expect(findMultilinePaste('Shop: ', 'Shop: milk\neggs')).toEqual({
+    start: 6,
+    end: 6,
+    insertedText: 'milk\neggs',
+  });
+});
+
+test.each([
+  ['a typed line break', 'milk', 'milk\n'],
+  ['one line with its line break', '', 'milk\r\n'],
+  ['typing in a draft of several lines', 'milk\negg', 'milk\neggs'],
+])('finds no multi-line paste in %s', (_name, previousText, newText) => {
+  expect(findMultilinePaste(previousText, newText)).toBeNull();
+});
