@@ -28,11 +28,6 @@ const SOURCE_IMPORT_RESTRICTIONS = [
     allowTypeImports: true,
     message: 'The index adds 1.9 MB to the bundle. Import lucide-react-native/icons/<name>.',
   },
-  {
-    regex: '^chrono-node$',
-    allowTypeImports: true,
-    message: 'The index bundles every locale. Import chrono-node/en, /es or /ja.',
-  },
 ];
 
 const UI_DIRECTORIES = ['screens', 'navigation', 'components', 'hooks'];
