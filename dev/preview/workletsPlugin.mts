@@ -9,7 +9,7 @@ const CACHE_DIRECTORY = path.join(import.meta.dirname, '../../node_modules/.cach
 
 const APP_MODULES = /^(?!.*node_modules).*\.tsx?$/;
 const LIBRARY_MODULES =
-  /node_modules\/(react-native-(reanimated|worklets|gesture-handler|sortables|keyboard-controller)|@gorhom\/bottom-sheet)\/.*\.js$/;
+  /node_modules\/(react-native-(reanimated|worklets|gesture-handler|reorderable-list|keyboard-controller)|@gorhom\/bottom-sheet)\/.*\.js$/;
 
 const SYNTAX_PLUGINS: Record<string, ParserOptions['plugins']> = {
   '.js': ['jsx'],

@@ -6,7 +6,7 @@ import { buildCreatePatch, buildUpdatePatch, type Patch } from '../../sync/patch
 import { selectActiveGoals } from '../selectors/goals';
 import type { RootState } from '../store';
 
-type GoalFields = Pick<Goal, 'title' | 'note' | 'species'>;
+export type GoalFields = Pick<Goal, 'title' | 'note' | 'species'>;
 
 /** Returns the record that the server will create for these fields. */
 export function buildGoal(

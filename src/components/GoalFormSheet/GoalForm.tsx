@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { chooseSpecies } from '../../domain/garden/chooseSpecies';
+import { isGoalTextTooLong, normalizeGoalText } from '../../domain/garden/goalText';
+import { TEXT_LIMITS } from '../../domain/limits';
+import type { Goal } from '../../domain/records';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { selectActiveGoals } from '../../redux/selectors/goals';
+import { saveGoal } from '../../redux/thunks/goals';
+import { Button } from '../Button/Button';
+import { TextField } from '../TextField/TextField';
+import { SpeciesPicker } from './SpeciesPicker';
+
+export interface GoalFormProps {
+  /** The goal to edit. Without it, the form creates one. */
+  goal?: Goal;
+  /** Pre-fills the title of a new goal. */
+  initialTitle?: string;
+  onTextChange: () => void;
+  /** Receives the goal with its new values, after the write is stored in the outbox. */
+  onSaved: (goal: Goal) => void;
+}
+
+export function GoalForm({ goal, initialTitle = '', onTextChange, onSaved }: GoalFormProps) {
+  const { t } = useTranslation(['garden', 'common']);
+  const dispatch = useAppDispatch();
+  const defaultSpecies = useAppSelector((state) => chooseSpecies(selectActiveGoals(state)));
+  // Changes are computed against the goal as opened, so untouched fields keep concurrent edits.
+  const [initialGoal] = useState(goal);
+  const [title, setTitle] = useState(goal?.title ?? initialTitle);
+  const [note, setNote] = useState(goal?.note ?? '');
+  const [species, setSpecies] = useState(goal?.species ?? defaultSpecies);
+  const [isTitleMissing, setIsTitleMissing] = useState(false);
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function submitForm(submittedTitle: string) {
+    const text = normalizeGoalText(submittedTitle, note);
+    setIsTitleMissing(text.title === '');
+    if (isSaving || text.title === '' || isGoalTextTooLong(submittedTitle, note)) {
+      return;
+    }
+    setIsSaving(true);
+    const savedGoal = await dispatch(saveGoal({ ...text, species }, initialGoal));
+    if (savedGoal) {
+      onSaved(savedGoal);
+    } else {
+      setIsSaving(false);
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        label={t('form.title')}
+        placeholder={t('form.titlePlaceholder')}
+        value={title}
+        limit={TEXT_LIMITS.goalTitle}
+        error={isTitleMissing ? t('form.titleRequired') : null}
+        autoFocus={!goal}
+        returnKeyType="done"
+        submitBehavior="submit"
+        onChangeText={(text) => {
+          setTitle(text);
+          setIsTitleMissing(false);
+          onTextChange();
+        }}
+        onSubmitEditing={({ nativeEvent }) => void submitForm(nativeEvent.text)}
+      />
+      <TextField
+        label={t('form.note')}
+        placeholder={t('form.notePlaceholder')}
+        value={note}
+        limit={TEXT_LIMITS.goalNote}
+        multiline
+        onChangeText={(text) => {
+          setNote(text);
+          onTextChange();
+        }}
+      />
+      <SpeciesPicker value={species} onChange={setSpecies} />
+      <Button
+        label={t(goal ? 'common:actions.save' : 'form.create')}
+        isDisabled={isGoalTextTooLong(title, note)}
+        onPress={() => void submitForm(title)}
+      />
+    </>
+  );
+}
