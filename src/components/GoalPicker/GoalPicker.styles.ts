@@ -1,0 +1,37 @@
+import { StyleSheet } from 'react-native';
+import { RADII, SIZES, SPACING, type Theme } from '../../theme';
+
+const CELL_PADDING = SPACING.xs;
+
+export const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    picker: { gap: SPACING.sm },
+    header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+    tallHeader: { minHeight: SIZES.touchTarget },
+    label: { flex: 1, alignItems: 'flex-start' },
+    proposal: { maxWidth: '100%' },
+    grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
+    cell: { width: '25%', padding: CELL_PADDING },
+    tile: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: 2,
+      minHeight: 70,
+      paddingHorizontal: 2,
+      paddingVertical: SPACING.xs,
+      borderRadius: RADII.card,
+      borderWidth: 2,
+      borderColor: 'transparent',
+      backgroundColor: colors.surface,
+    },
+    tileInSheet: { backgroundColor: colors.background },
+    highlightedTile: { backgroundColor: colors.tint, borderColor: colors.primary },
+    newTile: {
+      gap: SPACING.xs,
+      borderStyle: 'dashed',
+      borderColor: colors.border,
+      backgroundColor: 'transparent',
+    },
+    tileLabel: { maxWidth: '100%' },
+  });

@@ -1,0 +1,153 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { choosePickerGoals } from '../../domain/clarify/pickerGoals';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectActiveGoals } from '../../redux/selectors/goals';
+import { useStyles } from '../../theme';
+import { Button } from '../Button/Button';
+import { Icon } from '../Icon/Icon';
+import { IconButton } from '../IconButton/IconButton';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+import { UserText } from '../UserText/UserText';
+import type { GoalChoice } from './goalChoice';
+import { createStyles } from './GoalPicker.styles';
+import { GoalPlant } from './GoalPlant';
+import { GoalSearchSheet } from './GoalSearchSheet';
+import { NewGoalSheet } from './NewGoalSheet';
+
+export interface GoalPickerProps {
+  /** The line above the grid. Default: "Add to a goal". */
+  label?: string;
+  /** Highlighted, and announced as a suggestion. */
+  proposedGoalId?: string | null;
+  /** Highlighted, and announced as selected. */
+  selectedGoalId?: string | null;
+  /** A control at the end of the label's row. */
+  accessory?: ReactNode;
+  isInSheet?: boolean;
+  onSelect: (choice: GoalChoice) => void;
+}
+
+const MAX_LABEL_FONT_SCALE = 1.4;
+const MIN_REGULAR_WINDOW_HEIGHT = 700;
+
+/** A grid of at most seven plants, which keep their cells while it is mounted, and "New goal". */
+export function GoalPicker({
+  label,
+  proposedGoalId,
+  selectedGoalId,
+  accessory,
+  isInSheet = false,
+  onSelect,
+}: GoalPickerProps) {
+  const { t } = useTranslation('inbox');
+  const styles = useStyles(createStyles);
+  const plantSize = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT ? 40 : 58;
+  const [openSheet, setOpenSheet] = useState<'new' | 'search' | null>(null);
+  const goals = useAppSelector(selectActiveGoals);
+  const [pinnedIds, setPinnedIds] = useState<string[]>([]);
+  const gridGoals = choosePickerGoals(goals, pinnedIds);
+  if (gridGoals.some(({ id }) => !pinnedIds.includes(id))) {
+    setPinnedIds(gridGoals.map(({ id }) => id));
+  }
+  const hasMoreGoals = goals.length > gridGoals.length;
+  const overflowProposal = goals.find(
+    (goal) => goal.id === proposedGoalId && !gridGoals.includes(goal),
+  );
+
+  function selectFromSheet(choice: GoalChoice) {
+    setOpenSheet(null);
+    onSelect(choice);
+  }
+
+  return (
+    <View style={styles.picker}>
+      <View style={[styles.header, Boolean(accessory) && styles.tallHeader]}>
+        <View style={styles.label}>
+          {overflowProposal ? (
+            <Button
+              size="small"
+              variant="tint"
+              icon="sprout"
+              label={overflowProposal.title}
+              accessibilityLabel={t('picker.proposedGoal', { goal: overflowProposal.title })}
+              onPress={() => onSelect({ goalId: overflowProposal.id })}
+              style={styles.proposal}
+            />
+          ) : (
+            <Text role="heading" variant="label" color="textMuted">
+              {label ?? t('picker.label')}
+            </Text>
+          )}
+        </View>
+        {hasMoreGoals && (
+          <IconButton
+            icon="search"
+            variant="plain"
+            label={t('picker.search')}
+            onPress={() => setOpenSheet('search')}
+          />
+        )}
+        {accessory}
+      </View>
+      <View style={styles.grid}>
+        {gridGoals.map((goal) => {
+          const isProposed = goal.id === proposedGoalId;
+          const isSelected = goal.id === selectedGoalId;
+          return (
+            <View key={goal.id} style={styles.cell}>
+              <Touchable
+                aria-label={
+                  isProposed ? t('picker.proposedGoal', { goal: goal.title }) : goal.title
+                }
+                aria-selected={isSelected}
+                onPress={() => onSelect({ goalId: goal.id })}
+                style={[
+                  styles.tile,
+                  isInSheet && styles.tileInSheet,
+                  (isProposed || isSelected) && styles.highlightedTile,
+                ]}
+              >
+                <GoalPlant goal={goal} size={plantSize} />
+                <UserText
+                  variant="tag"
+                  align="center"
+                  numberOfLines={1}
+                  maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                  style={styles.tileLabel}
+                >
+                  {goal.title}
+                </UserText>
+              </Touchable>
+            </View>
+          );
+        })}
+        <View style={styles.cell}>
+          <Touchable onPress={() => setOpenSheet('new')} style={[styles.tile, styles.newTile]}>
+            <Icon name="plus" size={24} color="primary" />
+            <Text
+              variant="tag"
+              color="primary"
+              align="center"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            >
+              {t('picker.newGoal')}
+            </Text>
+          </Touchable>
+        </View>
+      </View>
+      <NewGoalSheet
+        isOpen={openSheet === 'new'}
+        onClose={() => setOpenSheet(null)}
+        onSelect={selectFromSheet}
+      />
+      <GoalSearchSheet
+        isOpen={openSheet === 'search'}
+        onClose={() => setOpenSheet(null)}
+        onSelect={selectFromSheet}
+      />
+    </View>
+  );
+}

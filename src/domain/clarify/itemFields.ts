@@ -1,0 +1,69 @@
+import { findLinks } from '../capture/findLinks';
+import { LINE_BREAK } from '../capture/textRanges';
+import type { CaptureNames, CaptureToken, CaptureTokenKind, Urgency } from '../capture/types';
+import type { CalendarDate } from '../dates/calendarDate';
+import { getItemCapture } from '../inbox/inboxItem';
+import type { InboxItem } from '../records';
+
+type CapturedText = Pick<InboxItem, 'text' | 'tokens'>;
+
+/** An inbox item as the clarify form edits it. */
+export interface ItemFields {
+  title: string;
+  details: string;
+  dueAt: CalendarDate | null;
+  urgency: Urgency;
+  contextIds: string[];
+}
+
+export function joinLines(lines: readonly string[]): string {
+  return lines.filter((line) => line !== '').join('\n');
+}
+
+/** Returns the fields of `item`. A link that the parser removed from the title joins `details`. */
+export function readItemFields(item: CapturedText): ItemFields {
+  const { title, details, dueAt, urgency, contextIds, tokens } = getItemCapture(item);
+  const detachedLinks = tokens
+    .filter(({ kind }) => kind === 'link')
+    .map(({ start, end }) => item.text.slice(start, end))
+    .filter((link) => !title.includes(link) && !details.includes(link));
+  return {
+    title,
+    details: joinLines([...detachedLinks, details]),
+    dueAt,
+    urgency: urgency ?? 'normal',
+    contextIds,
+  };
+}
+
+/** The inverse of `readItemFields`: returns the text and tokens of `item` after an edit. */
+export function writeItemFields(
+  item: CapturedText,
+  fields: ItemFields,
+  { goals, contexts }: CaptureNames,
+): CapturedText {
+  const { goalId, links } = getItemCapture(item);
+  const tokens: CaptureToken[] = [];
+  let titleLine = fields.title.split(LINE_BREAK).join(' ').trim();
+
+  function appendToken(kind: CaptureTokenKind, value: string, tokenText: string) {
+    const start = titleLine.length + 1;
+    titleLine += ` ${tokenText}`;
+    tokens.push({ kind, value, start, end: titleLine.length });
+  }
+
+  const goal = goals.find(({ id }) => id === goalId);
+  if (fields.dueAt !== null) appendToken('date', fields.dueAt, fields.dueAt);
+  if (fields.urgency !== 'normal') appendToken('urgency', fields.urgency, `!${fields.urgency}`);
+  if (goal) appendToken('goal', goal.id, `#${goal.title}`);
+  for (const { id, name } of contexts) {
+    if (fields.contextIds.includes(id)) appendToken('context', id, `@${name}`);
+  }
+
+  const text = joinLines([titleLine, fields.details.trim()]);
+  const dismissedLinks = findLinks(item.text).filter(({ url }) => !links.includes(url));
+  const linkTokens = findLinks(text)
+    .filter(({ url }) => dismissedLinks.every((link) => link.url !== url))
+    .map(({ start, end, url }): CaptureToken => ({ kind: 'link', start, end, value: url }));
+  return { text, tokens: [...tokens, ...linkTokens] };
+}
