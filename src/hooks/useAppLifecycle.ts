@@ -9,7 +9,7 @@ import { useServices } from './useServices';
 /** Restores the session, and passes connectivity, foregrounding and incoming URLs to the store. */
 export function useAppLifecycle(): void {
   const dispatch = useAppDispatch();
-  const { network, deepLinks } = useServices();
+  const { network, deepLinks, notifications } = useServices();
 
   useEffect(
     () => network.onConnectivityChange((isOnline) => dispatch(setConnectivity(isOnline))),
@@ -33,4 +33,9 @@ export function useAppLifecycle(): void {
     void deepLinks.getInitialUrl().then((url) => url && dispatch(urlReceived(url)));
     return deepLinks.onUrl((url) => dispatch(urlReceived(url)));
   }, [dispatch, deepLinks]);
+
+  useEffect(
+    () => notifications.onPress((url) => dispatch(urlReceived(url))),
+    [dispatch, notifications],
+  );
 }

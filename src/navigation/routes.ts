@@ -1,10 +1,11 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { NextParameters } from '../domain/next/nextLink';
 
 export type TabRoutes = {
   Garden: undefined;
   Inbox: undefined;
-  Next: undefined;
+  Next: NextParameters | undefined;
   Feed: undefined;
 };
 

@@ -5,6 +5,7 @@ import type { KeychainService } from './keychain';
 import type { KeyCommandService } from './keyCommands';
 import type { LocalizationService } from './localization';
 import type { NetworkService } from './network';
+import type { NotificationService } from './notifications';
 import type { ServerConnection } from './server';
 import type { StorageService } from './storage';
 
@@ -17,6 +18,7 @@ export interface Services {
   keyCommands: KeyCommandService;
   localization: LocalizationService;
   network: NetworkService;
+  notifications: NotificationService;
   server: ServerConnection;
   storage: StorageService;
 }

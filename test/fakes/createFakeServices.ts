@@ -3,6 +3,7 @@ import type { HapticEffect } from '../../src/services/haptics';
 import type { Credentials } from '../../src/services/keychain';
 import { Emitter } from './Emitter';
 import { FakeNetwork } from './FakeNetwork';
+import { FakeNotifications } from './FakeNotifications';
 import { FakeServer } from './FakeServer';
 import { FakeStorage } from './FakeStorage';
 
@@ -16,6 +17,7 @@ export function createFakeServices() {
     keyCommands: createFakeKeyCommands(),
     localization: { getLanguageCodes: () => ['en'], getRegionCode: (): string => 'GB' },
     network: new FakeNetwork(),
+    notifications: new FakeNotifications(),
     server: new FakeServer(),
     storage: new FakeStorage(),
   };

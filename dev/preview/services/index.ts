@@ -6,6 +6,7 @@ import { createPreviewKeychain } from './keychain';
 import { createPreviewKeyCommands } from './keyCommands';
 import { createPreviewLocalization } from './localization';
 import { createPreviewNetwork } from './network';
+import { createPreviewNotifications } from './notifications';
 import { createPreviewServerConnection } from './server';
 import { createPreviewStorage } from './storage';
 
@@ -19,6 +20,7 @@ export function createPreviewServices() {
     keyCommands: createPreviewKeyCommands(),
     localization: createPreviewLocalization(),
     network,
+    notifications: createPreviewNotifications(),
     server: createPreviewServerConnection(network),
     storage: createPreviewStorage(),
   } satisfies Services;

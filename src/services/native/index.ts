@@ -6,6 +6,7 @@ import { createKeychainService } from './keychain';
 import { createKeyCommandService } from './keyCommands';
 import { createLocalizationService } from './localization';
 import { createNetworkService } from './network';
+import { createNotificationService } from './notifications';
 import { createConfiguredServerConnection } from './server';
 import { createStorageService } from './storage';
 
@@ -19,6 +20,7 @@ export function createNativeServices(): Services {
     keyCommands: createKeyCommandService(),
     localization: createLocalizationService(),
     network: createNetworkService(),
+    notifications: createNotificationService(),
     server: createConfiguredServerConnection(),
     storage: createStorageService(),
   };

@@ -2,11 +2,13 @@ import type { ComponentType } from 'react';
 import type { SectionProps } from '../PanelSection';
 import { DeepLinkSection } from './DeepLinkSection';
 import { DeviceSection } from './DeviceSection';
+import { NotificationSection } from './NotificationSection';
 import { TestLoginSection } from './TestLoginSection';
 
 export const PANEL_SECTIONS: ComponentType<SectionProps>[] = [
   // In display order.
   TestLoginSection,
   DeviceSection,
+  NotificationSection,
   DeepLinkSection,
 ];
