@@ -3,13 +3,19 @@ body:has(.system-bars) > [style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
 
-/* Blending keeps the bars legible on light and dark screens. */
 .system-bars > * {
   position: fixed;
   z-index: 10000;
   color: white;
-  mix-blend-mode: difference;
   pointer-events: none;
+}
+
+.invert > * {
+  mix-blend-mode: difference;
+}
+
+.desaturate > * {
+  mix-blend-mode: saturation;
 }
 
 /* Generated content is invisible to the end-to-end tests' text locators. */

@@ -1,9 +1,8 @@
 import './SystemBars.css';
 
-/** Draws a phone's status bar and home indicator. Its style sheet sets the safe-area insets. */
-export function SystemBars() {
+function BarLayer({ className }: { className: string }) {
   return (
-    <div className="system-bars" dir="ltr" aria-hidden>
+    <div className={`system-bars ${className}`} dir="ltr" aria-hidden>
       <span className="system-bars-clock" />
       <svg className="system-bars-icons" width="56" height="13" fill="currentColor">
         <rect x="0" y="8" width="3" height="4" rx="1" />
@@ -16,5 +15,18 @@ export function SystemBars() {
       </svg>
       <span className="system-bars-home-indicator" />
     </div>
+  );
+}
+
+/**
+ * Draws a phone's status bar and home indicator. Its style sheet sets the safe-area insets.
+ * react-native-web ignores `barStyle`, so the bars invert whatever is behind them, in grayscale.
+ */
+export function SystemBars() {
+  return (
+    <>
+      <BarLayer className="invert" />
+      <BarLayer className="desaturate" />
+    </>
   );
 }

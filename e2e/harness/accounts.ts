@@ -22,7 +22,7 @@ export interface AccountOptions {
 
 /** Returns an address that no other test uses. */
 export function createEmailAddress(): string {
-  return `user-${randomUUID().slice(0, 8)}@example.com`;
+  return `user${randomUUID().slice(0, 8)}@example.com`;
 }
 
 /** Opens a new session through the real code flow. `email` may be a seeded test login. */
