@@ -6,7 +6,7 @@ const VARIANTS: Record<string, Partial<PlaywrightTestOptions & TestOptions>> = {
   light: {},
   dark: { colorScheme: 'dark' },
   hebrew: { language: 'he' },
-  narrow: { viewport: { width: 320, height: 640 } },
+  narrow: { viewport: { width: 320, height: 693 } },
   spanish: { language: 'es' },
   japanese: { language: 'ja' },
 };

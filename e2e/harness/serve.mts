@@ -45,7 +45,8 @@ await startPreview();
 await dropDatabase();
 console.log(`Serving the end-to-end preview at ${PREVIEW_URL}`);
 
-const api = spawn('npm', ['run', '--silent', 'dev'], {
+// Through `npm run`, a shell would swallow the signals below.
+const api = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
   cwd: 'server',
   env: apiEnvironment,
   stdio: ['ignore', 'inherit', 'inherit'],
