@@ -41,7 +41,7 @@ const app = await createApp(config, {
   corsOrigins: [LOOPBACK_ORIGIN_PATTERN, ...config.CORS_ORIGINS],
   logger: new ConsoleLogger({ logLevels: [config.LOG_LEVEL] }),
 });
-await seedOnce(config.DATABASE_URL, () => seedDatabase(app));
+await seedOnce(config.DATABASE_URL, () => seedDatabase(app, clock));
 app.enableShutdownHooks();
 await app.listen(config.PORT, config.HOST);
 

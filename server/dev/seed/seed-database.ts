@@ -1,17 +1,36 @@
 import type { INestApplicationContext } from '@nestjs/common';
 import { UsersService } from '../../src/users/users.service.js';
+import type { AdjustableClock } from '../adjustable-clock.js';
+import { AccountSeeder } from './account-seeder.js';
+import { EMPTY_ACCOUNT, KENJI, LUCIA, MAYA, NOA } from './accounts/index.js';
+import type { AccountSeed } from './seed-types.js';
+import { addSharingSteps } from './sharing.js';
+import { Timeline } from './timeline.js';
 
-export const TEST_LOGINS = [
-  { email: 'new@example.com', displayName: 'Sam', locale: 'en' },
-  { email: 'maya@example.com', displayName: 'Maya', locale: 'en' },
-  { email: 'noa@example.com', displayName: 'Noa', locale: 'he' },
-  { email: 'kenji@example.com', displayName: 'Kenji', locale: 'ja' },
-  { email: 'lucia@example.com', displayName: 'Lucía', locale: 'es' },
-] as const;
+export const TEST_LOGINS = [EMPTY_ACCOUNT, MAYA, NOA, KENJI, LUCIA];
 
-export async function seedDatabase(app: INestApplicationContext): Promise<void> {
+/** Writes six weeks of history up to now, through the real services. `app` must use `clock`. */
+export async function seedDatabase(
+  app: INestApplicationContext,
+  clock: AdjustableClock,
+): Promise<void> {
+  const timeline = new Timeline();
   const users = app.get(UsersService);
-  for (const { email, displayName, locale } of TEST_LOGINS) {
-    await users.updateUser({ userId: await users.registerUser(email, locale) }, { displayName });
-  }
+  const addAccount = async (account: AccountSeed) => {
+    const actor = { userId: await users.registerUser(account.email, account.locale) };
+    await users.updateUser(actor, { displayName: account.displayName });
+    const seeder = new AccountSeeder(app, timeline, actor, account);
+    seeder.addSteps();
+    return seeder;
+  };
+
+  await addAccount(EMPTY_ACCOUNT);
+  const teammates = {
+    maya: await addAccount(MAYA),
+    noa: await addAccount(NOA),
+    kenji: await addAccount(KENJI),
+    lucia: await addAccount(LUCIA),
+  };
+  addSharingSteps(app, timeline, teammates);
+  await timeline.runSteps(clock);
 }
