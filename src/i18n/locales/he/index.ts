@@ -1,3 +1,4 @@
+export { default as capture } from './capture.json';
 export { default as common } from './common.json';
 export { default as conversation } from './conversation.json';
 export { default as errors } from './errors.json';

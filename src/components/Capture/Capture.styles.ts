@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+import { FONTS, RADII, SIZES, SPACING, type Theme } from '../../theme';
+
+export const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    fill: { flex: 1, minWidth: 0 },
+
+    titleScroll: { flexGrow: 0, maxHeight: 148 },
+    // The highlights line up with the input only while both have exactly these metrics.
+    sheetTitle: { fontFamily: FONTS.medium, fontSize: 19, lineHeight: 26, paddingVertical: 9 },
+    inlineTitle: { paddingVertical: 13.5 },
+    highlights: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'none' },
+
+    panel: { gap: SPACING.sm },
+    row: { flexDirection: 'row', alignItems: 'center', minHeight: SIZES.touchTarget },
+    detailsButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: SIZES.touchTarget },
+    detailsInput: { minHeight: 64, maxHeight: 128, paddingVertical: 10, paddingHorizontal: SPACING.md, borderRadius: RADII.small, backgroundColor: colors.surfaceMuted },
+    completions: { alignItems: 'center', gap: SPACING.sm, minHeight: SIZES.touchTarget },
+    completionChip: { maxWidth: 280 },
+    footer: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
+    chips: { flex: 1, minWidth: 0, paddingVertical: 3 },
+    markers: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
+    markerButton: { backgroundColor: colors.surfaceMuted },
+
+    question: { gap: SPACING.md, paddingTop: SPACING.xs },
+    answers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+    answer: { flexGrow: 1 },
+
+    field: { paddingHorizontal: 18, borderWidth: 1, borderColor: colors.border, borderRadius: SIZES.button / 2, backgroundColor: colors.surface },
+    focusedField: { borderColor: colors.primary },
+    expandedField: { paddingBottom: SPACING.md },
+    titleRow: { flexDirection: 'row', gap: 10 },
+    fieldIcon: { height: SIZES.button - 2, justifyContent: 'center' },
+
+    keyBuffer: { position: 'absolute', top: 0, width: 1, height: 1, opacity: 0 },
+  });

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import type { Completion } from '../../domain/capture/completion';
+import { useAppStore } from '../../hooks/useAppStore';
+import { buildContext, buildCreateContextMutation } from '../../redux/mutations/contexts';
+import { buildCreateGoalMutation, buildGoal } from '../../redux/mutations/goals';
+import { enqueueMutations } from '../../redux/thunks/outbox';
+import { useStyles } from '../../theme';
+import { Chip } from '../Chip/Chip';
+import { createStyles } from './Capture.styles';
+import { TOKEN_ICONS } from './tokenIcons';
+
+const MAX_MATCH_COUNT = 12;
+
+interface CompletionsProps {
+  completion: Completion;
+  onSelect: (name: string) => void;
+}
+
+/** The names that complete the `#`, `@` or `!` at the cursor, and the offer to create a new one. */
+export function Completions({ completion: { kind, matches, newName }, onSelect }: CompletionsProps) {
+  const { t } = useTranslation('capture');
+  const styles = useStyles(createStyles);
+  const store = useAppStore();
+
+  function createRecord(name: string) {
+    const mutation =
+      kind === 'goal'
+        ? buildCreateGoalMutation(buildGoal(store.getState(), { title: name }))
+        : buildCreateContextMutation(buildContext({ name }));
+    void store.dispatch(enqueueMutations([mutation]));
+    onSelect(name);
+  }
+
+  return (
+    <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.completions}>
+      {matches.slice(0, MAX_MATCH_COUNT).map(({ value, name }) => (
+        <Chip key={value} icon={TOKEN_ICONS[kind]} label={name} onPress={() => onSelect(name)} style={styles.completionChip} />
+      ))}
+      {newName !== null && kind !== 'urgency' && (
+        <Chip icon="plus" label={t(`create.${kind}`, { name: newName })} onPress={() => createRecord(newName)} style={styles.completionChip} />
+      )}
+    </ScrollView>
+  );
+}

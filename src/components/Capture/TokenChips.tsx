@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
+import type { CaptureToken } from '../../domain/capture/types';
+import { isUrgency } from '../../domain/capture/urgencyWords';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useFormatters } from '../../i18n';
+import { selectCaptureNames } from '../../redux/selectors/capture';
+import { useStyles } from '../../theme';
+import { Chip } from '../Chip/Chip';
+import { WrapRow } from '../WrapRow/WrapRow';
+import { createStyles } from './Capture.styles';
+import { getTokenTone } from './getTokenTone';
+import { TOKEN_ICONS } from './tokenIcons';
+import { useAnnouncement } from './useAnnouncement';
+import type { CaptureEditor } from './useCaptureEditor';
+
+/** The recognised parts of the draft. A cross makes a part plain text; a link opens on tap. */
+export function TokenChips({ editor }: { editor: CaptureEditor }) {
+  const { t } = useTranslation(['capture', 'common']);
+  const styles = useStyles(createStyles);
+  const { formatDate, formatList } = useFormatters();
+  const { goals, contexts } = useAppSelector((state) => selectCaptureNames(state, null));
+
+  function getLabel({ kind, value }: CaptureToken): string {
+    switch (kind) {
+      case 'date':
+        return formatDate(value);
+      case 'goal':
+        return goals.find(({ id }) => id === value)?.title ?? '';
+      case 'context':
+        return contexts.find(({ id }) => id === value)?.name ?? '';
+      case 'urgency':
+        return isUrgency(value) ? t(`common:urgency.${value}`) : '';
+      case 'link':
+        return value.replace(/^https?:\/\/(?:www\.)?([^/?#]*).*/, '$1');
+    }
+  }
+
+  useAnnouncement(t('recognized', { parts: formatList(editor.tokens.map(getLabel)) }));
+
+  return (
+    <WrapRow gap={8} style={styles.chips}>
+      {editor.tokens.map((token) => (
+        <Chip
+          key={token.start}
+          icon={TOKEN_ICONS[token.kind]}
+          tone={getTokenTone(token)}
+          label={getLabel(token)}
+          onPress={token.kind === 'link' ? () => void Linking.openURL(token.value) : undefined}
+          onDismiss={() => editor.dismissToken(token)}
+        />
+      ))}
+    </WrapRow>
+  );
+}

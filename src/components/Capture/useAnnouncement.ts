@@ -1,0 +1,11 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Reads `message` to a screen reader whenever it changes, after the echo of the typed key. */
+export function useAnnouncement(message: string | null): void {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+    }
+  }, [message]);
+}

@@ -1,0 +1,111 @@
+import { useMemo, useRef, useState } from 'react';
+import type { TextInputSelectionChangeEvent } from 'react-native';
+import { applyCompletion, getCompletion } from '../../domain/capture/completion';
+import { parseCapture } from '../../domain/capture/parseCapture';
+import { findTextEdit } from '../../domain/capture/textEdits';
+import type { TextRange } from '../../domain/capture/types';
+import { dismissRange, editDraft, editTitle, getDraftStatus, joinDraft, mergeList } from '../../domain/captureDraft/captureDraft';
+import { insertMarker, isWorthOffering } from '../../domain/captureDraft/markerInput';
+import type { MarkerKind } from '../../domain/capture/markers';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useLocalValue } from '../../hooks/useLocalValue';
+import { useServices } from '../../hooks/useServices';
+import { useToday } from '../../hooks/useToday';
+import { useLanguage } from '../../i18n';
+import { getCaptureDraft } from '../../redux/captureDrafts';
+import { selectCaptureNames } from '../../redux/selectors/capture';
+import type { TextInputRef } from '../TextInput/TextInput';
+import { useSubmitCapture } from './useSubmitCapture';
+
+export type CaptureEditor = ReturnType<typeof useCaptureEditor>;
+
+/** The state and actions of one capture editor: for the goal `goalId`, or for the Inbox. */
+export function useCaptureEditor(goalId: string | null, onAdded?: (itemCount: number) => void) {
+  const { haptics, localization } = useServices();
+  const language = useLanguage();
+  const referenceDate = useToday();
+  const names = useAppSelector((state) => selectCaptureNames(state, goalId));
+  const [draft, setDraft] = useLocalValue(getCaptureDraft(goalId));
+  const { submitItem, submitList } = useSubmitCapture(goalId, onAdded);
+  const titleRef = useRef<TextInputRef>(null);
+  const [cursorIndex, setCursorIndex] = useState(draft.text.length);
+  // The selection is controlled only from a programmatic edit until the field's next event.
+  const [selection, setSelection] = useState<TextRange>();
+  const [isDetailsOpen, setIsDetailsOpen] = useState(false);
+
+  const status = useMemo(() => getDraftStatus(draft), [draft]);
+  const isList = status === 'list' || status === 'tooManyLines';
+  const tokens = useMemo(() => {
+    const { dismissedRanges } = draft;
+    const regionCode = localization.getRegionCode();
+    const options = { ...names, referenceDate, regionCode, dismissedRanges };
+    return isList ? [] : parseCapture(joinDraft(draft), options).tokens;
+  }, [draft, isList, localization, names, referenceDate]);
+
+  const candidate = isList ? null : getCompletion(draft.text, cursorIndex, { ...names, language });
+  const completion = candidate && isWorthOffering(candidate, tokens, goalId === null) ? candidate : null;
+
+  function replaceTitle(edit: { text: string; cursorIndex: number }) {
+    setDraft(editDraft(draft, { text: edit.text }));
+    setCursorIndex(edit.cursorIndex);
+    setSelection({ start: edit.cursorIndex, end: edit.cursorIndex });
+    haptics.playEffect('selection');
+    titleRef.current?.focus();
+  }
+
+  /** Focuses the title first, so that the keyboard stays open when the details field goes. */
+  function startNextItem() {
+    titleRef.current?.focus();
+    setIsDetailsOpen(false);
+    setSelection(undefined);
+  }
+
+  return {
+    goalId,
+    draft,
+    status,
+    isList,
+    tokens,
+    completion,
+    titleRef,
+    selection,
+    isDetailsOpen,
+    hasDetails: isDetailsOpen || draft.details !== '',
+    changeTitle(text: string) {
+      const { start, insertedText } = findTextEdit(draft.text, text);
+      setDraft(editTitle(draft, text));
+      setCursorIndex(start + insertedText.length);
+      setSelection(undefined);
+    },
+    changeSelection({ nativeEvent }: TextInputSelectionChangeEvent) {
+      setCursorIndex(nativeEvent.selection.end);
+      setSelection(undefined);
+    },
+    changeDetails: (details: string) => setDraft(editDraft(draft, { details })),
+    openDetails: () => setIsDetailsOpen(true),
+    insertMarker: (kind: MarkerKind) => replaceTitle(insertMarker(draft.text, cursorIndex, kind)),
+    completeName(name: string) {
+      if (completion) {
+        replaceTitle(applyCompletion(draft.text, completion, name));
+      }
+    },
+    dismissToken(token: TextRange) {
+      setDraft(dismissRange(draft, token));
+      haptics.playEffect('selection');
+      titleRef.current?.focus();
+    },
+    mergeList() {
+      setDraft(mergeList(draft));
+      titleRef.current?.focus();
+    },
+    submitItem(title?: string) {
+      if (submitItem(title)) {
+        startNextItem();
+      }
+    },
+    submitList() {
+      submitList();
+      startNextItem();
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import type { Completion } from '../capture/completion';
+import type { MarkerKind } from '../capture/markers';
+import type { CaptureToken } from '../capture/types';
+
+const SIGNS: Record<MarkerKind, string> = { goal: '#', context: '@', urgency: '!' };
+
+/** Inserts the sign of `kind` as the start of a new word, and returns the cursor after it. */
+export function insertMarker(
+  text: string,
+  cursorIndex: number,
+  kind: MarkerKind,
+): { text: string; cursorIndex: number } {
+  // A sign that still has no name is replaced, so that changing one's mind leaves nothing behind.
+  const prefix = text.slice(0, cursorIndex).replace(/(^|\s)[#@!]$/, '$1');
+  const suffix = text.slice(cursorIndex);
+  const head = prefix + (/\S$/.test(prefix) ? ' ' : '') + SIGNS[kind];
+  return { text: head + (/^\S/.test(suffix) ? ' ' : '') + suffix, cursorIndex: head.length };
+}
+
+/** A completion adds nothing once its only match is already recognised. */
+export function isWorthOffering(
+  completion: Completion,
+  tokens: readonly CaptureToken[],
+  canNameGoal: boolean,
+): boolean {
+  if (completion.kind === 'goal' && !canNameGoal) {
+    return false;
+  }
+  const recognizedValue = tokens.find(({ end }) => end === completion.end)?.value;
+  return completion.newName !== null || completion.matches.some(({ value }) => value !== recognizedValue);
+}
