@@ -24,6 +24,12 @@ textarea {
   outline: none;
 }
 
+/* A phone's multi-line input grows with its text, and paints over the views before it. */
+textarea {
+  field-sizing: content;
+  position: relative;
+}
+
 /* Under display: none, FlashList measures every row as 0 px and mounts all of them. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

@@ -1,4 +1,5 @@
-import { BackHandler, TextInput } from 'react-native';
+import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
+import { emulateInitialCursor, emulateSubmitBehavior } from './emulateTextInput';
 
 /** Adds the React Native APIs that the app's libraries call and react-native-web lacks. */
 export function installPolyfills(): void {
@@ -6,4 +7,8 @@ export function installPolyfills(): void {
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
   // A browser has no hardware back button, and react-native-web logs an error for each listener.
   BackHandler.addEventListener = () => ({ remove: () => undefined });
+  emulateSubmitBehavior();
+  emulateInitialCursor();
+  // The capture editor queues its announcements. A browser has no such API.
+  AccessibilityInfo.announceForAccessibilityWithOptions = () => undefined;
 }

@@ -1,3 +1,4 @@
+import { CaptureSheet } from '../components/Capture/CaptureSheet';
 import { SyncSheet } from '../components/Sync/SyncSheet';
 import { useSyncToasts } from '../components/Sync/useSyncToasts';
 import { RootNavigator } from './RootNavigator';
@@ -8,6 +9,7 @@ export function SignedInApp() {
   return (
     <>
       <RootNavigator />
+      <CaptureSheet />
       <SyncSheet />
       <SignedInEffects />
     </>

@@ -9,7 +9,11 @@ const schema = v.object({
 });
 
 /** Shared by the capture sheet and the Inbox's quick-add field. */
-export const inboxDraft = defineLocalValue({ name: 'captureDraft', schema, defaultValue: EMPTY_DRAFT });
+export const inboxDraft = defineLocalValue({
+  name: 'captureDraft',
+  schema,
+  defaultValue: EMPTY_DRAFT,
+});
 
 const taskDrafts = defineLocalCollection({ name: 'taskDraft', schema, defaultValue: EMPTY_DRAFT });
 

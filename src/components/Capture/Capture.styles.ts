@@ -13,8 +13,21 @@ export const createStyles = ({ colors }: Theme) =>
 
     panel: { gap: SPACING.sm },
     row: { flexDirection: 'row', alignItems: 'center', minHeight: SIZES.touchTarget },
-    detailsButton: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 10, minHeight: SIZES.touchTarget },
-    detailsInput: { minHeight: 64, maxHeight: 128, paddingVertical: 10, paddingHorizontal: SPACING.md, borderRadius: RADII.small, backgroundColor: colors.surfaceMuted },
+    detailsButton: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: 10,
+      minHeight: SIZES.touchTarget,
+    },
+    detailsInput: {
+      minHeight: 64,
+      maxHeight: 128,
+      paddingVertical: 10,
+      paddingHorizontal: SPACING.md,
+      borderRadius: RADII.small,
+      backgroundColor: colors.surfaceMuted,
+    },
     completions: { alignItems: 'center', gap: SPACING.sm, minHeight: SIZES.touchTarget },
     completionChip: { maxWidth: 280 },
     footer: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
@@ -26,7 +39,13 @@ export const createStyles = ({ colors }: Theme) =>
     answers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
     answer: { flexGrow: 1 },
 
-    field: { paddingHorizontal: 18, borderWidth: 1, borderColor: colors.border, borderRadius: SIZES.button / 2, backgroundColor: colors.surface },
+    field: {
+      paddingHorizontal: 18,
+      borderWidth: 1,
+      borderColor: colors.border,
+      borderRadius: SIZES.button / 2,
+      backgroundColor: colors.surface,
+    },
     focusedField: { borderColor: colors.primary },
     expandedField: { paddingBottom: SPACING.md },
     titleRow: { flexDirection: 'row', gap: 10 },

@@ -50,14 +50,26 @@ export function CapturePanel({ editor }: { editor: CaptureEditor }) {
         <View style={styles.row}>
           <Touchable feedback="dim" onPress={editor.openDetails} style={styles.detailsButton}>
             <Icon name="text-align-start" size={20} color="textMuted" />
-            <Text color="textMuted" style={styles.fill}>{t('addDetails')}</Text>
+            <Text color="textMuted" style={styles.fill}>
+              {t('addDetails')}
+            </Text>
           </Touchable>
         </View>
       )}
       <LengthCounter text={joinDraft(draft)} limit={TEXT_LIMITS.inboxItemText} />
       <View style={styles.footer}>
-        {editor.tokens.length > 0 ? <TokenChips editor={editor} /> : <MarkerButtons editor={editor} />}
-        <IconButton icon="arrow-up" variant="primary" label={t('common:actions.save')} isDisabled={editor.status !== 'ready'} onPress={() => editor.submitItem()} />
+        {editor.tokens.length > 0 ? (
+          <TokenChips editor={editor} />
+        ) : (
+          <MarkerButtons editor={editor} />
+        )}
+        <IconButton
+          icon="arrow-up"
+          variant="primary"
+          label={t('common:actions.save')}
+          isDisabled={editor.status !== 'ready'}
+          onPress={() => editor.submitItem()}
+        />
       </View>
     </View>
   );
@@ -69,9 +81,18 @@ function MarkerButtons({ editor }: { editor: CaptureEditor }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.markers}>
-      {MARKERS.filter(({ kind }) => kind !== 'goal' || editor.goalId === null).map(({ kind, icon }) => (
-        <IconButton key={kind} icon={icon} variant="plain" label={t(`markers.${kind}`)} onPress={() => editor.insertMarker(kind)} style={styles.markerButton} />
-      ))}
+      {MARKERS.filter(({ kind }) => kind !== 'goal' || editor.goalId === null).map(
+        ({ kind, icon }) => (
+          <IconButton
+            key={kind}
+            icon={icon}
+            variant="plain"
+            label={t(`markers.${kind}`)}
+            onPress={() => editor.insertMarker(kind)}
+            style={styles.markerButton}
+          />
+        ),
+      )}
     </View>
   );
 }

@@ -30,7 +30,11 @@ function OpenCaptureSheet() {
       isOpen
       onClose={closeSheet}
       title={t('title')}
-      headerAccessory={addedCount > 0 && <Tag icon="check" tone="tint" label={t('addedCount', { count: addedCount })} />}
+      headerAccessory={
+        addedCount > 0 && (
+          <Tag icon="check" tone="tint" label={t('addedCount', { count: addedCount })} />
+        )
+      }
     >
       <SheetEditor onAdded={(itemCount) => setAddedCount((count) => count + itemCount)} />
     </Sheet>

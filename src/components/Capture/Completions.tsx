@@ -18,7 +18,10 @@ interface CompletionsProps {
 }
 
 /** The names that complete the `#`, `@` or `!` at the cursor, and the offer to create a new one. */
-export function Completions({ completion: { kind, matches, newName }, onSelect }: CompletionsProps) {
+export function Completions({
+  completion: { kind, matches, newName },
+  onSelect,
+}: CompletionsProps) {
   const { t } = useTranslation('capture');
   const styles = useStyles(createStyles);
   const store = useAppStore();
@@ -33,12 +36,28 @@ export function Completions({ completion: { kind, matches, newName }, onSelect }
   }
 
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false} contentContainerStyle={styles.completions}>
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.completions}
+    >
       {matches.slice(0, MAX_MATCH_COUNT).map(({ value, name }) => (
-        <Chip key={value} icon={TOKEN_ICONS[kind]} label={name} onPress={() => onSelect(name)} style={styles.completionChip} />
+        <Chip
+          key={value}
+          icon={TOKEN_ICONS[kind]}
+          label={name}
+          onPress={() => onSelect(name)}
+          style={styles.completionChip}
+        />
       ))}
       {newName !== null && kind !== 'urgency' && (
-        <Chip icon="plus" label={t(`create.${kind}`, { name: newName })} onPress={() => createRecord(newName)} style={styles.completionChip} />
+        <Chip
+          icon="plus"
+          label={t(`create.${kind}`, { name: newName })}
+          onPress={() => createRecord(newName)}
+          style={styles.completionChip}
+        />
       )}
     </ScrollView>
   );

@@ -26,7 +26,14 @@ export function Highlights({ text, tokens, style }: HighlightsProps) {
   }
   return (
     <View aria-hidden style={styles.highlights}>
-      <UserText text={text} variant="bodyLarge" color="surface" align="natural" textBreakStrategy="simple" style={style}>
+      <UserText
+        text={text}
+        variant="bodyLarge"
+        color="surface"
+        align="natural"
+        textBreakStrategy="simple"
+        style={style}
+      >
         {titleTokens.map((token, index) => {
           const color = colors[TONES[getTokenTone(token)].background];
           return (

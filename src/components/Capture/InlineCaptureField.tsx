@@ -20,7 +20,14 @@ export function InlineCaptureField({ editor, label, onFocus, style }: InlineCapt
   const [isFocused, setIsFocused] = useState(false);
   const isExpanded = editor.status !== 'blank' || editor.hasDetails;
   return (
-    <View style={[styles.field, isFocused && styles.focusedField, isExpanded && styles.expandedField, style]}>
+    <View
+      style={[
+        styles.field,
+        isFocused && styles.focusedField,
+        isExpanded && styles.expandedField,
+        style,
+      ]}
+    >
       <View style={styles.titleRow}>
         <View style={styles.fieldIcon}>
           <Icon name="plus" size={20} color={isFocused ? 'primary' : 'textMuted'} />

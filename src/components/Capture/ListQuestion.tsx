@@ -30,10 +30,26 @@ export function ListQuestion({ editor }: { editor: CaptureEditor }) {
   return (
     <View style={styles.question}>
       <Text color="textMuted">{message}</Text>
-      {tooLongItem && <LengthCounter text={joinDraft(tooLongItem)} limit={TEXT_LIMITS.inboxItemText} />}
+      {tooLongItem && (
+        <LengthCounter text={joinDraft(tooLongItem)} limit={TEXT_LIMITS.inboxItemText} />
+      )}
       <View style={styles.answers}>
-        <Button variant="secondary" size="medium" icon="text-align-start" label={t('list.keepTogether')} onPress={editor.mergeList} style={styles.answer} />
-        <Button size="medium" icon="list" label={t('list.split', { total: items.length })} isDisabled={tooLongItem !== undefined} onPress={editor.submitList} style={styles.answer} />
+        <Button
+          variant="secondary"
+          size="medium"
+          icon="text-align-start"
+          label={t('list.keepTogether')}
+          onPress={editor.mergeList}
+          style={styles.answer}
+        />
+        <Button
+          size="medium"
+          icon="list"
+          label={t('list.split', { total: items.length })}
+          isDisabled={tooLongItem !== undefined}
+          onPress={editor.submitList}
+          style={styles.answer}
+        />
       </View>
     </View>
   );

@@ -4,7 +4,14 @@ import { applyCompletion, getCompletion } from '../../domain/capture/completion'
 import { parseCapture } from '../../domain/capture/parseCapture';
 import { findTextEdit } from '../../domain/capture/textEdits';
 import type { TextRange } from '../../domain/capture/types';
-import { dismissRange, editDraft, editTitle, getDraftStatus, joinDraft, mergeList } from '../../domain/captureDraft/captureDraft';
+import {
+  dismissRange,
+  editDraft,
+  editTitle,
+  getDraftStatus,
+  joinDraft,
+  mergeList,
+} from '../../domain/captureDraft/captureDraft';
 import { insertMarker, isWorthOffering } from '../../domain/captureDraft/markerInput';
 import type { MarkerKind } from '../../domain/capture/markers';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -43,7 +50,8 @@ export function useCaptureEditor(goalId: string | null, onAdded?: (itemCount: nu
   }, [draft, isList, localization, names, referenceDate]);
 
   const candidate = isList ? null : getCompletion(draft.text, cursorIndex, { ...names, language });
-  const completion = candidate && isWorthOffering(candidate, tokens, goalId === null) ? candidate : null;
+  const completion =
+    candidate && isWorthOffering(candidate, tokens, goalId === null) ? candidate : null;
 
   function replaceTitle(edit: { text: string; cursorIndex: number }) {
     setDraft(editDraft(draft, { text: edit.text }));

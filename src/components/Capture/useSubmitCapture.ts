@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { editTitle, getDraftStatus, splitList, type CaptureDraft } from '../../domain/captureDraft/captureDraft';
+import {
+  editTitle,
+  getDraftStatus,
+  splitList,
+  type CaptureDraft,
+} from '../../domain/captureDraft/captureDraft';
 import { useAppStore } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { getCaptureDraft } from '../../redux/captureDrafts';
@@ -20,7 +25,9 @@ export function useSubmitCapture(goalId: string | null, onAdded?: (itemCount: nu
     const count = drafts.length;
     if (await store.dispatch(goalId ? captureToGoal(goalId, drafts) : captureToInbox(drafts))) {
       haptics.playEffect('impact');
-      AccessibilityInfo.announceForAccessibility(t(goalId ? 'addedTasks' : 'addedToInbox', { count }));
+      AccessibilityInfo.announceForAccessibility(
+        t(goalId ? 'addedTasks' : 'addedToInbox', { count }),
+      );
       onAdded?.(count);
     }
   }

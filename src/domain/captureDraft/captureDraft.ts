@@ -72,7 +72,9 @@ export function mergeList(draft: CaptureDraft): CaptureDraft {
 /** Returns one draft for each item of a pasted list. The first keeps the details. */
 export function splitList(draft: CaptureDraft): CaptureDraft[] {
   return splitPastedList(draft.text).map((text, index) =>
-    index === 0 ? editDraft(mergeList(draft), { text, details: draft.details }) : { ...EMPTY_DRAFT, text },
+    index === 0
+      ? editDraft(mergeList(draft), { text, details: draft.details })
+      : { ...EMPTY_DRAFT, text },
   );
 }
 

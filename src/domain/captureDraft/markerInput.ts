@@ -27,5 +27,7 @@ export function isWorthOffering(
     return false;
   }
   const recognizedValue = tokens.find(({ end }) => end === completion.end)?.value;
-  return completion.newName !== null || completion.matches.some(({ value }) => value !== recognizedValue);
+  return (
+    completion.newName !== null || completion.matches.some(({ value }) => value !== recognizedValue)
+  );
 }

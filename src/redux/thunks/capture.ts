@@ -40,10 +40,26 @@ export function captureToGoal(goalId: string, drafts: CaptureDraft[]): AppThunk<
   return (dispatch, getState) => {
     const options = dispatch(getCaptureOptions(goalId, new Date()));
     const mutations = drafts.flatMap((draft) => {
-      const { title, details, dueAt, urgency, contextIds } = parseCapture(joinDraft(draft), { ...options, dismissedRanges: draft.dismissedRanges });
-      const task = buildTask(getState(), { title, goalId, dueAt, urgency: urgency ?? 'normal', contextIds });
-      const comment = buildComment(getState(), { taskId: task.id, body: details, visibility: 'private' });
-      return [buildCreateTaskMutation(task), ...(details ? [buildCreateCommentMutation(task, comment)] : [])];
+      const { title, details, dueAt, urgency, contextIds } = parseCapture(joinDraft(draft), {
+        ...options,
+        dismissedRanges: draft.dismissedRanges,
+      });
+      const task = buildTask(getState(), {
+        title,
+        goalId,
+        dueAt,
+        urgency: urgency ?? 'normal',
+        contextIds,
+      });
+      const comment = buildComment(getState(), {
+        taskId: task.id,
+        body: details,
+        visibility: 'private',
+      });
+      return [
+        buildCreateTaskMutation(task),
+        ...(details ? [buildCreateCommentMutation(task, comment)] : []),
+      ];
     });
     return dispatch(submitDraft(getCaptureDraft(goalId), mutations));
   };
