@@ -1,6 +1,37 @@
 import { parseDueDate } from '../../../test/captureOptions';
-import sampleCases from '../../../test/cases/capture-dates.json';
+import tuningSet from '../../../test/cases/capture-dates-tuning.json';
+import validationSet from '../../../test/cases/capture-dates-validation.json';
+import sampleSet from '../../../test/cases/capture-dates.json';
+import { LANGUAGES } from '../languages';
 
-test.each(sampleCases.cases)('$id: $text', ({ text, regionCode, expectedDueAt, expectedTitle }) => {
+type DateCase = (typeof sampleSet.cases)[number];
+
+function measureAccuracy(cases: DateCase[]): number {
+  const correctCases = cases.filter(
+    ({ text, regionCode, expectedDueAt }) => parseDueDate(text, regionCode)[0] === expectedDueAt,
+  );
+  return correctCases.length / cases.length;
+}
+
+test.each(sampleSet.cases)('$id: $text', ({ text, regionCode, expectedDueAt, expectedTitle }) => {
   expect(parseDueDate(text, regionCode)).toEqual([expectedDueAt, expectedTitle]);
+});
+
+describe.each([
+  ['tuning', tuningSet.cases],
+  ['validation', validationSet.cases],
+])('the %s set', (_name, cases) => {
+  test('has the expected date in at least 92% of phrases', () => {
+    expect(measureAccuracy(cases)).toBeGreaterThanOrEqual(0.92);
+  });
+
+  test.each(LANGUAGES)('has the expected date in at least 85%% of %s phrases', (language) => {
+    const languageCases = cases.filter(({ locale }) => locale === language);
+    expect(measureAccuracy(languageCases)).toBeGreaterThanOrEqual(0.85);
+  });
+
+  test('has a false date in under 5% of traps', () => {
+    const traps = cases.filter(({ expectedDueAt }) => expectedDueAt === null);
+    expect(1 - measureAccuracy(traps)).toBeLessThan(0.05);
+  });
 });

@@ -40,11 +40,14 @@ const UNIT_AFTER = new RegExp(
   "^(?:''|[ -]?(?:" +
     'in(?= ?$|\\.)|inch(?:es)?|ft|foot|feet|mm|cm|m|km|miles?|kg|kilos?|g|lbs?|pounds?|oz|ounces?|' +
     'l|lit(?:er|re|ro)s?|ml|gal|gallons?|cups?|tsp|tbsp|teaspoons?|tablespoons?|dozen|hours?|hrs?|' +
-    'days?|price|off|full|done|size|scale|length|sleeves?|stars?|time|of|' +
-    'de|pulgadas?|tazas?|cucharad(?:it)?as?|docenas?|horas?|metros?|libras?|estrellas|partes|' +
+    'size|scale|length|sleeves?|stars?|' +
+    'pulgadas?|tazas?|cucharad(?:it)?as?|docenas?|horas?|metros?|libras?|estrellas|partes|' +
     'כוס|כוסות|כפית|כף|קילו|ק"ג|ליטר|מטר|מטרים|ס"מ|מ"מ|ק"מ|צול|אינץ|שעה|שעות|אחוז|ש"ח|שח|שקל|שקלים|מיליון|אלף|חדרים|כוכבים' +
     ')(?![a-zא-ת])| ?(?:[₪€%]|カップ|インチ|サイズ|スケール)|[個本枚量点](?![一-龥])|程度|ずつ|カット|ページ|拍子|に(?:切|減|カット|縮))',
 );
+
+/** A word after which a small fraction is a share of something. */
+const SHARE_AFTER = /^ (?:of|off|days?|time|price|full|done|del?)\b/;
 
 function isUnlabeled({ before, after }: PhraseContext): boolean {
   return !LABEL_BEFORE.test(before) && !UNIT_AFTER.test(after);
@@ -58,8 +61,9 @@ function isSlashDate(context: PhraseContext): boolean {
   if (before === '' && JAPANESE_CHARACTER.test(after)) return true;
   const hasDateAffix = isDeadline || (hasAffix && !/\b(?:to|for|the|para) $/.test(before));
   if (FRACTION_OR_NAME.test(text)) return hasDateAffix;
-  if (TOOL_SIZE.test(text)) return hasDateAffix || isAtClauseEnd(context);
-  return true;
+  if (TOOL_SIZE.test(text))
+    return hasDateAffix || isAtClauseEnd(context) || /^ (?:at|with|en|con) /.test(after);
+  return !(/^\d\/(?:\d|10)$/.test(text) && SHARE_AFTER.test(after));
 }
 
 /** "15.4" is a date in Hebrew. In the other languages it is nearly always a decimal. */

@@ -10,7 +10,7 @@ const DETERMINER = '(?<!(?:vitamin|plan|option|type|part) )a|my|our|your|their|a
 const PAST_VERB =
   '\\w+[^e]ed|did|had|went|came|sent|paid|bought|got|met|said|told|gave|took|made|wrote|left|' +
   'lost|spoke|broke|saw|found';
-const PAST_CLAUSE = `(?:i|we|he|she|they|you|it|that|who|what) (?:\\w+ )?(?:${PAST_VERB})|was|were`;
+const PAST_CLAUSE = `(?:i|we|he|she|they|you|who|what) (?:\\w+ )?(?:${PAST_VERB})|was|were`;
 
 export const ENGLISH_GRAMMAR: DateGrammar = {
   script: /[a-z]/,

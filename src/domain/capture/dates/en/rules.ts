@@ -1,11 +1,5 @@
 import { defineRules } from '../defineRules';
 import {
-  isAtClauseStart,
-  isBeforeCapitalizedWord,
-  isBeforeTime,
-  isComplete,
-} from '../phraseContext';
-import {
   resolveDay,
   resolveMonthPart,
   resolveNextDayOnWeekday,
@@ -24,7 +18,15 @@ import {
   resolveWorkingDays,
 } from '../resolveRelativeDates';
 import { PERIOD_PART } from '../types';
-import type { PhraseContext } from '../types';
+import {
+  endsPhrase,
+  isDayAlone,
+  isDayAndMonth,
+  isMonthAndDay,
+  isNotName,
+  isNotTitle,
+  isWeekday,
+} from './disambiguation';
 import { RELATIVE_DAY_PREFIX } from './prefixes';
 import { ENGLISH_TERMS } from './terms';
 
@@ -36,84 +38,6 @@ const YEAR = '(,? (of )?{year}| (of )?{yearOffset} year)?';
 const ANY_MONTH = `({month}${YEAR}|(the )?{monthOffset} month|(the )?month)`;
 const IN = '(in|within|after)( about| around| exactly| the next)?';
 const TIME_SUFFIX = "('s? time|' time| time| from now)?";
-
-/** A word after which a number cannot be counting or ranking a noun. */
-const FUNCTION_WORD =
-  /^ (?:at|to|for|with|and|or|so|if|re|about|before|after|by|in|on|from|then|please|pls|because|when|i|we)\b/;
-
-const RANKED_NOUN =
-  /^ (?:floor|street|st|avenue|ave|page|line|hole|tee|green|grade|anniversary|birthday|edition|century|try|attempt|day|week|item|slide|row|chapter|episode|amendment)/;
-
-function endsPhrase(context: PhraseContext): boolean {
-  return isComplete(context) || FUNCTION_WORD.test(context.after);
-}
-
-/** Rejects names and titles: "Sunday Times", "The Today Show". */
-function isNotName(context: PhraseContext): boolean {
-  const isCapitalized = /^[A-Z]/.test(context.sourceText);
-  const isIntroduced = context.hasAffix && !/\bthe $/.test(context.before);
-  return (
-    !isCapitalized || !isBeforeCapitalizedWord(context) || isIntroduced || isAtClauseStart(context)
-  );
-}
-
-function isWeekday(context: PhraseContext): boolean {
-  const { text, sourceText, before, hasAffix } = context;
-  if (!/^(?:sun|mon|wed|sat)\.?$/.test(text)) return isNotName(context);
-  if (isBeforeTime(context)) return true;
-  if (
-    sourceText === 'SAT' ||
-    /\b(?:the|a|some|of|in|get|to|i|we|he|she|they|morning|full|direct|more|no) $/.test(before)
-  )
-    return false;
-  if (isComplete(context)) return true;
-  // "Sun" starts too many compound nouns to list, and "sat" only a few.
-  if (text === 'sun') return hasAffix && endsPhrase(context);
-  const isCompound = /^ (?:nav|phone|prep|test|exam|scores?|practice|tutor|photos)/.test(
-    context.after,
-  );
-  return (hasAffix || isAtClauseStart(context)) && !isCompound;
-}
-
-/** A bare number before a plural counts it: "give Jan 20 dollars", "10 May flowers". */
-function isCount({ text, after, hasAffix }: PhraseContext): boolean {
-  return (
-    !hasAffix &&
-    !/\d(?:st|nd|rd|th)|\d{4}/.test(text) &&
-    /^ [a-z]{2,}[^su\W]s\b|^ people/.test(after)
-  );
-}
-
-function isMonthAndDay(context: PhraseContext): boolean {
-  // "May" and "march" are verbs, and a number word often starts a noun phrase.
-  if (/\b(?:i|we|you|they|he|she) $/.test(context.before)) return false;
-  if (context.hasAffix || endsPhrase(context) || isAtClauseStart(context)) return true;
-  return /\d/.test(context.text) && !isCount(context);
-}
-
-function isDayAndMonth(context: PhraseContext): boolean {
-  const { text, after } = context;
-  if (/(?:4th|fourth) of july$/.test(text)) return endsPhrase(context);
-  if (/\d may$/.test(text) && /^ (?:be|not|have|need|take)\b/.test(after)) return false;
-  return isAtClauseStart(context) || !isCount(context);
-}
-
-/** "The 3rd" is a date only if it ranks no noun, and "the third" only after a preposition too. */
-function isDayAlone(context: PhraseContext): boolean {
-  const { text, before, after, hasAffix, isDeadline, fields } = context;
-  const isIntroduced = isDeadline || /\bon $/.test(before);
-  if (!/\d/.test(text)) return isIntroduced && text.startsWith('the') && endsPhrase(context);
-  if (!text.startsWith('the'))
-    return isDeadline ? endsPhrase(context) : hasAffix && isBeforeTime(context);
-  if (!isIntroduced) return isComplete(context);
-  if (endsPhrase(context)) return true;
-  return ((fields.day ?? 0) > 5 || before === 'on ') && !RANKED_NOUN.test(after);
-}
-
-/** Rejects titles such as "Around the World in 80 Days". */
-function isNotTitle(context: PhraseContext): boolean {
-  return isAtClauseStart(context) || !/\bDays?\b/.test(context.sourceText);
-}
 
 /** Holidays, titles and kinds of thing that contain a weekday or a relative day. */
 const NAMES = [

@@ -97,8 +97,8 @@ export const ENGLISH_TERMS = {
   monthOffset: defineTerm('monthOffset', OFFSETS),
   yearOffset: defineTerm('yearOffset', OFFSETS),
   part: defineTerm('part', {
-    'start of|beginning of|early|early in|first day of': PERIOD_PART.start,
+    'start of|beginning of|early|early in|first day of|first week of': PERIOD_PART.start,
     'middle of|mid': PERIOD_PART.middle,
-    'end of|late|last day of': PERIOD_PART.end,
+    'end of|late|last day of|last week of': PERIOD_PART.end,
   }),
 };

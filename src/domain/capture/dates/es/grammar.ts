@@ -4,7 +4,7 @@ import { SPANISH_RULES } from './rules';
 const DEADLINE =
   'antes del?|(?:para antes del?)|hasta|a mas tardar|como (?:muy tarde|maximo|tarde)|no mas tarde del?|vence|(?:fecha )?limite:?|plazo:?|para';
 const NOT_DUE =
-  'cada|todos los|los|las|del?|desde|sobre|entre|hace|un|una|ese|aquel|mi|menos|excepto|salvo|no';
+  'cada|todos los|los|las|del?|desde|sobre|entre|hace|un|una|ese|aquel|mi|su|nuestro|menos|excepto|salvo|no';
 const PAST_VERB =
   '[a-z]{2,}(?:aron|ieron)|fue|fui|hice|hizo|dijo|dije|tuve|tuvo|hubo|vino|llego|compre|pedi|recibi|hable|mande|mando|envio|presto|preste';
 

@@ -1,11 +1,5 @@
 import { defineRules } from '../defineRules';
 import {
-  isAtClauseStart,
-  isBeforeCapitalizedWord,
-  isBeforeTime,
-  isComplete,
-} from '../phraseContext';
-import {
   resolveDay,
   resolveMonthPart,
   resolveNthWeekday,
@@ -23,7 +17,7 @@ import {
   resolveWorkingDays,
 } from '../resolveRelativeDates';
 import { PERIOD_PART } from '../types';
-import type { PhraseContext } from '../types';
+import { endsPhrase, isDayAlone, isDayAndMonth, isRelativeDay, isWeekday } from './disambiguation';
 import { SPANISH_TERMS } from './terms';
 
 const BOUNDARIES = ['\\b(?<!\\d[/.:])', '(?![a-z\\d]|[/:.]\\d)'] as const;
@@ -36,54 +30,6 @@ const ANY_MONTH = `((mes de )?{month}${YEAR}|${MONTH}|mes)`;
 const IN = '(en|dentro de|de aqui a|en un plazo de|en los proximos|en las proximas)( unos| unas)?';
 const NEXT = '(proximo|prox\\.?|siguiente)';
 const WEEKEND = '(fin de semana|finde)';
-
-/** A word after which a number cannot be counting or ranking a noun. */
-const FUNCTION_WORD =
-  /^ (?:a|al|con|en|para|por|y|o|sin|antes|que|hay|tengo|[a-z]+[aei]r(?:l[eoa]s?|me|se)?)\b/;
-
-function endsPhrase(context: PhraseContext): boolean {
-  return isComplete(context) || FUNCTION_WORD.test(context.after);
-}
-
-/** After an article or an adjective "mañana" is the morning, and capitalised it starts a title. */
-function isRelativeDay(context: PhraseContext): boolean {
-  const { text, sourceText, before } = context;
-  if (/^[A-Z][^A-Z]/.test(sourceText) && !isAtClauseStart(context) && !endsPhrase(context))
-    return false;
-  return text !== 'manana' || !/\b(?:la|una|media|cada|toda|esa|otra|misma|el) $/.test(before);
-}
-
-/** Streets and institutions are named after dates, "set" and "ago" are English, "mar" is the sea. */
-function isDayAndMonth({ text, before, hasAffix }: PhraseContext): boolean {
-  if (hasAffix) return true;
-  if (/\b(?:calle|avenida|avda?|av|plaza|paseo|hospital|metro|colonia)\.? $/.test(before))
-    return false;
-  return !/^\w+ (?:set|ago)$|^[a-z]+ (?:de )?mar$|may$/.test(text);
-}
-
-function isWeekday(context: PhraseContext): boolean {
-  const { text, sourceText, before, hasAffix } = context;
-  if (/^(?:mar|dom)\.?$/.test(text))
-    return isBeforeTime(context) && !/\b(?:a|al|con) $/.test(before);
-  if (text.length <= 4) return hasAffix || isComplete(context) || isAtClauseStart(context);
-  if (/\bel (?:dia )?$/.test(before)) return true;
-  // Domingo is also a given name, and weekdays are not capitalised within a sentence.
-  if (text === 'domingo' && /\b(?:a|con) $/.test(before)) return false;
-  const isName = /^[A-Z][^A-Z]/.test(sourceText) && !isAtClauseStart(context);
-  return (
-    !isName || (text !== 'domingo' && !isBeforeCapitalizedWord(context)) || isBeforeTime(context)
-  );
-}
-
-/** "El 15" is a date only if no noun follows and no noun such as "autobús" precedes. */
-function isDayAlone(context: PhraseContext): boolean {
-  const { text, before, isDeadline } = context;
-  if (!endsPhrase(context) || !/\b(?:el|al|antes del) $/.test(before)) return false;
-  if (isDeadline || text.startsWith('dia')) return true;
-  return (
-    /\d/.test(text) && !/\b(?:al|(?:en|con|por|es|coger|tomar|marcar|pulsar) el) $/.test(before)
-  );
-}
 
 export const SPANISH_RULES = defineRules(SPANISH_TERMS, BOUNDARIES, [
   {

@@ -1,5 +1,5 @@
 import { defineRules } from '../defineRules';
-import { isAtClauseEnd, isAtClauseStart, isBeforeTime, isComplete } from '../phraseContext';
+import { isAtClauseStart } from '../phraseContext';
 import {
   resolveDay,
   resolveMonthPart,
@@ -17,7 +17,7 @@ import {
   resolveWeekend,
   resolveWorkingDays,
 } from '../resolveRelativeDates';
-import type { PhraseContext } from '../types';
+import { endsPhrase, isDayAndMonth, isDuration, isNotConstruct, isWeekday } from './disambiguation';
 import { HEBREW_TERMS } from './terms';
 
 // A phrase starts a word or follows the one-letter words that are written as prefixes.
@@ -35,46 +35,6 @@ const ANY_MONTH = `((חודש )?{month}${YEAR}|${MONTH}|חודש)`;
 const IN = '(בעוד|עוד|תוך|בתוך)( כ-?)?';
 const WEEKEND = '(סוף[ -]ה?שבוע|ה?סופ"?ש)';
 
-/** Nouns that "היום", "הערב" or "השבוע" completes: "agenda", "dish of the day", a newspaper. */
-const CONSTRUCT_NOUN =
-  /(?:^| )[ובלהמ]{0,2}(?:סדר|מנת|ישראל|במשך|אמצע|ארוחת|שמלת|פרשת|סיכום|עובד|מנורת|שאר|המשך|תחילת|לאורך|את) $/;
-
-/** Verbs and nouns after which a bare ordinal counts: "chapter three", "second round". */
-const COUNTED_NOUN =
-  /(?:^| )[ובלהמ]{0,2}(?:פרק|סבב|חלק|שלב|תואר|ילד|מקום|צד|מפתח|סט|עותק|דור|גלגל|רבעון|סמסטר|מועד|חיסון|תשלום|ניסיון|נסיון|ראיון|מסך|רכב|כרך|שיעור|מפגש|טיפול|עמוד|חוש|עולם|גיל|סיבוב|זוג|דבר|רושם|כיתה|סוג|ארוחת|קבלת|חדר|עם|אצל|את) $/;
-
-const FUNCTION_WORD = /^ (?:עם|אצל|את|אחרי|לפני|[בל][א-ת]{2,})/;
-
-function endsPhrase(context: PhraseContext): boolean {
-  return isComplete(context) || FUNCTION_WORD.test(context.after);
-}
-
-function isNotConstruct({ text, before }: PhraseContext): boolean {
-  return !text.startsWith('ה') || !CONSTRUCT_NOUN.test(before);
-}
-
-/** Without "יום", a weekday is also an ordinal, and שני is a name and the number two. */
-function isWeekday(context: PhraseContext): boolean {
-  const { text, before, after, isDeadline } = context;
-  if (text.startsWith('יום')) return !/^ (?:של|ללימודים|בעבודה|בגן)/.test(after);
-  if (text.endsWith("'")) return isDeadline && !/[א-ת]' עד $/.test(before);
-  if (isDeadline) return text !== 'שני' || endsPhrase(context);
-  if (/(?:^| )ו?ב$/.test(before)) return text !== 'שני' || endsPhrase(context);
-  if (/(?:^| )ו?ל$/.test(before)) return !/^(?:ראשון|שני|שבת)$/.test(text) && isComplete(context);
-  if (COUNTED_NOUN.test(before)) return false;
-  if (isBeforeTime(context)) return true;
-  if (isAtClauseStart(context))
-    return !/^(?:ראשון|שני)$/.test(text) || after.startsWith(' ל') || isAtClauseEnd(context);
-  return /^(?:רביעי|חמישי)$/.test(text) && isAtClauseEnd(context);
-}
-
-/** "עוד שבוע" is also "one more week", as in "ask for one more week of leave". */
-function isDuration(context: PhraseContext): boolean {
-  if (!context.text.startsWith('עוד')) return true;
-  const isRequest = /(?:לבקש|להוסיף|להאריך|לקחת|צריך|נשאר|נשארו) $/.test(context.before);
-  return !isRequest && !/^ (?:של|חופש)/.test(context.after);
-}
-
 export const HEBREW_RULES = defineRules(HEBREW_TERMS, BOUNDARIES, [
   {
     template: `(${WEEKDAY}|${WEEKEND}) (שעברה?|האחרו(ן|נה)|הקודמ?[םת])|ראשון לציון|שישי השחור|שבת שלום`,
@@ -85,6 +45,7 @@ export const HEBREW_RULES = defineRules(HEBREW_TERMS, BOUNDARIES, [
   { template: WEEKDAY, resolve: resolveWeekday, accept: isWeekday },
   { template: `${WEEKDAY} (הבאה?|הקרובה?)`, resolve: resolveWeekday },
   { template: `${WEEKDAY} (הזה|הזאת|הזו)`, resolve: resolveWeekday, defaults: { dayOffset: 0 } },
+  { template: '(?<=ב)ערב שבת', resolve: resolveWeekday, defaults: { weekday: 5, dayOffset: 0 } },
   {
     template: 'מוצ"?ש( הקרוב| הבא)?|מוצאי שבת',
     resolve: resolveWeekday,
@@ -136,8 +97,7 @@ export const HEBREW_RULES = defineRules(HEBREW_TERMS, BOUNDARIES, [
   {
     template: `(\\d\\d?-)?{day} ([בל]-?)?(חודש )?{month}${YEAR}`,
     resolve: resolveDay,
-    accept: ({ text, before }) =>
-      /\d| [בל]/.test(text) && !/(?:רחוב|רח'|שדרות|כיכר) ה?-?$/.test(before),
+    accept: isDayAndMonth,
   },
   {
     template: '{digitDay} [בל](-?{digitMonth}|{ordinalMonth})',

@@ -80,6 +80,6 @@ export const HEBREW_TERMS = {
   part: defineTerm('part', {
     'תחילת|תחלת': PERIOD_PART.start,
     אמצע: PERIOD_PART.middle,
-    סוף: PERIOD_PART.end,
+    'סוף|יום האחרון של': PERIOD_PART.end,
   }),
 };

@@ -1,5 +1,4 @@
 import { defineRules } from '../defineRules';
-import { isAtClauseStart, isBeforeTime, isComplete } from '../phraseContext';
 import { resolveDay, resolveMonthPart, resolveNthWeekday } from '../resolveCalendarDates';
 import {
   resolveDuration,
@@ -13,7 +12,7 @@ import {
   resolveWorkingDays,
 } from '../resolveRelativeDates';
 import { PERIOD_PART } from '../types';
-import type { PhraseContext } from '../types';
+import { isDayAlone, isMonthPeriod, isRelativeDay, isSetApart, isWeekday } from './disambiguation';
 import { JAPANESE_TERMS } from './terms';
 
 // Japanese has no word boundaries, but a phrase cannot start within a number.
@@ -30,50 +29,6 @@ const UNIT = '({dayUnit}|{monthUnit})';
 const PART = '{part}(?!(?<=[中内頭])[一-龥])';
 /** The weekday that calendars print after a date: "(金)". */
 const WEEKDAY_NOTE = '( ?\\([日月火水木金土](曜日?)?([・,]?祝)?\\))?';
-
-/** Words and names that start with a relative day. */
-const RELATIVE_DAY_WORD =
-  /^(?:明日(?:葉|香|花|美|菜|奈)|今日(?:子|日)|きょう(?:だい|み|と(?!り|ど)|し(?:つ|ゅ)|か[いし]|りょく|よう|そう|つう)|あす(?:か(?!ら)|なろ|み|ぱら)|あしたば)/;
-
-function isRelativeDay(context: PhraseContext): boolean {
-  const { text, before, after } = context;
-  if (RELATIVE_DAY_WORD.test(text + after)) return false;
-  // 説明日, 日本日程 and 勉強 written in kana (べんきょう) contain a relative day by accident.
-  if (text.startsWith('明日')) return !/[説証照透]$/.test(before);
-  if (text.startsWith('本日')) return !/[日基見絵資\d]$/.test(before);
-  return !/^(?:きょう|あす)/.test(text) || !/[ぁ-ん]$/.test(before) || /[をはにへで]$/.test(before);
-}
-
-/** Programmes, and weekdays that describe a kind of thing: 金曜ロードショー, 日曜大工. */
-function isWeekday({ after }: PhraseContext): boolean {
-  return !/^(?:会(?![議社場計食])|ロードショー|ドラマ|劇場|大工|学校|市(?![役民場])|版|サスペンス|どうでしょう|美術館|討論|ダイヤ|限定|定休|休み|営業|診療|から夜ふかし|のダウンタウン|のたわわ)/.test(
-    after,
-  );
-}
-
-/** Without a month, "3日" is also three days. */
-function isDayAlone(context: PhraseContext): boolean {
-  const { text, before, after, isDeadline } = context;
-  if (/[泊第週丸残]$|(?<![予契解節])約$|(?:あと|残り|週に|月に|最低|最大)$/.test(before))
-    return false;
-  if (
-    /^に\d*[\d一二三]+(?:回|度|本|錠)|^ ?[\d一二三]+(?:回|度|本|錠|分|時間|個|万|歩|ページ)/.test(
-      after,
-    )
-  )
-    return false;
-  if (isDeadline || text.includes('(') || isBeforeTime(context)) return true;
-  if (/^(?:に|は)/.test(after)) return true;
-  return (
-    !/^[1一]日$/.test(text) &&
-    (isComplete(context) || (isAtClauseStart(context) && after.startsWith(' ')))
-  );
-}
-
-/** A period is a due date only with a particle or set apart: 週末起業 and 年末調整 are nouns. */
-function isSetApart(context: PhraseContext): boolean {
-  return context.hasAffix || isComplete(context) || context.after.startsWith(' ');
-}
 
 export const JAPANESE_RULES = defineRules(JAPANESE_TERMS, BOUNDARIES, [
   {
@@ -141,12 +96,12 @@ export const JAPANESE_RULES = defineRules(JAPANESE_TERMS, BOUNDARIES, [
   { template: 'ついたち', resolve: resolveDay, defaults: { day: 1 } },
   { template: `${ANY_MONTH}の?最初の${WEEKDAY}`, resolve: resolveNthWeekday },
   { template: `${ANY_MONTH}の?月?${PART}`, resolve: resolveMonthPart },
-  { template: '{monthOffset}', resolve: resolveMonthPart, accept: isSetApart },
+  { template: '{monthOffset}', resolve: resolveMonthPart, accept: isMonthPeriod },
   {
     template: '月末|月内',
     resolve: resolveMonthPart,
     defaults: { part: PERIOD_PART.end },
-    accept: isSetApart,
+    accept: isMonthPeriod,
   },
   { template: '月初め?', resolve: resolveMonthPart, accept: isSetApart },
   {

@@ -1,0 +1,55 @@
+import {
+  isAtClauseStart,
+  isBeforeCapitalizedWord,
+  isBeforeTime,
+  isComplete,
+} from '../phraseContext';
+import type { PhraseContext } from '../types';
+
+/** A word after which a number cannot be counting or ranking a noun. */
+const FUNCTION_WORD =
+  /^ (?:a|al|con|en|para|por|y|o|sin|antes|que|hay|tengo|[a-z]+[aei]r(?:l[eoa]s?|me|se)?)\b/;
+
+export function endsPhrase(context: PhraseContext): boolean {
+  return isComplete(context) || FUNCTION_WORD.test(context.after);
+}
+
+/** After an article or an adjective "mañana" is the morning, and capitalised it starts a title. */
+export function isRelativeDay(context: PhraseContext): boolean {
+  const { text, sourceText, before } = context;
+  if (/^[A-Z][^A-Z]/.test(sourceText) && !isAtClauseStart(context) && !endsPhrase(context))
+    return false;
+  return text !== 'manana' || !/\b(?:la|una|media|cada|toda|esa|otra|misma|el) $/.test(before);
+}
+
+/** Streets and institutions are named after dates, "set" and "ago" are English, "mar" is the sea. */
+export function isDayAndMonth({ text, before, hasAffix }: PhraseContext): boolean {
+  if (hasAffix) return true;
+  if (/\b(?:calle|avenida|avda?|av|plaza|paseo|hospital|metro|colonia)\.? $/.test(before))
+    return false;
+  return !/^\w+ (?:set|ago)$|^[a-z]+ (?:de )?mar$|may$/.test(text);
+}
+
+export function isWeekday(context: PhraseContext): boolean {
+  const { text, sourceText, before, hasAffix } = context;
+  if (/^(?:mar|dom)\.?$/.test(text))
+    return isBeforeTime(context) && !/\b(?:a|al|con) $/.test(before);
+  if (text.length <= 4) return hasAffix || isComplete(context) || isAtClauseStart(context);
+  if (/\bel (?:dia )?$/.test(before)) return true;
+  // Domingo is also a given name, and weekdays are not capitalised within a sentence.
+  if (text === 'domingo' && /\b(?:a|con) $/.test(before)) return false;
+  const isName = /^[A-Z][^A-Z]/.test(sourceText) && !isAtClauseStart(context);
+  return (
+    !isName || (text !== 'domingo' && !isBeforeCapitalizedWord(context)) || isBeforeTime(context)
+  );
+}
+
+/** "El 15" is a date only if no noun follows and no noun such as "autobús" precedes. */
+export function isDayAlone(context: PhraseContext): boolean {
+  const { text, before, isDeadline } = context;
+  if (!endsPhrase(context) || !/\b(?:el|al|antes del) $/.test(before)) return false;
+  if (isDeadline || text.startsWith('dia')) return true;
+  return (
+    /\d/.test(text) && !/\b(?:al|(?:en|con|por|es|coger|tomar|marcar|pulsar) el) $/.test(before)
+  );
+}
