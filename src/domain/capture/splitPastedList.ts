@@ -10,13 +10,14 @@ const INVISIBLE_CHARACTERS =
   /[\u00ad\u061c\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff\ufffc]/g;
 const EDGE_JOINERS = /^[\u200c\u200d]|[\u200c\u200d]$/g;
 // A spreadsheet quotes a cell that holds a line break, a tab or a quote, and doubles its quotes.
-const QUOTED_CELL = /(?<=^|[\t\n\r])"((?:[^"]|"")*)"(?=$|[\t\n\r])/g;
+const QUOTED_CELL = /(?<=^|[\t\n\r])"([^"]*(?:""[^"]*)*)"(?=$|[\t\n\r])/g;
 const MAIL_QUOTE = /^(?:[>＞] ?)+/;
 const BULLET =
   /^(?:[-*+–—−－＊](?: |$)|[-*–－＊](?=[^\d\s*–－＊.-])(?![^*]*\*)|[•◦‣⁃∙·▪▫■□●○◯◎◆◇▶▸►➢➤→・･※★☆\uf0a7\uf0b7]\ufe0f?)/;
 const WORD_PROCESSOR_BULLET = /^\s*[o§]\t/;
 const NUMBER =
-  /^(?:[\d０-９]{1,3}(?:[.)] |[.)．](?![\d０-９])|[）、])|(?:\d{1,2}\.){2,3} |[(（][\d０-９]{1,3}[)）]|[①-⑳]|\d\ufe0f?\u20e3|[a-zא-י][.)] )/;
+  /^(?:[\d０-９]{1,3}(?:[.)] |[.)．](?![\d０-９])|[）、])|(?:\d{1,2}\.){2,3} |[(（][\d０-９]{1,3}[)）]|[①-⑳]|\d\ufe0f?\u20e3)/;
+const LETTER = /^(?:[a-zA-Z]|[א-י]'?)[.)] /;
 const CHECKBOX = /^(?:\[[ xX✓]?\](?!\()|［ ?］|[☐☑☒✓✔✅⬜◻]\ufe0f?)/;
 const HORIZONTAL_RULE = /^[-*_=—─ ]*$/;
 
@@ -40,12 +41,17 @@ function cleanLine(line: string): string {
 
 /** Splits pasted `text` into one item a line, without list markers and blank lines. */
 export function splitPastedList(text: string): string[] {
-  return text
+  const items = text
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(QUOTED_CELL, unquoteCell)
     .split(LINE_BREAK)
     .map(cleanLine)
     .filter((item) => !isBlank(item) && !HORIZONTAL_RULE.test(item));
+  // One line that starts with a letter and a full stop is an abbreviation: "v. important".
+  const isLetteredList = [/^[aא]/i, /^[bב]/i].every((letter) =>
+    items.some((item) => letter.test(item) && LETTER.test(item)),
+  );
+  return isLetteredList ? items.map((item) => item.replace(LETTER, '')) : items;
 }
 
 /** Returns the edit from `previousText` to `newText` if it inserts more than one item. */

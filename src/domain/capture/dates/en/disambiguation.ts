@@ -69,7 +69,7 @@ export function isDayAndMonth(context: PhraseContext): boolean {
 
 /** "The 3rd" is a date only if it ranks no noun, and "the third" only after a preposition too. */
 export function isDayAlone(context: PhraseContext): boolean {
-  const { text, before, after, hasAffix, isDeadline, fields } = context;
+  const { text, before, after, isDeadline, fields } = context;
   const isIntroduced = isDeadline || /\bon $/.test(before);
   if (!/\d/.test(text)) return isIntroduced && text.startsWith('the') && endsPhrase(context);
   if (!text.startsWith('the'))
