@@ -2,8 +2,7 @@
  * Runs the preview and the API on a temporary database until SIGINT or SIGTERM. It serves a build
  * of the preview or, with `--watch`, runs Vite's development server.
  */
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
+import concurrently from 'concurrently';
 import pg from 'pg';
 import { build, createServer, preview, type InlineConfig } from 'vite';
 import { requireServerPackages } from '../../scripts/requireServerPackages.mts';
@@ -45,16 +44,12 @@ await startPreview();
 await dropDatabase();
 console.log(`Serving the end-to-end preview at ${PREVIEW_URL}`);
 
-// Through `npm run`, a shell would swallow the signals below.
-const api = spawn(process.execPath, ['--import', 'tsx', 'dev/main.ts'], {
-  cwd: 'server',
-  env: apiEnvironment,
-  stdio: ['ignore', 'inherit', 'inherit'],
-});
-for (const signal of ['SIGINT', 'SIGTERM'] as const) {
-  process.on(signal, () => api.kill(signal));
-}
-
-const [exitCode] = await once(api, 'exit');
+// concurrently forwards SIGINT and SIGTERM to the whole process tree, which npm's shell does not.
+const { result } = concurrently(
+  [{ command: 'npm run --silent dev', cwd: 'server', env: apiEnvironment }],
+  { raw: true },
+);
+// The API has already printed its own error.
+await result.catch(() => (process.exitCode = 1));
 await dropDatabase();
-process.exit(exitCode);
+process.exit();
