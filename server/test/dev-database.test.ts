@@ -62,7 +62,9 @@ describe('preparing the development database', () => {
     let seedCount = 0;
     for (let startCount = 0; startCount < 2; startCount++) {
       await prepareDatabase(databaseUrl);
-      await seedOnce(databaseUrl, async () => void seedCount++);
+      await seedOnce(databaseUrl, async () => {
+        seedCount++;
+      });
     }
 
     expect(seedCount).toBe(1);

@@ -1,9 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import { lockOwnedRow } from '../access/ownership.js';
+import { lockTasks } from '../access/task-access.js';
 import type { Actor } from '../auth/actor.js';
 import { assertVersion } from '../common/api-error.js';
-import { goals } from '../database/schema/index.js';
+import { goals, tasks } from '../database/schema/index.js';
 import { WriteService } from '../sync/write.service.js';
 import { setGoalTasksArchived } from '../tasks/task-status.js';
 import type { GoalUpdate, NewGoal } from './goals.schemas.js';
@@ -19,6 +20,8 @@ export class GoalsService {
 
   updateGoal(actor: Actor, id: string, { version, ...changes }: GoalUpdate) {
     return this.writes.runAndLoad(actor, 'goal', id, async (write) => {
+      // Every write locks tasks before their goal. The opposite order would deadlock with them.
+      if (changes.archived !== undefined) await lockTasks(write, eq(tasks.goalId, id));
       const goal = await lockOwnedRow(write, goals, id);
       assertVersion(goal, version);
       await write.db

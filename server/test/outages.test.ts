@@ -1,0 +1,97 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { useDatabase } from '../src/database/database.js';
+import { DatabaseProxy } from './support/database-proxy.js';
+import { createTask, setMembers } from './support/fixtures.js';
+import { createEmail, useTestServer } from './support/test-server.js';
+
+const server = useTestServer({ environment: { LOG_LEVEL: 'fatal' } });
+
+async function startAppBehindProxy() {
+  const proxy = new DatabaseProxy(server.databaseUrl);
+  await proxy.start();
+  onTestFinished(() => proxy.stop());
+  // Created first, so that the application has no earlier events to deliver.
+  const account = await server.createUser();
+  const { client } = await server.startApp({
+    environment: { DATABASE_URL: proxy.url, LOG_LEVEL: 'fatal' },
+  });
+  const user = await server.createDevice(account, client.baseUrl);
+  return { proxy, client, user };
+}
+
+describe('while PostgreSQL is down', () => {
+  test('health, sign-in and sync answer 503 database_unavailable', async () => {
+    const { proxy, client, user } = await startAppBehindProxy();
+    await proxy.stop();
+
+    const responses = [
+      await client.get('/health'),
+      await client.post('/auth/codes', { email: user.email }),
+      await user.get('/sync'),
+    ];
+
+    for (const { body } of responses)
+      expect(body).toMatchObject({ statusCode: 503, code: 'database_unavailable' });
+  });
+
+  test('a write in flight gets 503, and its retry is applied once PostgreSQL is back', async () => {
+    const { proxy, user } = await startAppBehindProxy();
+    const item = { id: randomUUID(), text: 'Water the ferns' };
+    const sendItem = () => user.post('/inbox-items', item, { 'Idempotency-Key': item.id });
+    const countBlockedQueries = async () =>
+      (
+        await server.db.execute(
+          "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+        )
+      ).rowCount;
+
+    await useDatabase(server.databaseUrl, async (db) => {
+      await db.execute('begin; lock table inbox_items');
+      const response = sendItem();
+      await expect.poll(countBlockedQueries).toBe(1);
+      await proxy.stop();
+      expect((await response).code).toBe('database_unavailable');
+    });
+    await proxy.start();
+
+    expect((await sendItem()).status).toBe(201);
+    expect(await user.getRecords('inboxItem')).toMatchObject([item]);
+  });
+
+  test('sockets stay open, and are told to sync when it is back', async () => {
+    const { proxy, user } = await startAppBehindProxy();
+    const { events } = await user.openSocket();
+    await proxy.stop();
+
+    await proxy.start();
+
+    await expect.poll(() => events).toEqual([{ type: 'sync.required' }]);
+  });
+});
+
+describe('while the SMTP server is down', () => {
+  async function stopMailServer() {
+    await server.mailServer.stop();
+    onTestFinished(() => server.mailServer.start());
+  }
+
+  test('a code request answers 503 mail_unavailable', async () => {
+    await stopMailServer();
+
+    const { body } = await server.client.post('/auth/codes', { email: createEmail() });
+
+    expect(body).toMatchObject({ statusCode: 503, code: 'mail_unavailable' });
+  });
+
+  test('an invitation still adds the member', async () => {
+    await stopMailServer();
+    const user = await server.createUser();
+    const email = createEmail();
+
+    const task = await setMembers(user, await createTask(user), [[{ email }, 'reader']]);
+
+    expect(await server.getMails(email)).toEqual([]);
+    expect(task.members).toMatchObject([{ email }]);
+  });
+});
