@@ -1,24 +1,32 @@
+import type { CalendarService } from './calendar';
 import type { ClipboardService } from './clipboard';
+import type { ContactService } from './contacts';
 import type { DeepLinkService } from './deepLinks';
 import type { HapticsService } from './haptics';
 import type { KeychainService } from './keychain';
 import type { KeyCommandService } from './keyCommands';
 import type { LocalizationService } from './localization';
+import type { LocationService } from './location';
 import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
+import type { PermissionService } from './permissions';
 import type { ServerConnection } from './server';
 import type { StorageService } from './storage';
 
 /** Every device capability that the app uses. The entry point passes them to `<App>`. */
 export interface Services {
+  calendar: CalendarService;
   clipboard: ClipboardService;
+  contacts: ContactService;
   deepLinks: DeepLinkService;
   haptics: HapticsService;
   keychain: KeychainService;
   keyCommands: KeyCommandService;
   localization: LocalizationService;
+  location: LocationService;
   network: NetworkService;
   notifications: NotificationService;
+  permissions: PermissionService;
   server: ServerConnection;
   storage: StorageService;
 }

@@ -1,23 +1,29 @@
 import type { Services } from '../../src/services';
 import type { HapticEffect } from '../../src/services/haptics';
 import type { Credentials } from '../../src/services/keychain';
+import { FakeCalendar, FakeContacts, FakeLocation } from './deviceData';
 import { Emitter } from './Emitter';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeNotifications } from './FakeNotifications';
+import { FakePermissions } from './FakePermissions';
 import { FakeServer } from './FakeServer';
 import { FakeStorage } from './FakeStorage';
 
 /** In-memory services, each with the extra members that a test needs to drive or inspect it. */
 export function createFakeServices() {
   const services = {
+    calendar: new FakeCalendar(),
     clipboard: createFakeClipboard(),
+    contacts: new FakeContacts(),
     deepLinks: createFakeDeepLinks(),
     haptics: createFakeHaptics(),
     keychain: createFakeKeychain(),
     keyCommands: createFakeKeyCommands(),
     localization: { getLanguageCodes: () => ['en'], getRegionCode: (): string => 'GB' },
+    location: new FakeLocation(),
     network: new FakeNetwork(),
     notifications: new FakeNotifications(),
+    permissions: new FakePermissions(),
     server: new FakeServer(),
     storage: new FakeStorage(),
   };

@@ -1,26 +1,34 @@
 import type { Services } from '../../../src/services';
+import { createPreviewCalendar } from './calendar';
 import { createPreviewClipboard } from './clipboard';
+import { createPreviewContacts } from './contacts';
 import { createPreviewDeepLinks } from './deepLinks';
 import { createPreviewHaptics } from './haptics';
 import { createPreviewKeychain } from './keychain';
 import { createPreviewKeyCommands } from './keyCommands';
 import { createPreviewLocalization } from './localization';
+import { createPreviewLocation } from './location';
 import { createPreviewNetwork } from './network';
 import { createPreviewNotifications } from './notifications';
+import { createPreviewPermissions } from './permissions';
 import { createPreviewServerConnection } from './server';
 import { createPreviewStorage } from './storage';
 
 export function createPreviewServices() {
   const network = createPreviewNetwork();
   return {
+    calendar: createPreviewCalendar(),
     clipboard: createPreviewClipboard(),
+    contacts: createPreviewContacts(),
     deepLinks: createPreviewDeepLinks(),
     haptics: createPreviewHaptics(),
     keychain: createPreviewKeychain(),
     keyCommands: createPreviewKeyCommands(),
     localization: createPreviewLocalization(),
+    location: createPreviewLocation(),
     network,
     notifications: createPreviewNotifications(),
+    permissions: createPreviewPermissions(),
     server: createPreviewServerConnection(network),
     storage: createPreviewStorage(),
   } satisfies Services;

@@ -3,12 +3,14 @@ import type { SectionProps } from '../PanelSection';
 import { DeepLinkSection } from './DeepLinkSection';
 import { DeviceSection } from './DeviceSection';
 import { NotificationSection } from './NotificationSection';
+import { PermissionSection } from './PermissionSection';
 import { TestLoginSection } from './TestLoginSection';
 
 export const PANEL_SECTIONS: ComponentType<SectionProps>[] = [
   // In display order.
   TestLoginSection,
   DeviceSection,
+  PermissionSection,
   NotificationSection,
   DeepLinkSection,
 ];
