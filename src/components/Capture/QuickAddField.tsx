@@ -1,14 +1,42 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { quickAddFocused } from '../../redux/slices/shellSlice';
+import { useTopSheetId } from '../Sheet/SheetProvider';
 import { InlineCaptureField } from './InlineCaptureField';
 import { useCaptureEditor } from './useCaptureEditor';
 
+const FOCUS_RETRY_INTERVAL_MS = 80;
+
 /**
- * The Inbox's field, which shares its draft with the capture sheet. A list that contains it needs
- * `keyboardShouldPersistTaps="handled"`.
+ * The Inbox's field, which shares its draft with the capture sheet and takes the focus after
+ * Command-N. A list that contains it needs `keyboardShouldPersistTaps="handled"`.
  */
 export function QuickAddField({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation('capture');
+  const dispatch = useAppDispatch();
   const editor = useCaptureEditor(null);
-  return <InlineCaptureField editor={editor} label={t('placeholder')} style={style} />;
+  const { titleRef } = editor;
+  const isRequested = useAppSelector((state) => state.shell.isQuickAddRequested);
+  const isScreenFocused = useIsFocused();
+  const isCovered = useTopSheetId() !== null;
+
+  useEffect(() => {
+    if (!isRequested || !isScreenFocused || isCovered) {
+      return;
+    }
+    // A view ignores `focus` until its screen is attached. React Native then believes it focused,
+    // and ignores every later call until `blur`.
+    const timer = setInterval(() => {
+      titleRef.current?.blur();
+      titleRef.current?.focus();
+    }, FOCUS_RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [isCovered, isRequested, isScreenFocused, titleRef]);
+
+  return (
+    <InlineCaptureField editor={editor} label={t('placeholder')} onFocus={() => dispatch(quickAddFocused())} style={style} />
+  );
 }

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import type { CaptureToken } from '../../domain/capture/types';
 import { isUrgency } from '../../domain/capture/urgencyWords';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { useFormatters } from '../../i18n';
 import { selectCaptureNames } from '../../redux/selectors/capture';
 import { useStyles } from '../../theme';
@@ -18,6 +18,7 @@ import type { CaptureEditor } from './useCaptureEditor';
 export function TokenChips({ editor }: { editor: CaptureEditor }) {
   const { t } = useTranslation(['capture', 'common']);
   const styles = useStyles(createStyles);
+  const openLink = useOpenLink();
   const { formatDate, formatList } = useFormatters();
   const { goals, contexts } = useAppSelector((state) => selectCaptureNames(state, null));
 
@@ -46,7 +47,7 @@ export function TokenChips({ editor }: { editor: CaptureEditor }) {
           icon={TOKEN_ICONS[token.kind]}
           tone={getTokenTone(token)}
           label={getLabel(token)}
-          onPress={token.kind === 'link' ? () => void Linking.openURL(token.value) : undefined}
+          onPress={token.kind === 'link' ? () => openLink(token.value) : undefined}
           onDismiss={() => editor.dismissToken(token)}
         />
       ))}

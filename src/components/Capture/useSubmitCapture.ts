@@ -7,28 +7,57 @@ import {
   type CaptureDraft,
 } from '../../domain/captureDraft/captureDraft';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useFiling } from '../../hooks/useFiling';
 import { useServices } from '../../hooks/useServices';
 import { getCaptureDraft } from '../../redux/captureDrafts';
+import type { Filing } from '../../redux/mutations/clarifications';
 import { captureToGoal, captureToInbox } from '../../redux/thunks/capture';
+import { showToast } from '../Toast/showToast';
 
 /**
  * Saves the draft of `goalId`, or the Inbox's. It reads the store, not the last render, so that a
  * repeated Return or a double tap finds the draft empty and saves nothing twice.
  */
 export function useSubmitCapture(goalId: string | null, onAdded?: (itemCount: number) => void) {
-  const { t } = useTranslation('capture');
+  const { t } = useTranslation(['capture', 'common']);
+  const { restoreItems, showFilingToast } = useFiling();
   const { haptics } = useServices();
   const store = useAppStore();
   const getDraft = () => getCaptureDraft(goalId).selectValue(store.getState());
 
+  function showUndoToast(filing: Filing) {
+    const goalIds = new Set(filing.clarifications.map((clarification) => clarification.goalId));
+    if (goalIds.size === 1) {
+      showFilingToast(filing);
+    } else if (goalIds.size > 1) {
+      showToast({
+        message: t('addedTasks', { count: filing.items.length }),
+        action: { label: t('common:actions.undo'), onPress: () => void restoreItems(filing) },
+      });
+    }
+  }
+
+  function confirmSave(itemCount: number, message: string | null) {
+    haptics.playEffect('impact');
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+    onAdded?.(itemCount);
+  }
+
   async function saveDrafts(drafts: CaptureDraft[]) {
-    const count = drafts.length;
-    if (await store.dispatch(goalId ? captureToGoal(goalId, drafts) : captureToInbox(drafts))) {
-      haptics.playEffect('impact');
-      AccessibilityInfo.announceForAccessibility(
-        t(goalId ? 'addedTasks' : 'addedToInbox', { count }),
-      );
-      onAdded?.(count);
+    if (goalId !== null) {
+      if (await store.dispatch(captureToGoal(goalId, drafts))) {
+        confirmSave(drafts.length, t('addedTasks', { count: drafts.length }));
+      }
+      return;
+    }
+    const filing = await store.dispatch(captureToInbox(drafts));
+    if (filing) {
+      // The toast announces the items that were filed.
+      const count = drafts.length - filing.items.length;
+      confirmSave(drafts.length, count > 0 ? t('addedToInbox', { count }) : null);
+      showUndoToast(filing);
     }
   }
 

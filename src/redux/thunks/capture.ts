@@ -1,66 +1,67 @@
 import { parseCapture } from '../../domain/capture/parseCapture';
-import type { CaptureOptions } from '../../domain/capture/types';
+import type { TextRange } from '../../domain/capture/types';
 import { appendText, joinDraft, type CaptureDraft } from '../../domain/captureDraft/captureDraft';
 import { toCalendarDate } from '../../domain/dates/calendarDate';
 import { getCaptureDraft, inboxDraft } from '../captureDrafts';
-import { buildComment, buildCreateCommentMutation } from '../mutations/comments';
-import { buildCreateInboxItemMutation, buildInboxItem } from '../mutations/inboxItems';
-import { buildCreateTaskMutation, buildTask } from '../mutations/tasks';
+import { buildCapturedTaskMutations, buildInboxItems, buildNamedGoalFiling, type CapturedText } from '../mutations/captures';
+import type { Filing } from '../mutations/clarifications';
+import { buildCreateInboxItemMutation } from '../mutations/inboxItems';
 import { selectCaptureNames } from '../selectors/capture';
 import type { AppThunk } from '../store';
 import { submitDraft } from './outbox';
 
-/** Returns what the parser needs for a text captured at `instant`. */
-export function getCaptureOptions(goalId: string | null, instant: Date): AppThunk<CaptureOptions> {
-  return (_dispatch, getState, { services }) => ({
-    ...selectCaptureNames(getState(), goalId),
-    referenceDate: toCalendarDate(instant),
-    regionCode: services.localization.getRegionCode(),
-  });
+interface RecognitionOptions {
+  /** Relative dates resolve against the device's date at this instant. */
+  capturedAt: Date;
+  /** The goal whose own field captured the text. */
+  goalId?: string;
+  dismissedRanges?: readonly TextRange[];
 }
 
-/** Stores one inbox item for each of `drafts` and clears the Inbox's draft. */
-export function captureToInbox(drafts: CaptureDraft[]): AppThunk<Promise<boolean>> {
-  return (dispatch) => {
-    const now = new Date();
-    const options = dispatch(getCaptureOptions(null, now));
-    const mutations = drafts.map((draft, index) => {
-      const text = joinDraft(draft);
-      const { tokens } = parseCapture(text, { ...options, dismissedRanges: draft.dismissedRanges });
-      // Distinct instants keep a pasted list in its order.
-      const capturedAt = new Date(now.getTime() + index).toISOString();
-      return buildCreateInboxItemMutation(buildInboxItem({ text, tokens, capturedAt }));
+/** Returns `text` with the parts that are recognised in it. */
+export function recognizeText(
+  text: string,
+  { capturedAt, goalId, dismissedRanges }: RecognitionOptions,
+): AppThunk<CapturedText> {
+  return (_dispatch, getState, { services }) => {
+    const { tokens } = parseCapture(text, {
+      ...selectCaptureNames(getState(), goalId ?? null),
+      referenceDate: toCalendarDate(capturedAt),
+      regionCode: services.localization.getRegionCode(),
+      dismissedRanges,
     });
-    return dispatch(submitDraft(inboxDraft, mutations));
+    return { text, tokens };
   };
 }
 
-/** Stores one task of the goal for each of `drafts` and clears that goal's draft. */
+function recognizeDrafts(drafts: CaptureDraft[], goalId?: string): AppThunk<CapturedText[]> {
+  const capturedAt = new Date();
+  return (dispatch) =>
+    drafts.map((draft) =>
+      dispatch(
+        recognizeText(joinDraft(draft), { capturedAt, goalId, dismissedRanges: draft.dismissedRanges }),
+      ),
+    );
+}
+
+/**
+ * Stores one inbox item for each of `drafts`, files those that name a goal, and clears the Inbox's
+ * draft. Resolves with the filing, which may be empty, or with null if storage failed.
+ */
+export function captureToInbox(drafts: CaptureDraft[]): AppThunk<Promise<Filing | null>> {
+  return async (dispatch, getState) => {
+    const items = buildInboxItems(dispatch(recognizeDrafts(drafts)), new Date());
+    const filing = buildNamedGoalFiling(getState(), items);
+    const mutations = [...items.map(buildCreateInboxItemMutation), ...filing.mutations];
+    return (await dispatch(submitDraft(inboxDraft, mutations))) ? filing : null;
+  };
+}
+
+/** Stores one task of the goal for each of `drafts`, and clears that goal's draft. */
 export function captureToGoal(goalId: string, drafts: CaptureDraft[]): AppThunk<Promise<boolean>> {
   return (dispatch, getState) => {
-    const options = dispatch(getCaptureOptions(goalId, new Date()));
-    const mutations = drafts.flatMap((draft) => {
-      const { title, details, dueAt, urgency, contextIds } = parseCapture(joinDraft(draft), {
-        ...options,
-        dismissedRanges: draft.dismissedRanges,
-      });
-      const task = buildTask(getState(), {
-        title,
-        goalId,
-        dueAt,
-        urgency: urgency ?? 'normal',
-        contextIds,
-      });
-      const comment = buildComment(getState(), {
-        taskId: task.id,
-        body: details,
-        visibility: 'private',
-      });
-      return [
-        buildCreateTaskMutation(task),
-        ...(details ? [buildCreateCommentMutation(task, comment)] : []),
-      ];
-    });
+    const captures = dispatch(recognizeDrafts(drafts, goalId));
+    const mutations = buildCapturedTaskMutations(getState(), goalId, captures);
     return dispatch(submitDraft(getCaptureDraft(goalId), mutations));
   };
 }
