@@ -1,6 +1,8 @@
+import { CaptureCommand } from '../components/Capture/CaptureCommand';
 import { CaptureSheet } from '../components/Capture/CaptureSheet';
 import { SyncSheet } from '../components/Sync/SyncSheet';
 import { useSyncToasts } from '../components/Sync/useSyncToasts';
+import { useSharedText } from '../hooks/useSharedText';
 import { RootNavigator } from './RootNavigator';
 import { useDeepLinks } from './useDeepLinks';
 
@@ -9,6 +11,7 @@ export function SignedInApp() {
   return (
     <>
       <RootNavigator />
+      <CaptureCommand />
       <CaptureSheet />
       <SyncSheet />
       <SignedInEffects />
@@ -19,6 +22,7 @@ export function SignedInApp() {
 /** A component of its own, so that the effects' subscriptions never render the navigator again. */
 function SignedInEffects() {
   useDeepLinks();
+  useSharedText();
   useSyncToasts();
   return null;
 }

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
-import { sheetClosed, urlHandled } from '../redux/slices/shellSlice';
+import { sheetClosed, sheetOpened, urlHandled } from '../redux/slices/shellSlice';
+import { prefillCapture } from '../redux/thunks/capture';
+import { getCaptureLinkText } from './captureLink';
 import { getDeepLinkAction } from './deepLinks';
 
 /** Opens the pending `tendril://` URLs in order. Call it after the navigator has mounted. */
@@ -16,6 +18,12 @@ export function useDeepLinks(): void {
       return;
     }
     dispatch(urlHandled());
+    const captureText = getCaptureLinkText(url);
+    if (captureText !== null) {
+      void dispatch(prefillCapture(captureText));
+      dispatch(sheetOpened('capture'));
+      return;
+    }
     const action = getDeepLinkAction(url);
     if (action) {
       dispatch(sheetClosed());

@@ -11,6 +11,7 @@ import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
 import type { PermissionService } from './permissions';
 import type { ServerConnection } from './server';
+import type { SharedTextService } from './sharedText';
 import type { StorageService } from './storage';
 
 /** Every device capability that the app uses. The entry point passes them to `<App>`. */
@@ -28,5 +29,6 @@ export interface Services {
   notifications: NotificationService;
   permissions: PermissionService;
   server: ServerConnection;
+  sharedText: SharedTextService;
   storage: StorageService;
 }

@@ -5,7 +5,14 @@ export class FakeSharedText implements SharedTextService {
   entries: SharedTextEntry[] = [];
 
   addEntry(parts: Partial<SharedTextEntry>) {
-    this.entries.push({ id: createId(), title: '', text: '', url: '', sharedAt: Date.now(), ...parts });
+    this.entries.push({
+      id: createId(),
+      title: '',
+      text: '',
+      url: '',
+      sharedAt: Date.now(),
+      ...parts,
+    });
   }
 
   async getEntries() {

@@ -7,6 +7,7 @@ import { FakeNetwork } from './FakeNetwork';
 import { FakeNotifications } from './FakeNotifications';
 import { FakePermissions } from './FakePermissions';
 import { FakeServer } from './FakeServer';
+import { FakeSharedText } from './FakeSharedText';
 import { FakeStorage } from './FakeStorage';
 
 /** In-memory services, each with the extra members that a test needs to drive or inspect it. */
@@ -25,6 +26,7 @@ export function createFakeServices() {
     notifications: new FakeNotifications(),
     permissions: new FakePermissions(),
     server: new FakeServer(),
+    sharedText: new FakeSharedText(),
     storage: new FakeStorage(),
   };
   return services satisfies Services;

@@ -12,6 +12,7 @@ import { createPreviewNetwork } from './network';
 import { createPreviewNotifications } from './notifications';
 import { createPreviewPermissions } from './permissions';
 import { createPreviewServerConnection } from './server';
+import { createPreviewSharedText } from './sharedText';
 import { createPreviewStorage } from './storage';
 
 export function createPreviewServices() {
@@ -30,6 +31,7 @@ export function createPreviewServices() {
     notifications: createPreviewNotifications(),
     permissions: createPreviewPermissions(),
     server: createPreviewServerConnection(network),
+    sharedText: createPreviewSharedText(),
     storage: createPreviewStorage(),
   } satisfies Services;
 }

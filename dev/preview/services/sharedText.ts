@@ -19,9 +19,17 @@ function writeEntries(entries: SharedTextEntry[]) {
 export function createPreviewSharedText(): PreviewSharedText {
   return {
     getEntries: async () => readEntries(),
-    acknowledgeEntry: async (entryId) => writeEntries(readEntries().filter(({ id }) => id !== entryId)),
+    acknowledgeEntry: async (entryId) =>
+      writeEntries(readEntries().filter(({ id }) => id !== entryId)),
     shareText(parts) {
-      const entry = { id: createId(), title: '', text: '', url: '', sharedAt: Date.now(), ...parts };
+      const entry = {
+        id: createId(),
+        title: '',
+        text: '',
+        url: '',
+        sharedAt: Date.now(),
+        ...parts,
+      };
       writeEntries([...readEntries(), entry]);
       // react-native-web's AppState reports `active` on this event.
       document.dispatchEvent(new Event('visibilitychange'));

@@ -37,6 +37,11 @@ export function QuickAddField({ style }: { style?: StyleProp<ViewStyle> }) {
   }, [isCovered, isRequested, isScreenFocused, titleRef]);
 
   return (
-    <InlineCaptureField editor={editor} label={t('placeholder')} onFocus={() => dispatch(quickAddFocused())} style={style} />
+    <InlineCaptureField
+      editor={editor}
+      label={t('placeholder')}
+      onFocus={() => dispatch(quickAddFocused())}
+      style={style}
+    />
   );
 }

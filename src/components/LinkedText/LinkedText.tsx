@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Linking, Text as NativeText } from 'react-native';
+import { Text as NativeText } from 'react-native';
 import { findLinks } from '../../domain/capture/findLinks';
-import { showToast } from '../Toast/showToast';
+import { useOpenLink } from '../../hooks/useOpenLink';
 import { UserText, type UserTextProps } from '../UserText/UserText';
 import { styles } from './LinkedText.styles';
 
@@ -12,12 +11,7 @@ export interface LinkedTextProps extends Omit<UserTextProps, 'children' | 'text'
 
 /** A user's text whose http and https links are underlined and open on tap. */
 export function LinkedText({ children: text, ...props }: LinkedTextProps) {
-  const { t } = useTranslation('conversation');
-
-  function openLink(url: string) {
-    Linking.openURL(url).catch(() => showToast({ message: t('toasts.linkFailed') }));
-  }
-
+  const openLink = useOpenLink();
   const parts: ReactNode[] = [];
   let offset = 0;
   for (const { start, end, url } of findLinks(text)) {

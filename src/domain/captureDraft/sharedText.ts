@@ -24,7 +24,7 @@ export function splitSharedText(text: string): string[] {
   const limit = TEXT_LIMITS.inboxItemText;
   const codePoints = Array.from(text);
   const pieces: string[] = [];
-  for (let start = 0; start < codePoints.length; ) {
+  for (let start = 0; start < codePoints.length;) {
     const candidate = codePoints.slice(start, start + limit);
     const isLast = start + limit >= codePoints.length;
     const length = isLast ? candidate.length : findPieceLength(candidate);

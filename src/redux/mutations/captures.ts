@@ -17,7 +17,10 @@ export type CapturedText = Pick<InboxItem, 'text' | 'tokens'>;
 /** The items are a millisecond apart, which keeps them in the order of `captures`. */
 export function buildInboxItems(captures: readonly CapturedText[], capturedAt: Date): InboxItem[] {
   return captures.map((capture, index) =>
-    buildInboxItem({ ...capture, capturedAt: new Date(capturedAt.getTime() + index).toISOString() }),
+    buildInboxItem({
+      ...capture,
+      capturedAt: new Date(capturedAt.getTime() + index).toISOString(),
+    }),
   );
 }
 
@@ -56,7 +59,11 @@ export function buildCapturedTaskMutations(
     if (remainder === '') {
       return [buildCreateTaskMutation(task)];
     }
-    const comment = buildComment(state, { taskId: task.id, body: remainder, visibility: 'private' });
+    const comment = buildComment(state, {
+      taskId: task.id,
+      body: remainder,
+      visibility: 'private',
+    });
     return [buildCreateTaskMutation(task), buildCreateCommentMutation(task, comment)];
   });
 }

@@ -6,11 +6,13 @@ export type GlobalSheet = 'capture' | 'sync';
 
 interface ShellState {
   openSheet: GlobalSheet | null;
+  /** True from Command-N until the Inbox's quick-add field or a sheet takes the keyboard. */
+  isQuickAddRequested: boolean;
   /** `tendril://` URLs that wait until a user is signed in and the navigator is ready. */
   pendingUrls: string[];
 }
 
-const initialState: ShellState = { openSheet: null, pendingUrls: [] };
+const initialState: ShellState = { openSheet: null, isQuickAddRequested: false, pendingUrls: [] };
 
 export const shellSlice = createSlice({
   name: 'shell',
@@ -18,9 +20,17 @@ export const shellSlice = createSlice({
   reducers: {
     sheetOpened(state, { payload: sheet }: PayloadAction<GlobalSheet>) {
       state.openSheet = sheet;
+      state.isQuickAddRequested = false;
     },
     sheetClosed(state) {
       state.openSheet = null;
+    },
+    quickAddRequested(state) {
+      state.openSheet = null;
+      state.isQuickAddRequested = true;
+    },
+    quickAddFocused(state) {
+      state.isQuickAddRequested = false;
     },
     urlReceived(state, { payload: url }: PayloadAction<string>) {
       state.pendingUrls.push(url);
@@ -35,4 +45,11 @@ export const shellSlice = createSlice({
     }),
 });
 
-export const { sheetOpened, sheetClosed, urlReceived, urlHandled } = shellSlice.actions;
+export const {
+  sheetOpened,
+  sheetClosed,
+  quickAddRequested,
+  quickAddFocused,
+  urlReceived,
+  urlHandled,
+} = shellSlice.actions;

@@ -3,7 +3,12 @@ import type { TextRange } from '../../domain/capture/types';
 import { appendText, joinDraft, type CaptureDraft } from '../../domain/captureDraft/captureDraft';
 import { toCalendarDate } from '../../domain/dates/calendarDate';
 import { getCaptureDraft, inboxDraft } from '../captureDrafts';
-import { buildCapturedTaskMutations, buildInboxItems, buildNamedGoalFiling, type CapturedText } from '../mutations/captures';
+import {
+  buildCapturedTaskMutations,
+  buildInboxItems,
+  buildNamedGoalFiling,
+  type CapturedText,
+} from '../mutations/captures';
 import type { Filing } from '../mutations/clarifications';
 import { buildCreateInboxItemMutation } from '../mutations/inboxItems';
 import { selectCaptureNames } from '../selectors/capture';
@@ -39,7 +44,11 @@ function recognizeDrafts(drafts: CaptureDraft[], goalId?: string): AppThunk<Capt
   return (dispatch) =>
     drafts.map((draft) =>
       dispatch(
-        recognizeText(joinDraft(draft), { capturedAt, goalId, dismissedRanges: draft.dismissedRanges }),
+        recognizeText(joinDraft(draft), {
+          capturedAt,
+          goalId,
+          dismissedRanges: draft.dismissedRanges,
+        }),
       ),
     );
 }

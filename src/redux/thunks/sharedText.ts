@@ -50,7 +50,9 @@ function buildEntryMutations(entry: SharedTextEntry): AppThunk<Mutation[]> {
       dispatch(recognizeText(text, { capturedAt })),
     );
     return buildInboxItems(captures, capturedAt).map((item, index) =>
-      buildCreateInboxItemMutation(index === captures.length - 1 ? { ...item, id: entry.id } : item),
+      buildCreateInboxItemMutation(
+        index === captures.length - 1 ? { ...item, id: entry.id } : item,
+      ),
     );
   };
 }

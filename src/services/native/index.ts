@@ -12,6 +12,7 @@ import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
 import { createPermissionService } from './permissions';
 import { createConfiguredServerConnection } from './server';
+import { createSharedTextService } from './sharedText';
 import { createStorageService } from './storage';
 
 /** Creates the services that run on a phone. */
@@ -30,6 +31,7 @@ export function createNativeServices(): Services {
     notifications: createNotificationService(),
     permissions: createPermissionService(),
     server: createConfiguredServerConnection(),
+    sharedText: createSharedTextService(),
     storage: createStorageService(),
   };
 }

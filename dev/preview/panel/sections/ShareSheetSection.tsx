@@ -8,8 +8,16 @@ export function ShareSheetSection({ services }: SectionProps) {
   return (
     <PanelSection title="Share sheet">
       <form className="row" action={() => services.sharedText.shareText({ title, text })}>
-        <input aria-label="Shared title" value={title} onChange={(event) => setTitle(event.target.value)} />
-        <input aria-label="Shared text" value={text} onChange={(event) => setText(event.target.value)} />
+        <input
+          aria-label="Shared title"
+          value={title}
+          onChange={(event) => setTitle(event.target.value)}
+        />
+        <input
+          aria-label="Shared text"
+          value={text}
+          onChange={(event) => setText(event.target.value)}
+        />
         <button>Share</button>
       </form>
     </PanelSection>

@@ -4,6 +4,7 @@ import { DeepLinkSection } from './DeepLinkSection';
 import { DeviceSection } from './DeviceSection';
 import { NotificationSection } from './NotificationSection';
 import { PermissionSection } from './PermissionSection';
+import { ShareSheetSection } from './ShareSheetSection';
 import { TestLoginSection } from './TestLoginSection';
 
 export const PANEL_SECTIONS: ComponentType<SectionProps>[] = [
@@ -13,4 +14,5 @@ export const PANEL_SECTIONS: ComponentType<SectionProps>[] = [
   PermissionSection,
   NotificationSection,
   DeepLinkSection,
+  ShareSheetSection,
 ];
