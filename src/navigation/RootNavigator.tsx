@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { SignInAgainScreen } from '../screens/SignIn/SignInAgainScreen';
+import { TaskDetailScreen } from '../screens/TaskDetail/TaskDetailScreen';
 import { useTheme } from '../theme';
 import type { RootRoutes } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -15,6 +16,7 @@ export function RootNavigator() {
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
       {/* A native modal presentation would cover sheets and toasts, which render at the root. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />

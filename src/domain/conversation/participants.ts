@@ -1,5 +1,5 @@
 import type { TaskRole } from '../permissions/taskPermissions';
-import type { Task, TaskMember } from '../records';
+import type { Comment, Task, TaskMember } from '../records';
 
 export interface Participant {
   userId: string;
@@ -33,4 +33,9 @@ export function listOtherParticipants(
     ...members.filter(({ role }) => role === 'delegate'),
     ...members.filter(({ role }) => role === 'reader'),
   ].filter((participant) => participant.userId !== userId);
+}
+
+/** A new comment is shared only if somebody else can read it. */
+export function getDefaultVisibility({ members }: Pick<Task, 'members'>): Comment['visibility'] {
+  return members.length > 0 ? 'shared' : 'private';
 }

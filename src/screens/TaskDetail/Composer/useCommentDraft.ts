@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { getDefaultVisibility } from '../../../domain/conversation/participants';
+import { TEXT_LIMITS } from '../../../domain/limits';
+import type { Comment, Task } from '../../../domain/records';
+import { isValidText } from '../../../domain/text/isValidText';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useLocalValue } from '../../../hooks/useLocalValue';
+import { commentDrafts } from '../../../redux/commentDrafts';
+import { buildComment, buildCreateCommentMutation } from '../../../redux/mutations/comments';
+import { submitDraft } from '../../../redux/thunks/outbox';
+
+/** Holds the task's stored draft, and posts it as a comment. */
+export function useCommentDraft(task: Task) {
+  const store = useAppStore();
+  const storedDraft = commentDrafts.getEntry(task.id);
+  const [{ text, actionable, visibility: storedVisibility }, saveDraft] =
+    useLocalValue(storedDraft);
+  // Sending clears the draft, and a run of private notes must not turn shared after the first.
+  const [sentVisibility, setSentVisibility] = useState<Comment['visibility']>();
+  const visibility = storedVisibility ?? sentVisibility ?? getDefaultVisibility(task);
+  const draft = { text, actionable, visibility };
+
+  /** Resolves with false if nothing was posted. */
+  async function postDraft(): Promise<boolean> {
+    // The store has the last keystroke, and is already empty on a second tap, before any render.
+    const state = store.getState();
+    const latestText = storedDraft.selectValue(state).text;
+    if (!isValidText(latestText, TEXT_LIMITS.commentBody)) {
+      return false;
+    }
+    const body = latestText.trim();
+    const comment = buildComment(state, { taskId: task.id, body, visibility, actionable });
+    setSentVisibility(visibility);
+    return store.dispatch(submitDraft(storedDraft, [buildCreateCommentMutation(task, comment)]));
+  }
+
+  return {
+    draft,
+    /** Also stores `visibility`, so that sharing the task later leaves a private draft private. */
+    changeDraft: (changes: Partial<typeof draft>) => saveDraft({ ...draft, ...changes }),
+    postDraft,
+  };
+}

@@ -1,0 +1,79 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
+import { SyncBanner } from '../../components/Sync/SyncBanner';
+import type { Task } from '../../domain/records';
+import { CommentSearch } from './CommentSearch';
+import { Composer } from './Composer/Composer';
+import { TaskSheets, type TaskSheetName } from './sheets/TaskSheets';
+import { TaskSummary } from './Summary/TaskSummary';
+import { Timeline } from './Timeline/Timeline';
+import type { TimelineListRef } from './Timeline/TimelineList';
+import { useSheets } from './useSheets';
+
+interface ConversationProps {
+  task: Task;
+  highlightedCommentId: string | undefined;
+  onHighlightComment: (commentId: string) => void;
+  onBack: () => void;
+}
+
+export function Conversation({
+  task,
+  highlightedCommentId,
+  onHighlightComment,
+  onBack,
+}: ConversationProps) {
+  const { t } = useTranslation(['conversation', 'common']);
+  const sheets = useSheets<TaskSheetName>();
+  const listRef = useRef<TimelineListRef>(null);
+  const [isSearching, setIsSearching] = useState(false);
+  const [isComposerFocused, setIsComposerFocused] = useState(false);
+  // On a small phone the keyboard leaves room for the timeline or the summary, not for both.
+  const isSummaryCollapsed = useKeyboardState(({ isVisible }) => isVisible) && isComposerFocused;
+
+  if (isSearching) {
+    return (
+      <CommentSearch
+        task={task}
+        onSelect={onHighlightComment}
+        onClose={() => setIsSearching(false)}
+      />
+    );
+  }
+  return (
+    <>
+      <NavigationHeader
+        title={isSummaryCollapsed ? task.title : undefined}
+        onBack={onBack}
+        actions={
+          !isSummaryCollapsed && (
+            <>
+              <IconButton
+                icon="search"
+                label={t('search.label')}
+                onPress={() => setIsSearching(true)}
+              />
+              <IconButton
+                icon="ellipsis"
+                label={t('common:actions.more')}
+                onPress={() => sheets.openSheet('menu')}
+              />
+            </>
+          )
+        }
+      />
+      <SyncBanner />
+      {!isSummaryCollapsed && <TaskSummary task={task} onOpenSheet={sheets.openSheet} />}
+      <Timeline task={task} highlightedCommentId={highlightedCommentId} listRef={listRef} />
+      <Composer
+        task={task}
+        onFocusChange={setIsComposerFocused}
+        onSent={() => listRef.current?.scrollToEnd()}
+      />
+      <TaskSheets task={task} sheets={sheets} />
+    </>
+  );
+}

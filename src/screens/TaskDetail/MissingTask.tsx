@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView } from 'react-native';
+import { Button } from '../../components/Button/Button';
+import { Card } from '../../components/Card/Card';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
+import { SyncBanner } from '../../components/Sync/SyncBanner';
+import { Text } from '../../components/Text/Text';
+import { UserText } from '../../components/UserText/UserText';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useLocalValue } from '../../hooks/useLocalValue';
+import { commentDrafts } from '../../redux/commentDrafts';
+import { selectIsFirstSync } from '../../redux/selectors/sync';
+import { useTheme } from '../../theme';
+import { styles } from './TaskDetailScreen.styles';
+import { useCopyText } from './useCopyText';
+
+interface MissingTaskProps {
+  taskId: string;
+  onBack: () => void;
+}
+
+/** Stands in for a task that is not on the device, and offers its unsent draft for copying. */
+export function MissingTask({ taskId, onBack }: MissingTaskProps) {
+  const { t } = useTranslation(['conversation', 'common']);
+  const { colors } = useTheme();
+  const copyText = useCopyText();
+  const isFirstSync = useAppSelector(selectIsFirstSync);
+  const [draft] = useLocalValue(commentDrafts.getEntry(taskId));
+  return (
+    <>
+      <NavigationHeader onBack={onBack} />
+      <SyncBanner />
+      <ScrollView contentContainerStyle={styles.centered}>
+        {isFirstSync ? (
+          <ActivityIndicator aria-label={t('common:loading')} size="large" color={colors.primary} />
+        ) : (
+          <EmptyState
+            icon="eye-off"
+            title={t('missing.title')}
+            message={t('missing.message')}
+            action={{ label: t('missing.action'), onPress: onBack }}
+          />
+        )}
+        {draft.text !== '' && (
+          <Card style={styles.draft}>
+            <Text variant="label" color="textMuted">
+              {t('missing.draft')}
+            </Text>
+            <UserText selectable align="natural">
+              {draft.text}
+            </UserText>
+            <Button
+              size="small"
+              variant="tint"
+              icon="copy"
+              label={t('common:actions.copy')}
+              onPress={() => copyText(draft.text)}
+            />
+          </Card>
+        )}
+      </ScrollView>
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { ActionSheet, type SheetAction } from '../../../components/ActionSheet/ActionSheet';
+import { DateTimePickerSheet } from '../../../components/DateTimePickerSheet/DateTimePickerSheet';
+import type { Task } from '../../../domain/records';
+import { isTaskOpen } from '../../../domain/tasks/taskStatus';
+import { useRecord } from '../../../hooks/useRecord';
+import { useSheets } from '../useSheets';
+import { useFollowUpActions } from './useFollowUpActions';
+
+/** A follow-up's menu, which opens on mounting, and its time picker. */
+export function FollowUpSheets({ task, followUpId }: { task: Task; followUpId: string }) {
+  const { t } = useTranslation(['conversation', 'common']);
+  const followUp = useRecord('followUp', followUpId);
+  const { completeFollowUp, rescheduleFollowUp, deleteFollowUp } = useFollowUpActions(task);
+  const { openSheet, getSheetProps } = useSheets<'menu' | 'time'>('menu');
+  if (!followUp) {
+    return null;
+  }
+
+  const actions: (SheetAction | false)[] = [
+    !followUp.done && {
+      icon: 'check',
+      label: t('followUp.complete'),
+      onPress: () => completeFollowUp(followUp),
+    },
+    isTaskOpen(task) && {
+      icon: 'alarm-clock',
+      label: t('followUp.reschedule'),
+      onPress: () => openSheet('time'),
+    },
+    {
+      icon: 'trash-2',
+      label: t('common:actions.delete'),
+      isDestructive: true,
+      onPress: () => deleteFollowUp(followUp),
+    },
+  ];
+  const isUpcoming = new Date(followUp.remindAt) > new Date();
+  return (
+    <>
+      <ActionSheet
+        {...getSheetProps('menu')}
+        title={t('followUp.title')}
+        actions={actions.filter((action) => action !== false)}
+      />
+      <DateTimePickerSheet
+        {...getSheetProps('time')}
+        title={t('followUp.pickerTitle')}
+        value={isUpcoming ? followUp.remindAt : null}
+        onSelect={(remindAt) => rescheduleFollowUp(followUp, remindAt)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,126 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button/Button';
+import { FormSheet } from '../../../components/FormSheet/FormSheet';
+import { ListRow } from '../../../components/ListRow/ListRow';
+import type { SheetStateProps } from '../../../components/Sheet/Sheet';
+import { TextField } from '../../../components/TextField/TextField';
+import { URGENCY_TONES } from '../../../components/UrgencyTag/urgencyTones';
+import {
+  getInitialScheduleChanges,
+  omitUnchangedFields,
+} from '../../../domain/conversation/guidedUpdate';
+import { getDefaultVisibility } from '../../../domain/conversation/participants';
+import type { CalendarDate } from '../../../domain/dates/calendarDate';
+import { TEXT_LIMITS } from '../../../domain/limits';
+import type { Task } from '../../../domain/records';
+import { countCodePoints } from '../../../domain/text/countCodePoints';
+import { useAppStore } from '../../../hooks/useAppStore';
+import { useToday } from '../../../hooks/useToday';
+import { useFormatters } from '../../../i18n/useFormatters';
+import { buildComment } from '../../../redux/mutations/comments';
+import { buildGuidedUpdateMutation } from '../../../redux/mutations/guidedUpdates';
+import { enqueueMutations } from '../../../redux/thunks/outbox';
+import { useSheets } from '../useSheets';
+import { useTaskPermissions } from '../useTaskPermissions';
+import { AudienceNote } from './AudienceNote';
+import { SchedulePickers, type SchedulePickerName } from './SchedulePickers';
+import { useSubmit } from './useSubmit';
+
+/** Confirms a message, the due date, the next update and the urgency as one write. */
+export function GuidedUpdateSheet({ task, ...sheetProps }: { task: Task } & SheetStateProps) {
+  const { t } = useTranslation('conversation');
+  return (
+    <FormSheet {...sheetProps} title={t('update.title')}>
+      {(onDirtyChange) => (
+        <GuidedUpdateForm task={task} onDirtyChange={onDirtyChange} onSaved={sheetProps.onClose} />
+      )}
+    </FormSheet>
+  );
+}
+
+interface GuidedUpdateFormProps {
+  task: Task;
+  onDirtyChange: (isDirty: boolean) => void;
+  onSaved: () => void;
+}
+
+function GuidedUpdateForm({ task, onDirtyChange, onSaved }: GuidedUpdateFormProps) {
+  const { t } = useTranslation(['conversation', 'common']);
+  const store = useAppStore();
+  const { formatDate } = useFormatters();
+  const today = useToday();
+  const canEditDueDate = useTaskPermissions(task)('editDetails');
+  const { openSheet, getSheetProps } = useSheets<SchedulePickerName>();
+  const submit = useSubmit(onSaved);
+  const [message, setMessage] = useState('');
+  // Only the user's choices are state, so a pull updates the other fields and never these.
+  const [initialChanges] = useState(() => getInitialScheduleChanges(task, today));
+  const [changes, setChanges] = useState(initialChanges);
+
+  const isDirty = message !== '' || changes !== initialChanges;
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
+
+  const schedule = { ...task, ...changes };
+  const fields = omitUnchangedFields(task, changes);
+  const body = message.trim();
+  const visibility = getDefaultVisibility(task);
+  const isEmpty = body === '' && Object.keys(fields).length === 0;
+  const formatOptionalDate = (date: CalendarDate | null) =>
+    date ? formatDate(date) : t('common:datePicker.noDate');
+
+  function saveUpdate() {
+    const comment = body
+      ? buildComment(store.getState(), { taskId: task.id, body, visibility })
+      : undefined;
+    return store.dispatch(enqueueMutations([buildGuidedUpdateMutation(task, fields, comment)]));
+  }
+
+  return (
+    <>
+      <TextField
+        multiline
+        label={t('update.messageLabel')}
+        placeholder={t('update.messagePlaceholder')}
+        value={message}
+        limit={TEXT_LIMITS.commentBody}
+        onChangeText={setMessage}
+      />
+      <AudienceNote task={task} visibility={visibility} />
+      <View>
+        <ListRow
+          icon={canEditDueDate ? 'calendar' : 'lock'}
+          tone={canEditDueDate ? 'tint' : 'neutral'}
+          title={t('common:dates.dueDate')}
+          subtitle={canEditDueDate ? undefined : t('update.setBy', { name: task.creatorName })}
+          value={formatOptionalDate(schedule.dueAt)}
+          onPress={canEditDueDate ? () => openSheet('dueDate') : undefined}
+        />
+        <ListRow
+          icon="calendar-clock"
+          title={t('fields.nextUpdate')}
+          value={formatOptionalDate(schedule.nextUpdateAt)}
+          onPress={() => openSheet('nextUpdate')}
+        />
+        <ListRow
+          icon="flag"
+          tone={URGENCY_TONES[schedule.urgency]}
+          title={t('common:urgency.title')}
+          value={t(`common:urgency.${schedule.urgency}`)}
+          onPress={() => openSheet('urgency')}
+        />
+      </View>
+      <Button
+        label={t('update.confirm')}
+        isDisabled={isEmpty || countCodePoints(message) > TEXT_LIMITS.commentBody}
+        onPress={() => submit(saveUpdate)}
+      />
+      <SchedulePickers
+        schedule={schedule}
+        getSheetProps={getSheetProps}
+        onChange={(newChanges) => setChanges({ ...changes, ...newChanges })}
+      />
+    </>
+  );
+}
