@@ -11,7 +11,9 @@ export function selectRecord<Type extends RecordType>(
   type: Type,
   id: string | null | undefined,
 ): RecordOf<Type> | undefined {
-  return id ? (getRow(getView(type).selectTable(state), id) as RecordOf<Type> | undefined) : undefined;
+  return id
+    ? (getRow(getView(type).selectTable(state), id) as RecordOf<Type> | undefined)
+    : undefined;
 }
 
 /** Returns all records of `type` as the user sees them, memoised and in no particular order. */
