@@ -1,9 +1,11 @@
+import type { Duplex } from 'node:stream';
 import { ConsoleLogger, Logger, type LoggerService, type Provider } from '@nestjs/common';
 import { NestFactory } from '@nestjs/core';
 import { FastifyAdapter, type NestFastifyApplication } from '@nestjs/platform-fastify';
 import type { FastifyInstance, FastifyReply } from 'fastify';
 import { AppModule } from './app.module.js';
-import { sendError } from './common/error.filter.js';
+import { ApiError } from './common/api-error.js';
+import { closeWithError, sendError } from './common/error.filter.js';
 import type { Config } from './config/config.js';
 
 export interface AppOptions {
@@ -45,6 +47,14 @@ export async function createApp(
     trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
     frameworkErrors: (error: Error, _request: unknown, reply: FastifyReply) =>
       sendError(error, reply),
+    clientErrorHandler: (_error: Error, connection: Duplex) =>
+      closeWithError(
+        connection,
+        new ApiError(
+          'invalid_request',
+          'The HTTP request is malformed, or its headers are too large.',
+        ),
+      ),
     // Requests on open connections are served until shutdown, instead of a 503 without a code.
     return503OnClosing: false,
   });

@@ -81,6 +81,12 @@ describe('a bad request', () => {
     expect((await user.get(path)).code).toBe(expectedCode);
   });
 
+  test('with oversized headers gets 400', async () => {
+    const headers = { Cookie: 'a'.repeat(20_000) };
+
+    expect((await user.patch('/me', {}, headers)).code).toBe('invalid_request');
+  });
+
   test('with an overlong Idempotency-Key gets 400', async () => {
     const headers = { 'Idempotency-Key': 'k'.repeat(201) };
 

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
+import { users } from '../src/database/schema/index.js';
 import { rotateSyncEpoch } from '../src/sync/cursor.js';
 import type { ChangePage } from '../src/sync/sync.schemas.js';
 import { WriteService } from '../src/sync/write.service.js';
 import { insertTask } from '../src/tasks/insert-task.js';
+import { markUserReferencesChanged } from '../src/users/mark-user-references.js';
 import {
   createComment,
   createContext,
@@ -196,4 +199,22 @@ test("a create with an id in use gets 422 and leaves the owner's record alone", 
 
   expect((await other.post('/tasks', { id: task.id, title: 'Mine now' })).code).toBe('id_in_use');
   expect(await owner.getRecords('task')).toEqual([task]);
+});
+
+test("a write can delete its own user, whose shared comments stay on others' tasks", async () => {
+  const { creator, delegate, task } = await createSharedTask(server);
+  await createComment(delegate, task);
+  await createTask(delegate, {
+    goalId: (await createGoal(delegate)).id,
+    contextIds: [(await createContext(delegate)).id],
+  });
+  await creator.pullChanges();
+
+  await server.app.get(WriteService).run({ userId: delegate.id }, async (write) => {
+    await markUserReferencesChanged(write);
+    await write.db.delete(users).where(eq(users.id, write.userId));
+  });
+
+  expect(await creator.getRecords('task')).toMatchObject([{ delegateId: null }]);
+  expect(await creator.getRecords('comment')).toMatchObject([{ authorId: null, authorName: '' }]);
 });

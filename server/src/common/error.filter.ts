@@ -1,3 +1,5 @@
+import { STATUS_CODES } from 'node:http';
+import type { Duplex } from 'node:stream';
 import {
   Catch,
   HttpException,
@@ -18,7 +20,7 @@ function getHttpStatus(error: unknown): number {
 }
 
 /** Converts any thrown value to the error that the client receives, and logs server faults. */
-export function convertToApiError(error: unknown): ApiError {
+function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
 
   const status = getHttpStatus(error);
@@ -39,6 +41,16 @@ export function sendError(error: unknown, reply: FastifyReply): void {
     reply.header('Retry-After', Math.ceil(apiError.retryAfterMs / 1000));
   }
   reply.status(body.statusCode).send(body);
+}
+
+/** Answers on a connection that has no Fastify reply: a WebSocket upgrade, or unparsable HTTP. */
+export function closeWithError(connection: Duplex, error: unknown): void {
+  const body = convertToApiError(error).toJSON();
+  const statusLine = `HTTP/1.1 ${body.statusCode} ${STATUS_CODES[body.statusCode]}`;
+  const headers = 'Connection: close\r\nContent-Type: application/json';
+  connection.end(`${statusLine}\r\n${headers}\r\n\r\n${JSON.stringify(body)}`, () =>
+    connection.destroy(),
+  );
 }
 
 @Catch()

@@ -5,6 +5,9 @@ import { CONFIG, type Config } from '../config/config.js';
 import { DatabaseConnectionError } from './database-errors.js';
 import { CONNECTION_TIMEOUT_MS, createDatabase, type Database } from './database.js';
 
+/** Ends a query that PostgreSQL never answers, and frees the locks of a process that vanished. */
+const STALL_TIMEOUT_MS = 60_000;
+
 @Injectable()
 export class DatabaseService implements OnApplicationShutdown {
   /** For reads. Changes to synced records go through `WriteService`. */
@@ -19,6 +22,8 @@ export class DatabaseService implements OnApplicationShutdown {
       max: config.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       keepAlive: true,
+      query_timeout: STALL_TIMEOUT_MS,
+      idle_in_transaction_session_timeout: STALL_TIMEOUT_MS,
     });
     // A lost connection emits `error` on the pool when idle and on the client when checked out.
     // Either would end the process if it had no listener.

@@ -1,11 +1,11 @@
-import { STATUS_CODES, type IncomingMessage, type Server } from 'node:http';
+import type { IncomingMessage, Server } from 'node:http';
 import type { Duplex } from 'node:stream';
 import { Injectable, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import { HttpAdapterHost } from '@nestjs/core';
 import { WebSocketServer } from 'ws';
 import { parseBearerToken, SessionsService } from '../auth/sessions.service.js';
 import { ApiError } from '../common/api-error.js';
-import { convertToApiError } from '../common/error.filter.js';
+import { closeWithError } from '../common/error.filter.js';
 import { RequestLimiter } from '../rate-limits/request-limiter.js';
 import { SocketRegistry } from './socket-registry.js';
 
@@ -16,15 +16,6 @@ function getToken({ headers }: IncomingMessage): string | undefined {
   return (
     parseBearerToken(headers.authorization) ??
     /(?:^|,)\s*bearer\.([^\s,]+)/.exec(headers['sec-websocket-protocol'] ?? '')?.[1]
-  );
-}
-
-function refuseUpgrade(connection: Duplex, error: unknown): void {
-  const body = convertToApiError(error).toJSON();
-  const statusLine = `HTTP/1.1 ${body.statusCode} ${STATUS_CODES[body.statusCode]}`;
-  const headers = 'Connection: close\r\nContent-Type: application/json';
-  connection.end(`${statusLine}\r\n${headers}\r\n\r\n${JSON.stringify(body)}`, () =>
-    connection.destroy(),
   );
 }
 
@@ -52,7 +43,7 @@ export class EventsGateway implements OnModuleInit, OnModuleDestroy {
     httpServer.on('upgrade', (request, connection, head) => {
       connection.on('error', () => connection.destroy());
       this.acceptUpgrade(request, connection, head).catch((error) =>
-        refuseUpgrade(connection, error),
+        closeWithError(connection, error),
       );
     });
   }

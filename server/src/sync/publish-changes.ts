@@ -4,13 +4,15 @@ import { EVENT_CHANNEL } from '../events/events.schemas.js';
 import type { Write } from './write.js';
 
 const getPublishStatement = defineStatement((db) => {
+  // The changes of a user whom this write deleted are skipped.
   const changes = db.$with('changes', {}).as(sql`
     select *, row_number() over (partition by user_id order by position desc) - 1 as distance
     from unnest(
       ${sql.placeholder('userIds')}::uuid[],
       ${sql.placeholder('recordTypes')}::text[],
       ${sql.placeholder('recordIds')}::uuid[]
-    ) with ordinality as change (user_id, record_type, record_id, position)`);
+    ) with ordinality as change (user_id, record_type, record_id, position)
+    where exists (select from users where id = user_id)`);
 
   // A user's counter stays locked until the commit, so their sequences become visible in order.
   // Counters are locked in id order, so two writes cannot deadlock on them.
