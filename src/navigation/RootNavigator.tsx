@@ -1,4 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ArchivedGoalsScreen } from '../screens/ArchivedGoals/ArchivedGoalsScreen';
+import { GoalDetailScreen } from '../screens/GoalDetail/GoalDetailScreen';
+import { GoalReviewScreen } from '../screens/GoalReview/GoalReviewScreen';
 import { SignInAgainScreen } from '../screens/SignIn/SignInAgainScreen';
 import { TaskDetailScreen } from '../screens/TaskDetail/TaskDetailScreen';
 import { useTheme } from '../theme';
@@ -16,9 +19,12 @@ export function RootNavigator() {
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="GoalDetail" component={GoalDetailScreen} />
+      <Stack.Screen name="ArchivedGoals" component={ArchivedGoalsScreen} />
       <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
       {/* A native modal presentation would cover sheets and toasts, which render at the root. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="GoalReview" component={GoalReviewScreen} />
         <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -17,6 +17,8 @@ export type RootRoutes = {
   Clarify: { itemId: string } | undefined;
 
   GoalDetail: { goalId: string };
+  GoalReview: undefined;
+  ArchivedGoals: undefined;
 
   TaskDetail: { taskId: string; commentId?: string };
 

@@ -5,6 +5,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Ban from 'lucide-react-native/icons/ban';
 import Bell from 'lucide-react-native/icons/bell';
@@ -114,6 +115,7 @@ export const ICONS = {
   'arrow-left': ArrowLeft,
   'arrow-right': ArrowRight,
   'arrow-up': ArrowUp,
+  'arrow-up-to-line': ArrowUpToLine,
   'at-sign': AtSign,
   ban: Ban,
   bell: Bell,

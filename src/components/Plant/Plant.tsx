@@ -15,8 +15,10 @@ export interface PlantProps {
   isWilted?: boolean;
   /** Height in points; the width is 6/7 of it. */
   size: number;
-  /** Sways, springs when `stage` rises and droops on wilting. Leave it off for small plants. */
+  /** Sways, springs on growing and droops on wilting. Leave it off for small plants. */
   isAnimated?: boolean;
+  /** The plant springs whenever this rises. Default: `stage`. */
+  growthStep?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,6 +32,7 @@ export const Plant = memo(function Plant({
   isWilted = false,
   size,
   isAnimated = false,
+  growthStep = stage,
   style,
 }: PlantProps) {
   const artworkName = `${species}-${stage}-${isWilted ? 'wilted' : 'healthy'}` as const;
@@ -40,7 +43,7 @@ export const Plant = memo(function Plant({
       {isAnimated ? (
         <>
           <Layer paths={ground} />
-          <AnimatedFoliage paths={foliage} stage={stage} isWilted={isWilted} />
+          <AnimatedFoliage paths={foliage} growthStep={growthStep} isWilted={isWilted} />
           <Layer paths={pot} />
         </>
       ) : (
@@ -64,14 +67,14 @@ function Layer({ paths }: { paths: PathProps[] }) {
 
 interface AnimatedFoliageProps {
   paths: PathProps[];
-  stage: PlantStage;
+  growthStep: number;
   isWilted: boolean;
 }
 
-function AnimatedFoliage({ paths, stage, isWilted }: AnimatedFoliageProps) {
-  const foliageStyle = useFoliageStyle(stage, isWilted);
+function AnimatedFoliage({ paths, growthStep, isWilted }: AnimatedFoliageProps) {
+  const foliageStyle = useFoliageStyle(growthStep, isWilted);
   return (
-    <Animated.View style={[styles.layer, styles.foliage, foliageStyle]}>
+    <Animated.View testID="animated-foliage" style={[styles.layer, styles.foliage, foliageStyle]}>
       <Layer paths={paths} />
     </Animated.View>
   );

@@ -10,7 +10,6 @@ import {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-import type { PlantStage } from './plantTypes';
 
 const SWAY_DEGREES = { healthy: 1.8, wilted: 0.6 };
 const MIN_SWAY_PERIOD_MS = 4200;
@@ -20,12 +19,12 @@ const DROOP_TIMING = { duration: 900, easing: Easing.out(Easing.cubic) };
 const IMMEDIATE = { duration: 0 };
 
 /** Returns the animated transform of a plant's foliage. It is still under Reduce Motion. */
-export function useFoliageStyle(stage: PlantStage, isWilted: boolean) {
+export function useFoliageStyle(growthStep: number, isWilted: boolean) {
   const isMotionReduced = useReducedMotion();
   const swayPhase = useSharedValue(0);
   const growthScale = useSharedValue(1);
   const droopScale = useSharedValue(1);
-  const previousStateRef = useRef({ stage, isWilted });
+  const previousStateRef = useRef({ growthStep, isWilted });
 
   useEffect(() => {
     if (isMotionReduced) {
@@ -39,13 +38,13 @@ export function useFoliageStyle(stage: PlantStage, isWilted: boolean) {
 
   useEffect(() => {
     const previousState = previousStateRef.current;
-    previousStateRef.current = { stage, isWilted };
+    previousStateRef.current = { growthStep, isWilted };
     if (isWilted && !previousState.isWilted) {
       droopScale.set(withSequence(withTiming(1.2, IMMEDIATE), withTiming(1, DROOP_TIMING)));
-    } else if (stage > previousState.stage || isWilted !== previousState.isWilted) {
+    } else if (growthStep > previousState.growthStep || isWilted !== previousState.isWilted) {
       growthScale.set(withSequence(withTiming(0.7, IMMEDIATE), withSpring(1, GROWTH_SPRING)));
     }
-  }, [stage, isWilted, droopScale, growthScale]);
+  }, [growthStep, isWilted, droopScale, growthScale]);
 
   const swayDegrees = isWilted ? SWAY_DEGREES.wilted : SWAY_DEGREES.healthy;
   return useAnimatedStyle(() => ({

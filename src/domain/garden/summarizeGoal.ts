@@ -10,6 +10,8 @@ export interface GoalSummary {
   doneCount: number;
   /** Archived tasks are not counted. */
   taskCount: number;
+  /** `doneCount` divided by `taskCount`, or 0 without tasks. */
+  progress: number;
   overdueCount: number;
   idleDayCount: number;
   stage: PlantStage;
@@ -29,6 +31,7 @@ export function summarizeGoal(
   return {
     doneCount,
     taskCount,
+    progress: taskCount === 0 ? 0 : doneCount / taskCount,
     overdueCount,
     idleDayCount,
     stage: getPlantStage(doneCount, taskCount),

@@ -1,9 +1,12 @@
+import { findTasksArchivedWithGoal } from '../../domain/garden/archiveGoal';
 import { chooseSpecies } from '../../domain/garden/chooseSpecies';
-import type { Goal } from '../../domain/records';
+import type { Goal, Task } from '../../domain/records';
+import { isTaskOpen } from '../../domain/tasks/taskStatus';
 import { createId } from '../../sync/createId';
-import type { Mutation } from '../../sync/mutation';
+import type { Mutation, OutboxItem } from '../../sync/mutation';
 import { buildCreatePatch, buildUpdatePatch, type Patch } from '../../sync/patches';
-import { selectActiveGoals } from '../selectors/goals';
+import { selectActiveGoals, selectGoalTasks } from '../selectors/goals';
+import { selectPendingItems } from '../selectors/sync';
 import type { RootState } from '../store';
 
 export type GoalFields = Pick<Goal, 'title' | 'note' | 'species'>;
@@ -47,6 +50,51 @@ export function buildUpdateGoalMutation(goal: Goal, fields: Partial<GoalFields>)
     patches: [buildUpdatePatch('goal', goal.id, fields), ...buildActivityPatches(goal.id)],
     subject: goal.title,
     typedText: joinTypedText(fields),
+  };
+}
+
+/** Archives `goal` with its open tasks, or restores it with the tasks archived that way. */
+export function buildSetGoalArchivedMutation(
+  state: RootState,
+  goal: Goal,
+  archived: boolean,
+): Mutation {
+  const now = new Date().toISOString();
+  const tasks = selectGoalTasks(state, goal.id);
+  const affectedTasks = archived
+    ? tasks.filter(isTaskOpen)
+    : findTasksArchivedWithGoal(goal, tasks);
+  const pendingItems = selectPendingItems(state);
+  return {
+    request: { operation: 'updateGoal', path: { id: goal.id }, body: { archived } },
+    edit: { type: 'goal', id: goal.id, fields: { archived } },
+    patches: [
+      buildUpdatePatch('goal', goal.id, { archived, lastActivityAt: now }),
+      ...affectedTasks.map((task) =>
+        buildUpdatePatch('task', task.id, {
+          status: archived ? 'archived' : 'open',
+          updatedAt: now,
+          version: task.version + countQueuedEdits(pendingItems, task) + 1,
+        }),
+      ),
+    ],
+    subject: goal.title,
+  };
+}
+
+/** Counts the edits that will each raise `task.version` when the server accepts them. */
+function countQueuedEdits(pendingItems: readonly OutboxItem[], task: Task): number {
+  return pendingItems.filter(
+    ({ mutation, base }) => mutation.edit?.id === task.id && base?.version === task.version,
+  ).length;
+}
+
+/** Records activity on `goal` without changing it. */
+export function buildGoalCheckInMutation(goal: Goal): Mutation {
+  return {
+    request: { operation: 'createGoalCheckIn', path: { id: goal.id } },
+    patches: buildActivityPatches(goal.id),
+    subject: goal.title,
   };
 }
 

@@ -5,6 +5,7 @@ import { SyncBanner } from '../../components/Sync/SyncBanner';
 import { SyncRing } from '../../components/Sync/SyncRing';
 import { useToday } from '../../hooks/useToday';
 import { useFormatters } from '../../i18n';
+import { GoalGrid } from './GoalGrid';
 
 export function GardenScreen() {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function GardenScreen() {
         actions={<SyncRing />}
       />
       <SyncBanner />
+      <GoalGrid />
     </Screen>
   );
 }

@@ -1,0 +1,108 @@
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { createAccount, expect, saveScreenshot, signIn, test } from '../harness';
+
+const getButton = (page: Page, name: string) => page.getByRole('button', { name }).last();
+
+test('garden and goal detail', async ({ openDevice, t }) => {
+  const device = await openDevice(await signIn('maya@example.com'));
+  const { page } = device;
+  await expect(getButton(page, t('garden:review.title'))).toBeVisible();
+  await saveScreenshot(page, 'garden');
+
+  await page.getByRole('button', { name: /^Launch,/ }).tap();
+  await expect(page.getByRole('heading', { name: t('garden:detail.tasks') })).toBeVisible();
+  await saveScreenshot(page, 'goal');
+
+  await getButton(page, t('actions.more')).tap();
+  await getButton(page, t('garden:archive.action')).tap();
+  await expect(getButton(page, t('actions.cancel'))).toBeVisible();
+  await saveScreenshot(page, 'archiveGoal');
+  await getButton(page, t('actions.cancel')).tap();
+
+  await getButton(page, t('garden:detail.taskOptions', { title: 'Print the posters' })).tap();
+  await expect(getButton(page, t('garden:detail.moveToGoal'))).toBeVisible();
+  await saveScreenshot(page, 'taskMenu');
+  await getButton(page, t('garden:detail.moveToGoal')).tap();
+  await expect(getButton(page, t('garden:detail.noGoal'))).toBeVisible();
+  await saveScreenshot(page, 'moveTask');
+
+  await device.launchApp();
+  await page.getByRole('button', { name: /^Spanish,/ }).tap();
+  await expect(getButton(page, t('garden:archive.action'))).toBeVisible();
+  await saveScreenshot(page, 'finishedGoal');
+});
+
+test('review', async ({ openDevice, t }) => {
+  const device = await openDevice(await signIn('maya@example.com'));
+  const { page } = device;
+  // Test logins are shared by the run, so these writes must not reach the server.
+  await device.goOffline();
+  await expect(page.getByText(t('sync:blockers.offline'))).toBeVisible();
+  await saveScreenshot(page, 'offline');
+
+  await getButton(page, t('garden:review.title')).tap();
+  await expect(page.getByText(t('garden:review.prompts.overdue.title'))).toBeVisible();
+  await saveScreenshot(page, 'reviewOverdue');
+  await getButton(page, t('garden:review.skip')).tap();
+  await expect(page.getByText(t('garden:review.prompts.idle.title'))).toBeVisible();
+  await saveScreenshot(page, 'reviewIdle');
+  await getButton(page, t('garden:review.stillOnIt')).tap();
+  await expect(getButton(page, t('actions.continue'))).toBeVisible();
+  await saveScreenshot(page, 'reviewResolved');
+
+  while (await getButton(page, t('garden:review.skip')).isVisible()) {
+    await getButton(page, t('garden:review.skip')).tap();
+  }
+  await saveScreenshot(page, 'reviewDone');
+});
+
+test('first run and long text', async ({ openDevice, t }) => {
+  const device = await openDevice(await createAccount());
+  const { page } = device;
+  await expect(getButton(page, t('garden:empty.firstRun.action'))).toBeVisible();
+  await saveScreenshot(page, 'firstRun');
+
+  await getButton(page, t('garden:form.newTitle')).tap();
+  await getButton(page, t('garden:form.create')).tap();
+  await expect(page.getByText(t('garden:form.titleRequired'))).toBeVisible();
+  await saveScreenshot(page, 'goalForm');
+
+  await page
+    .getByRole('textbox', { name: t('garden:form.title') })
+    .fill('Organise the neighbourhood’s summer street party without losing any friends');
+  await page
+    .getByRole('textbox', { name: t('garden:form.note') })
+    .fill('The permit takes six weeks: https://example.com/permits. '.repeat(4));
+  await getButton(page, t('garden:form.create')).tap();
+  await expect(page.getByText(t('garden:detail.emptyTitle'))).toBeVisible();
+  await saveScreenshot(page, 'emptyGoal');
+
+  await getButton(page, t('actions.back')).tap();
+  await saveScreenshot(page, 'longTitle');
+
+  await device.openUrl(`tendril://goals/${randomUUID()}`);
+  await expect(page.getByText(t('garden:detail.missing'))).toBeVisible();
+  await saveScreenshot(page, 'missingGoal');
+});
+
+test('archived goals', async ({ openDevice, t }) => {
+  const account = await createAccount();
+  for (const title of ['Move house', 'Learn the ukulele before the summer camping trip']) {
+    const id = randomUUID();
+    await account.api.call('createGoal', { body: { id, title } });
+    await account.api.call('createTask', {
+      body: { id: randomUUID(), goalId: id, title: 'Return the keys' },
+    });
+    await account.api.call('updateGoal', { path: { id }, body: { version: 1, archived: true } });
+  }
+  const { page } = await openDevice(account);
+
+  await getButton(page, t('garden:archived.link', { number: 2 })).tap();
+  await expect(page.getByText('Move house')).toBeVisible();
+  await saveScreenshot(page, 'archivedGoals');
+
+  await page.getByText('Move house').tap();
+  await expect(getButton(page, t('garden:detail.restore'))).toBeVisible();
+  await saveScreenshot(page, 'archivedGoal');
+});

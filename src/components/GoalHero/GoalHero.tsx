@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Goal } from '../../domain/records';
+import { useGoalLabels } from '../../hooks/useGoalLabels';
+import { useGoalSummary } from '../../hooks/useGoalSummary';
+import { useStyles } from '../../theme';
+import { GoalPlant } from '../GoalPlant/GoalPlant';
+import { HeroCard } from '../HeroCard/HeroCard';
+import { LinkedText } from '../LinkedText/LinkedText';
+import { ProgressBar } from '../ProgressBar/ProgressBar';
+import { Text } from '../Text/Text';
+import { Touchable } from '../Touchable/Touchable';
+import { UserText } from '../UserText/UserText';
+import { createStyles } from './GoalHero.styles';
+
+const LONG_TITLE_LENGTH = 24;
+const LONG_NOTE_LENGTH = 80;
+const COLLAPSED_NOTE_LINE_COUNT = 3;
+
+export interface GoalHeroProps {
+  goal: Goal;
+  isAnimated: boolean;
+}
+
+/** A goal's title, note, progress and plant. The card turns yellow and says why when it wilts. */
+export function GoalHero({ goal, isAnimated }: GoalHeroProps) {
+  const styles = useStyles(createStyles);
+  const summary = useGoalSummary(goal);
+  const { progressLabel, wiltLabel } = useGoalLabels(summary);
+  const isWilted = wiltLabel !== null && !goal.archived;
+  const color = isWilted ? 'warning' : 'onTint';
+  return (
+    <HeroCard style={[styles.card, isWilted && styles.wilted]}>
+      <View style={styles.details}>
+        <UserText
+          role="heading"
+          variant={goal.title.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
+          color={color}
+          maxFontSizeMultiplier={1.4}
+        >
+          {goal.title}
+        </UserText>
+        {goal.note !== null && <GoalNote note={goal.note} color={color} />}
+        <ProgressBar progress={summary.progress} trackColor="surface" style={styles.progress} />
+        <View>
+          <Text variant="label" color={color}>
+            {progressLabel}
+          </Text>
+          {isWilted && (
+            <Text variant="label" color={color}>
+              {wiltLabel}
+            </Text>
+          )}
+        </View>
+      </View>
+      <GoalPlant goal={goal} size={140} isAnimated={isAnimated} />
+    </HeroCard>
+  );
+}
+
+function GoalNote({ note, color }: { note: string; color: 'warning' | 'onTint' }) {
+  const { t } = useTranslation('garden');
+  const styles = useStyles(createStyles);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isLong =
+    note.length > LONG_NOTE_LENGTH || note.split('\n').length > COLLAPSED_NOTE_LINE_COUNT;
+  return (
+    <>
+      <LinkedText
+        color={color}
+        numberOfLines={isLong && !isExpanded ? COLLAPSED_NOTE_LINE_COUNT : undefined}
+      >
+        {note}
+      </LinkedText>
+      {isLong && (
+        <Touchable
+          aria-expanded={isExpanded}
+          feedback="dim"
+          hitSlop={13}
+          onPress={() => setIsExpanded(!isExpanded)}
+        >
+          <Text variant="label" color={color} style={styles.noteToggle}>
+            {t(isExpanded ? 'detail.showLess' : 'detail.showMore')}
+          </Text>
+        </Touchable>
+      )}
+    </>
+  );
+}

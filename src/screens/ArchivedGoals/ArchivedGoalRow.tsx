@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button/Button';
+import { Card } from '../../components/Card/Card';
+import { GoalPlant } from '../../components/GoalPlant/GoalPlant';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { toCalendarDate } from '../../domain/dates/calendarDate';
+import type { Goal } from '../../domain/records';
+import { useGoalActions } from '../../hooks/useGoalActions';
+import { useGoalSummary } from '../../hooks/useGoalSummary';
+import { useFormatters } from '../../i18n';
+import { styles } from './ArchivedGoals.styles';
+
+export const ArchivedGoalRow = memo(function ArchivedGoalRow({ goal }: { goal: Goal }) {
+  const { t } = useTranslation(['garden', 'common']);
+  const { formatShortDate } = useFormatters();
+  const navigation = useNavigation();
+  const summary = useGoalSummary(goal);
+  const { restoreGoal } = useGoalActions();
+  return (
+    <Card style={styles.row}>
+      <ListRow
+        title={goal.title}
+        subtitle={t('archived.summary', {
+          count: summary.doneCount,
+          date: formatShortDate(toCalendarDate(goal.lastActivityAt)),
+        })}
+        startAccessory={<GoalPlant goal={goal} size={52} />}
+        onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}
+        control={
+          <Button
+            label={t('common:actions.restore')}
+            accessibilityLabel={t('archived.restoreNamed', { title: goal.title })}
+            variant="tint"
+            size="small"
+            onPress={() => void restoreGoal(goal)}
+          />
+        }
+      />
+    </Card>
+  );
+});

@@ -1,0 +1,32 @@
+import { StyleSheet } from 'react-native';
+import { SPACING, type Theme } from '../../theme';
+
+/** Each card has this margin on every side, so that two make one gap. */
+const CARD_MARGIN = SPACING.md / 2;
+
+export const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    grid: { paddingHorizontal: SPACING.gutter - CARD_MARGIN },
+    header: { gap: SPACING.md, marginHorizontal: CARD_MARGIN, marginBottom: CARD_MARGIN },
+    footer: { alignSelf: 'center', marginTop: SPACING.sm },
+    card: {
+      flexGrow: 1,
+      margin: CARD_MARGIN,
+      paddingVertical: SPACING.sm,
+      paddingHorizontal: SPACING.sm,
+    },
+    plantArea: {
+      height: 132,
+      alignItems: 'center',
+      justifyContent: 'flex-end',
+      borderRadius: 14,
+      backgroundColor: colors.tintMuted,
+    },
+    wiltedPlantArea: { backgroundColor: colors.warningTint },
+    cardDetails: { flexGrow: 1, gap: 6, padding: SPACING.sm, paddingBottom: 6 },
+    cardTitle: { flexGrow: 1 },
+    loading: { marginTop: 160 },
+    empty: { alignItems: 'center', paddingTop: 48 },
+    emptyState: { paddingBottom: SPACING.sm },
+    emptyPlant: { marginBottom: 40 },
+  });

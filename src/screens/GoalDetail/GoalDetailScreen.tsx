@@ -1,0 +1,115 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { ActionSheet, type SheetAction } from '../../components/ActionSheet/ActionSheet';
+import { ArchiveGoalSheet } from '../../components/ArchiveGoalSheet/ArchiveGoalSheet';
+import { Button } from '../../components/Button/Button';
+import { AddTaskField } from '../../components/Capture/AddTaskField';
+import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { GoalFormSheet } from '../../components/GoalFormSheet/GoalFormSheet';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
+import { Screen } from '../../components/Screen/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter/ScreenFooter';
+import { SyncBanner } from '../../components/Sync/SyncBanner';
+import type { Goal } from '../../domain/records';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useGoalActions } from '../../hooks/useGoalActions';
+import { useRecord } from '../../hooks/useRecord';
+import type { RootScreenProps } from '../../navigation/routes';
+import { selectIsFirstSync } from '../../redux/selectors/sync';
+import { useTheme } from '../../theme';
+import { styles } from './GoalDetail.styles';
+import { GoalTaskList } from './GoalTaskList';
+
+export function GoalDetailScreen({ route, navigation }: RootScreenProps<'GoalDetail'>) {
+  const goal = useRecord('goal', route.params.goalId);
+  const goBack = () => navigation.goBack();
+  return goal ? (
+    <GoalDetail key={goal.id} goal={goal} onBack={goBack} />
+  ) : (
+    <MissingGoal onBack={goBack} />
+  );
+}
+
+function GoalDetail({ goal, onBack }: { goal: Goal; onBack: () => void }) {
+  const { t } = useTranslation(['garden', 'common']);
+  const { archiveGoal, restoreGoal } = useGoalActions();
+  const [openSheet, setOpenSheet] = useState<'menu' | 'edit' | 'archive' | null>(null);
+  const closeSheet = () => setOpenSheet(null);
+  const menuActions: SheetAction[] = [
+    { label: t('form.editTitle'), icon: 'pencil', onPress: () => setOpenSheet('edit') },
+    { label: t('archive.action'), icon: 'archive', onPress: () => setOpenSheet('archive') },
+  ];
+
+  async function archiveFinishedGoal() {
+    if (await archiveGoal(goal)) {
+      onBack();
+    }
+  }
+
+  return (
+    <Screen avoidsKeyboard>
+      <NavigationHeader
+        onBack={onBack}
+        actions={
+          !goal.archived && (
+            <IconButton
+              icon="ellipsis"
+              label={t('common:actions.more')}
+              onPress={() => setOpenSheet('menu')}
+            />
+          )
+        }
+      />
+      <SyncBanner />
+      <GoalTaskList goal={goal} onArchiveFinished={() => void archiveFinishedGoal()} />
+      <ScreenFooter>
+        {goal.archived ? (
+          <Button
+            label={t('detail.restore')}
+            icon="archive-restore"
+            onPress={() => void restoreGoal(goal)}
+          />
+        ) : (
+          <AddTaskField goalId={goal.id} />
+        )}
+      </ScreenFooter>
+      <ActionSheet
+        isOpen={openSheet === 'menu'}
+        title={goal.title}
+        actions={menuActions}
+        onClose={closeSheet}
+      />
+      <GoalFormSheet isOpen={openSheet === 'edit'} goal={goal} onClose={closeSheet} />
+      <ArchiveGoalSheet
+        isOpen={openSheet === 'archive'}
+        goal={goal}
+        onClose={closeSheet}
+        onArchived={onBack}
+      />
+    </Screen>
+  );
+}
+
+function MissingGoal({ onBack }: { onBack: () => void }) {
+  const { t } = useTranslation(['garden', 'common']);
+  const { colors } = useTheme();
+  const isFirstSync = useAppSelector(selectIsFirstSync);
+  return (
+    <Screen>
+      <NavigationHeader onBack={onBack} />
+      <View style={styles.missing}>
+        {isFirstSync ? (
+          <ActivityIndicator aria-label={t('common:loading')} size="large" color={colors.primary} />
+        ) : (
+          <EmptyState
+            icon="sprout"
+            message={t('detail.missing')}
+            action={{ label: t('backToGarden'), onPress: onBack }}
+          />
+        )}
+      </View>
+    </Screen>
+  );
+}
