@@ -7,6 +7,7 @@ import { AdjustableClock } from './adjustable-clock.js';
 import { DEVELOPMENT_DATABASE_URL } from './databases.js';
 import { prepareDatabase, seedOnce, SetupError } from './prepare-database.js';
 import { RELAXED_LIMITS } from './relaxed-limits.js';
+import { seedAddresses } from './seed/addresses.js';
 import { seedDatabase, TEST_LOGINS } from './seed/seed-database.js';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
@@ -41,7 +42,10 @@ const app = await createApp(config, {
   corsOrigins: [LOOPBACK_ORIGIN_PATTERN, ...config.CORS_ORIGINS],
   logger: new ConsoleLogger({ logLevels: [config.LOG_LEVEL] }),
 });
-await seedOnce(config.DATABASE_URL, () => seedDatabase(app, clock));
+await seedOnce(config.DATABASE_URL, async () => {
+  await seedAddresses(config.DATABASE_URL);
+  await seedDatabase(app, clock);
+});
 app.enableShutdownHooks();
 await app.listen(config.PORT, config.HOST);
 

@@ -6,6 +6,7 @@ import {
 } from '@nestjs/common';
 import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
+import { AddressesModule } from './addresses/addresses.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { ClarificationsModule } from './clarifications/clarifications.module.js';
 import { CleanupModule } from './cleanup/cleanup.module.js';
@@ -23,6 +24,7 @@ import { InboxItemsModule } from './inbox-items/inbox-items.module.js';
 import { MailModule } from './mail/mail.module.js';
 import { MembersModule } from './members/members.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
+import { PlacesModule } from './places/places.module.js';
 import { ProvidersModule } from './providers.module.js';
 import { SuggestionsModule } from './suggestions/suggestions.module.js';
 import { SyncModule } from './sync/sync.module.js';
@@ -45,6 +47,8 @@ import { UsersModule } from './users/users.module.js';
     CommentsModule,
     FollowUpsModule,
     ContextsModule,
+    PlacesModule,
+    AddressesModule,
     MembersModule,
     SuggestionsModule,
     NotificationsModule,

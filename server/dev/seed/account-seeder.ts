@@ -7,9 +7,10 @@ import { ContextsService } from '../../src/contexts/contexts.service.js';
 import { GoalsService } from '../../src/goals/goals.service.js';
 import type { CaptureToken } from '../../src/inbox-items/inbox-items.schemas.js';
 import { InboxItemsService } from '../../src/inbox-items/inbox-items.service.js';
+import { PlacesService } from '../../src/places/places.service.js';
 import { TasksService } from '../../src/tasks/tasks.service.js';
 import { getDateInDays } from './dates.js';
-import type { AccountSeed, GoalSeed, InboxItemSeed, TaskSeed } from './seed-types.js';
+import type { AccountSeed, ContextSeed, GoalSeed, InboxItemSeed, TaskSeed } from './seed-types.js';
 import type { Timeline } from './timeline.js';
 
 const DAY_HOURS = 24;
@@ -34,9 +35,9 @@ export class AccountSeeder {
   }
 
   addSteps(): void {
-    for (const name of this.account.contexts) {
+    for (const context of this.account.contexts) {
       this.timeline.addStep(CONTEXT_AGE_HOURS, () =>
-        this.app.get(ContextsService).createContext(this.actor, { id: this.getId(name), name }),
+        this.createContext(typeof context === 'string' ? { name: context } : context),
       );
     }
     for (const goal of this.account.goals) this.addGoal(goal);
@@ -46,6 +47,19 @@ export class AccountSeeder {
     for (const item of this.account.inboxItems) {
       this.timeline.addStep(item.ageHours, () => this.captureItem(item));
     }
+  }
+
+  private async createContext({ place, ...context }: ContextSeed) {
+    const savedPlace =
+      place &&
+      (await this.app
+        .get(PlacesService)
+        .createPlace(this.actor, { id: randomUUID(), label: context.name, ...place }));
+    await this.app.get(ContextsService).createContext(this.actor, {
+      ...context,
+      id: this.getId(context.name),
+      placeId: savedPlace?.id,
+    });
   }
 
   private addGoal({ ageDays, idleDays, completedTitles, tasks, ...goal }: GoalSeed): void {

@@ -1,6 +1,8 @@
 import type { Locale } from '../../src/common/enums.js';
+import type { NewContext } from '../../src/contexts/contexts.schemas.js';
 import type { NewGoal } from '../../src/goals/goals.schemas.js';
 import type { CaptureToken } from '../../src/inbox-items/inbox-items.schemas.js';
+import type { NewPlace } from '../../src/places/places.schemas.js';
 import type { NewTask } from '../../src/tasks/tasks.schemas.js';
 
 export interface TaskSeed {
@@ -30,11 +32,17 @@ export interface InboxItemSeed {
   snoozedForDays?: number | null;
 }
 
+export interface ContextSeed extends Omit<NewContext, 'id' | 'placeId'> {
+  /** Saved under the context's name. */
+  place?: Omit<NewPlace, 'id' | 'label'>;
+}
+
 export interface AccountSeed {
   email: string;
   displayName: string;
   locale: Locale;
-  contexts: string[];
+  /** A string is the name of a manual context. */
+  contexts: (string | ContextSeed)[];
   goals: GoalSeed[];
   tasksWithoutGoal: TaskSeed[];
   inboxItems: InboxItemSeed[];

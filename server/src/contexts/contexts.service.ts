@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
-import { lockOwnedRow } from '../access/ownership.js';
+import { assertOwnedIds, lockOwnedRow } from '../access/ownership.js';
 import type { Actor } from '../auth/actor.js';
-import { contexts, taskContexts } from '../database/schema/index.js';
+import { contexts, places, taskContexts } from '../database/schema/index.js';
 import { WriteService } from '../sync/write.service.js';
 import type { ContextUpdate, NewContext } from './contexts.schemas.js';
 
@@ -12,6 +12,7 @@ export class ContextsService {
 
   createContext(actor: Actor, context: NewContext) {
     return this.writes.runAndLoad(actor, 'context', context.id, async (write) => {
+      if (context.placeId) await assertOwnedIds(write, places, [context.placeId]);
       await write.db
         .insert(contexts)
         .values({ ...context, ownerId: write.userId, createdAt: write.now });
@@ -21,6 +22,7 @@ export class ContextsService {
 
   updateContext(actor: Actor, id: string, changes: ContextUpdate) {
     return this.writes.runAndLoad(actor, 'context', id, async (write) => {
+      if (changes.placeId) await assertOwnedIds(write, places, [changes.placeId]);
       const context = await lockOwnedRow(write, contexts, id);
       await write.db
         .update(contexts)

@@ -17,6 +17,8 @@ import { loadBlocks } from '../members/members.records.js';
 import { BlockSchema } from '../members/members.schemas.js';
 import { loadNotifications } from '../notifications/notifications.records.js';
 import { NotificationSchema } from '../notifications/notifications.schemas.js';
+import { loadPlaces } from '../places/places.records.js';
+import { PlaceSchema } from '../places/places.schemas.js';
 import { loadSuggestions } from '../suggestions/suggestions.records.js';
 import { SuggestionSchema } from '../suggestions/suggestions.schemas.js';
 import { loadTasks } from '../tasks/tasks.records.js';
@@ -44,6 +46,7 @@ export const RECORD_TYPES = {
   comment: defineRecordType(CommentSchema, loadComments),
   followUp: defineRecordType(FollowUpSchema, loadFollowUps),
   context: defineRecordType(ContextSchema, loadContexts),
+  place: defineRecordType(PlaceSchema, loadPlaces),
   suggestion: defineRecordType(SuggestionSchema, loadSuggestions),
   notification: defineRecordType(NotificationSchema, loadNotifications),
   block: defineRecordType(BlockSchema, loadBlocks),

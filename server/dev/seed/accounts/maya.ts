@@ -5,7 +5,27 @@ export const MAYA: AccountSeed = {
   email: 'maya@example.com',
   displayName: 'Maya',
   locale: 'en',
-  contexts: ['Office', 'Home', 'Errands', 'Calls'],
+  contexts: [
+    {
+      name: 'Office',
+      type: 'place',
+      place: { lat: 51.5226, lng: -0.0853, radiusM: 100, address: '20 Paul Street, London' },
+    },
+    {
+      name: 'Home',
+      type: 'place',
+      place: { lat: 51.5452, lng: -0.0749, radiusM: 150, address: '' },
+    },
+    {
+      name: 'Errands',
+      type: 'place',
+      place: { lat: 51.5473, lng: -0.0738, radiusM: 400, address: 'Ridley Road, London' },
+    },
+    { name: 'Launch meeting', type: 'calendar', calendarKeyword: 'launch' },
+    { name: 'Training', type: 'calendar', calendarKeyword: 'run' },
+    { name: 'With Kenji', type: 'person' },
+    'Calls',
+  ],
   goals: [
     {
       title: 'Launch',
@@ -30,7 +50,7 @@ export const MAYA: AccountSeed = {
           context: 'Calls',
           details: 'Room for 80, step-free, near the station\nhttps://thehall.example',
         },
-        { title: 'Print the posters', urgency: 'high', dueInDays: 8 },
+        { title: 'Print the posters', urgency: 'high', dueInDays: 8, context: 'Launch meeting' },
         { title: 'Send press kit to the paper', urgency: 'high', context: 'Office' },
       ],
     },
@@ -65,7 +85,7 @@ export const MAYA: AccountSeed = {
       ],
       tasks: [
         { title: 'Replace my running shoes', context: 'Errands' },
-        { title: 'Run 14 km along the river' },
+        { title: 'Run 14 km along the river', context: 'Training' },
       ],
     },
     {
@@ -122,8 +142,8 @@ export const MAYA: AccountSeed = {
           dueInDays: 18,
           details: 'Fly into Haneda, home from Osaka',
         },
-        { title: 'Find a ryokan in Kyoto' },
-        { title: 'Compare the rail passes', urgency: 'low' },
+        { title: 'Find a ryokan in Kyoto', context: 'With Kenji' },
+        { title: 'Compare the rail passes', urgency: 'low', context: 'With Kenji' },
       ],
     },
     {

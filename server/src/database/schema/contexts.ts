@@ -1,6 +1,7 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { CONTEXT_TYPES } from '../../common/enums.js';
 import { instant } from './columns.js';
+import { places } from './places.js';
 import { userReference } from './users.js';
 
 export const contexts = pgTable(
@@ -10,9 +11,9 @@ export const contexts = pgTable(
     ownerId: userReference(),
     name: text().notNull(),
     type: text({ enum: CONTEXT_TYPES }).notNull().default('manual'),
-    placeId: uuid(),
+    placeId: uuid().references(() => places.id, { onDelete: 'set null' }),
     calendarKeyword: text(),
     createdAt: instant().notNull(),
   },
-  (table) => [index().on(table.ownerId)],
+  (table) => [index().on(table.ownerId), index().on(table.placeId)],
 );
