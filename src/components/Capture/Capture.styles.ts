@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { FONTS, RADII, SIZES, SPACING, type Theme } from '../../theme';
 
+const FIELD_PADDING = 18;
+
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     fill: { flex: 1, minWidth: 0 },
@@ -28,7 +30,13 @@ export const createStyles = ({ colors }: Theme) =>
       borderRadius: RADII.small,
       backgroundColor: colors.surfaceMuted,
     },
-    completions: { alignItems: 'center', gap: SPACING.sm, minHeight: SIZES.touchTarget },
+    completionScroll: { marginHorizontal: -FIELD_PADDING },
+    completions: {
+      alignItems: 'center',
+      gap: SPACING.sm,
+      minHeight: SIZES.touchTarget,
+      paddingHorizontal: FIELD_PADDING,
+    },
     completionChip: { maxWidth: 280 },
     footer: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
     chips: { flex: 1, minWidth: 0, paddingVertical: 3 },
@@ -36,11 +44,12 @@ export const createStyles = ({ colors }: Theme) =>
     markerButton: { backgroundColor: colors.surfaceMuted },
 
     question: { gap: SPACING.md, paddingTop: SPACING.xs },
+    refusal: { marginTop: SPACING.sm },
     answers: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
     answer: { flexGrow: 1 },
 
     field: {
-      paddingHorizontal: 18,
+      paddingHorizontal: FIELD_PADDING,
       borderWidth: 1,
       borderColor: colors.border,
       borderRadius: SIZES.button / 2,

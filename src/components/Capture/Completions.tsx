@@ -40,6 +40,7 @@ export function Completions({
       horizontal
       keyboardShouldPersistTaps="always"
       showsHorizontalScrollIndicator={false}
+      style={styles.completionScroll}
       contentContainerStyle={styles.completions}
     >
       {matches.slice(0, MAX_MATCH_COUNT).map(({ value, name }) => (

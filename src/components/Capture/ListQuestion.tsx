@@ -25,7 +25,7 @@ export function ListQuestion({ editor }: { editor: CaptureEditor }) {
   useAnnouncement(message);
 
   if (isRefused) {
-    return <Banner tone="danger" icon="circle-alert" message={message} />;
+    return <Banner tone="danger" icon="circle-alert" message={message} style={styles.refusal} />;
   }
   return (
     <View style={styles.question}>

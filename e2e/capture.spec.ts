@@ -1,0 +1,130 @@
+import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { createAccount, expect, test } from './harness';
+
+type Account = Awaited<ReturnType<typeof createAccount>>;
+
+const TITLE_LABEL = 'What’s on your mind?';
+
+async function openCaptureSheet(page: Page) {
+  await page.getByRole('button', { name: 'Capture', exact: true }).tap();
+  const field = page.getByRole('dialog').getByRole('textbox', { name: TITLE_LABEL });
+  await expect(field).toBeFocused();
+  return field;
+}
+
+async function getServerItems(account: Account) {
+  const { changes } = await account.api.call('getChanges', {});
+  return changes
+    .flatMap((change) => (change.type === 'inboxItem' && change.record ? [change.record] : []))
+    .sort((first, second) => first.capturedAt.localeCompare(second.capturedAt));
+}
+
+async function expectServerTexts(account: Account, texts: string[]) {
+  await expect
+    .poll(async () => (await getServerItems(account)).map(({ text }) => text))
+    .toEqual(texts);
+}
+
+test('items typed without a pause while offline all reach the server', async ({ openDevice }) => {
+  const account = await createAccount();
+  const device = await openDevice(account);
+  await device.goOffline();
+  const field = await openCaptureSheet(device.page);
+
+  await device.page.keyboard.type('Buy stamps\nCall Noa\nPay rent\n');
+
+  await expect(device.page.getByText('3 added')).toBeVisible();
+  await expect(field).toBeFocused();
+  await device.goOnline();
+  await expectServerTexts(account, ['Buy stamps', 'Call Noa', 'Pay rent']);
+});
+
+test('a completed #goal files the capture on the server', async ({ openDevice }) => {
+  const account = await createAccount();
+  const goalId = randomUUID();
+  await account.api.call('createGoal', { body: { id: goalId, title: 'Japan trip' } });
+  const device = await openDevice(account);
+  await openCaptureSheet(device.page);
+
+  await device.page.keyboard.type('Book flights #ja');
+  await device.page.getByRole('dialog').getByRole('button', { name: 'Japan trip' }).tap();
+  await device.page.keyboard.type('!high\n');
+
+  await expect(device.page.getByText('Added to Japan trip')).toBeVisible();
+  await device.waitUntilSynced();
+  const { changes } = await account.api.call('getChanges', {});
+  expect(changes.filter(({ type }) => type === 'task')).toMatchObject([
+    { record: { title: 'Book flights', goalId, urgency: 'high' } },
+  ]);
+});
+
+test('F5: typing resumes at the end of a draft after a restart', async ({ openDevice }) => {
+  const account = await createAccount();
+  const device = await openDevice(account);
+  await (await openCaptureSheet(device.page)).fill('Call the');
+  await device.waitUntilSynced();
+
+  await device.launchApp();
+  await openCaptureSheet(device.page);
+  await device.page.keyboard.type(' plumber\n');
+
+  await expectServerTexts(account, ['Call the plumber']);
+});
+
+test('F21: "tomorrow" is the next calendar day before each clock change', async ({
+  openDevice,
+}) => {
+  const account = await createAccount();
+  const { page } = await openDevice(account, { timezoneId: 'America/New_York' });
+  await openCaptureSheet(page);
+
+  for (const instant of ['2027-03-13T23:30:00-05:00', '2027-11-07T00:30:00-04:00']) {
+    await page.clock.setSystemTime(instant);
+    await page.keyboard.type('Pay rent tomorrow\n');
+  }
+
+  await expect
+    .poll(async () => (await getServerItems(account)).map(({ tokens }) => tokens[0]?.value))
+    .toEqual(['2027-03-14', '2027-11-08']);
+});
+
+test('F27, F28: a composition survives recognition, and its Return only confirms it', async ({
+  openDevice,
+}) => {
+  const account = await createAccount();
+  const { page } = await openDevice(account);
+  const field = await openCaptureSheet(page);
+  const session = await page.context().newCDPSession(page);
+
+  for (const text of ['あした', '明日', '明日しりょうをおくる', '明日資料を送る']) {
+    const selection = { selectionStart: text.length, selectionEnd: text.length };
+    await session.send('Input.imeSetComposition', { text, ...selection });
+    await expect(field).toHaveValue(text);
+  }
+  await expect(page.getByRole('button', { name: 'Remove Tomorrow' })).toBeVisible();
+  await session.send('Input.dispatchKeyEvent', {
+    type: 'rawKeyDown',
+    key: 'Enter',
+    windowsVirtualKeyCode: 229,
+  });
+  await session.send('Input.insertText', { text: '明日資料を送る' });
+  await expect(field).toHaveValue('明日資料を送る');
+  await page.keyboard.press('Enter');
+
+  await expectServerTexts(account, ['明日資料を送る']);
+});
+
+test('a shared page reaches the server with its title', async ({ openDevice }) => {
+  const account = await createAccount();
+  const { page } = await openDevice(account);
+
+  await page.evaluate(() =>
+    window.tendrilPreview.sharedText.shareText({
+      title: 'Ferns',
+      url: 'https://example.com/ferns',
+    }),
+  );
+
+  await expectServerTexts(account, ['Ferns\nhttps://example.com/ferns']);
+});
