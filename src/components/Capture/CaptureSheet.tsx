@@ -43,7 +43,7 @@ function OpenCaptureSheet() {
 
 function SheetEditor({ onAdded }: { onAdded: (itemCount: number) => void }) {
   const { t } = useTranslation('capture');
-  const editor = useCaptureEditor(null, onAdded);
+  const editor = useCaptureEditor(null, { onAdded });
   return (
     <View>
       <TitleInput editor={editor} label={t('placeholder')} textStyle="sheetTitle" autoFocus />

@@ -22,7 +22,7 @@ export function ListQuestion({ editor }: { editor: CaptureEditor }) {
   const message = isRefused
     ? t('list.tooManyLines', { total: items.length, limit: MAX_PASTED_LINES })
     : t('list.question');
-  useAnnouncement(message);
+  useAnnouncement(message, editor.isVisible);
 
   if (isRefused) {
     return <Banner tone="danger" icon="circle-alert" message={message} style={styles.refusal} />;

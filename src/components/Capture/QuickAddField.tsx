@@ -17,14 +17,14 @@ const FOCUS_RETRY_INTERVAL_MS = 80;
 export function QuickAddField({ style }: { style?: StyleProp<ViewStyle> }) {
   const { t } = useTranslation('capture');
   const dispatch = useAppDispatch();
-  const editor = useCaptureEditor(null);
-  const { titleRef } = editor;
   const isRequested = useAppSelector((state) => state.shell.isQuickAddRequested);
   const isScreenFocused = useIsFocused();
-  const isCovered = useTopSheetId() !== null;
+  const isVisible = useTopSheetId() === null && isScreenFocused;
+  const editor = useCaptureEditor(null, { isVisible });
+  const { titleRef } = editor;
 
   useEffect(() => {
-    if (!isRequested || !isScreenFocused || isCovered) {
+    if (!isRequested || !isVisible) {
       return;
     }
     // A view ignores `focus` until its screen is attached. React Native then believes it focused,
@@ -34,7 +34,7 @@ export function QuickAddField({ style }: { style?: StyleProp<ViewStyle> }) {
       titleRef.current?.focus();
     }, FOCUS_RETRY_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [isCovered, isRequested, isScreenFocused, titleRef]);
+  }, [isRequested, isVisible, titleRef]);
 
   return (
     <InlineCaptureField

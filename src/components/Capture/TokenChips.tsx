@@ -37,7 +37,10 @@ export function TokenChips({ editor }: { editor: CaptureEditor }) {
     }
   }
 
-  useAnnouncement(t('recognized', { parts: formatList(editor.tokens.map(getLabel)) }));
+  useAnnouncement(
+    t('recognized', { parts: formatList(editor.tokens.map(getLabel)) }),
+    editor.isVisible,
+  );
 
   return (
     <WrapRow gap={8} style={styles.chips}>

@@ -51,9 +51,17 @@ test('Return does not answer the question', async () => {
 
 test('one pasted spreadsheet cell asks nothing and loses its line break', async () => {
   await renderCaptureSheet();
-  await typeText('Call ');
+  await typeText('Call');
 
   await typeText('Call Noa\r\n');
+
+  expect(getTitleField()).toHaveDisplayValue('Call Noa');
+});
+
+test('one copied list item loses its marker', async () => {
+  await renderCaptureSheet();
+
+  await typeText('- [ ] Call Noa\n');
 
   expect(getTitleField()).toHaveDisplayValue('Call Noa');
 });

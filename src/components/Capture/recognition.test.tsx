@@ -189,6 +189,15 @@ test('dismissing the goal chip sends the capture to the Inbox', async () => {
   expect(getInboxTexts(store)).toEqual(['Tweet about #Launch']);
 });
 
+test('a dismissed name is not offered again', async () => {
+  await renderCaptureSheet(records);
+  await typeText('Tweet about #Launch');
+
+  await pressButton('Remove Launch');
+
+  expect(screen.queryByRole('button', { name: 'Launch' })).toBeNull();
+});
+
 test('completion finishes the name at the cursor and puts the cursor after it', async () => {
   await renderCaptureSheet(records);
   await typeText('Book #ja flights');

@@ -12,7 +12,7 @@ import {
   joinDraft,
   mergeList,
 } from '../../domain/captureDraft/captureDraft';
-import { insertMarker, isWorthOffering } from '../../domain/captureDraft/markerInput';
+import { insertMarker, isCompletionUseful } from '../../domain/captureDraft/markerInput';
 import type { MarkerKind } from '../../domain/capture/markers';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalValue } from '../../hooks/useLocalValue';
@@ -26,8 +26,17 @@ import { useSubmitCapture } from './useSubmitCapture';
 
 export type CaptureEditor = ReturnType<typeof useCaptureEditor>;
 
+interface CaptureEditorOptions {
+  /** A hidden editor announces nothing, because a visible one may share its draft. */
+  isVisible?: boolean;
+  onAdded?: (itemCount: number) => void;
+}
+
 /** The state and actions of one capture editor: for the goal `goalId`, or for the Inbox. */
-export function useCaptureEditor(goalId: string | null, onAdded?: (itemCount: number) => void) {
+export function useCaptureEditor(
+  goalId: string | null,
+  { isVisible = true, onAdded }: CaptureEditorOptions = {},
+) {
   const { haptics, localization } = useServices();
   const language = useLanguage();
   const referenceDate = useToday();
@@ -42,16 +51,18 @@ export function useCaptureEditor(goalId: string | null, onAdded?: (itemCount: nu
 
   const status = useMemo(() => getDraftStatus(draft), [draft]);
   const isList = status === 'list' || status === 'tooManyLines';
+  const { dismissedRanges } = draft;
+  // Only text that can be saved is parsed, which bounds the work of a keystroke.
+  const isParsed = status === 'ready';
   const tokens = useMemo(() => {
-    const { dismissedRanges } = draft;
     const regionCode = localization.getRegionCode();
     const options = { ...names, referenceDate, regionCode, dismissedRanges };
-    return isList ? [] : parseCapture(joinDraft(draft), options).tokens;
-  }, [draft, isList, localization, names, referenceDate]);
+    return isParsed ? parseCapture(joinDraft(draft), options).tokens : [];
+  }, [dismissedRanges, draft, isParsed, localization, names, referenceDate]);
 
-  const candidate = isList ? null : getCompletion(draft.text, cursorIndex, { ...names, language });
-  const completion =
-    candidate && isWorthOffering(candidate, tokens, goalId === null) ? candidate : null;
+  const candidate = isParsed && getCompletion(draft.text, cursorIndex, { ...names, language });
+  const offerOptions = { tokens, dismissedRanges, canNameGoal: goalId === null };
+  const completion = candidate && isCompletionUseful(candidate, offerOptions) ? candidate : null;
 
   function replaceTitle(edit: { text: string; cursorIndex: number }) {
     setDraft(editDraft(draft, { text: edit.text }));
@@ -70,6 +81,7 @@ export function useCaptureEditor(goalId: string | null, onAdded?: (itemCount: nu
 
   return {
     goalId,
+    isVisible,
     draft,
     status,
     isList,

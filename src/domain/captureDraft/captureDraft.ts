@@ -34,8 +34,8 @@ export function editDraft(
 }
 
 /**
- * Applies a change of the title field. A paste of one item loses the line breaks and the list
- * marker that a spreadsheet cell or a copied list item brings along.
+ * Applies a change of the title field. A paste of one item loses the line breaks that a spreadsheet
+ * cell or a copied list item brings along and, at the start of the field, its list marker.
  */
 export function editTitle(draft: CaptureDraft, text: string): CaptureDraft {
   const { start, insertedText } = findTextEdit(draft.text, text);
@@ -43,8 +43,9 @@ export function editTitle(draft: CaptureDraft, text: string): CaptureDraft {
   if (!pastedItems || pastedItems.length > 1 || LINE_BREAK.test(draft.text)) {
     return editDraft(draft, { text });
   }
+  const lines = start === 0 ? pastedItems : insertedText.split(LINE_BREAK).filter(Boolean);
   const suffix = text.slice(start + insertedText.length);
-  return editDraft(draft, { text: text.slice(0, start) + pastedItems.join('') + suffix });
+  return editDraft(draft, { text: text.slice(0, start) + lines.join(' ') + suffix });
 }
 
 /** Adds `text` on a line of its own, so that the user chooses whether it joins the draft's item. */

@@ -1,6 +1,7 @@
 import type { Completion } from '../capture/completion';
 import type { MarkerKind } from '../capture/markers';
-import type { CaptureToken } from '../capture/types';
+import { createOverlapTest } from '../capture/textRanges';
+import type { CaptureToken, TextRange } from '../capture/types';
 
 const SIGNS: Record<MarkerKind, string> = { goal: '#', context: '@', urgency: '!' };
 
@@ -17,13 +18,21 @@ export function insertMarker(
   return { text: head + (/^\S/.test(suffix) ? ' ' : '') + suffix, cursorIndex: head.length };
 }
 
-/** A completion adds nothing once its only match is already recognised. */
-export function isWorthOffering(
+interface OfferOptions {
+  tokens: readonly CaptureToken[];
+  dismissedRanges: readonly TextRange[];
+  canNameGoal: boolean;
+}
+
+/** A completion is useless for a dismissed name, and once its only match is recognised. */
+export function isCompletionUseful(
   completion: Completion,
-  tokens: readonly CaptureToken[],
-  canNameGoal: boolean,
+  { tokens, dismissedRanges, canNameGoal }: OfferOptions,
 ): boolean {
-  if (completion.kind === 'goal' && !canNameGoal) {
+  if (
+    (completion.kind === 'goal' && !canNameGoal) ||
+    createOverlapTest(dismissedRanges)(completion)
+  ) {
     return false;
   }
   const recognizedValue = tokens.find(({ end }) => end === completion.end)?.value;

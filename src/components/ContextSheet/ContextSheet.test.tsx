@@ -1,0 +1,74 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Provider } from 'react-redux';
+import { captureText } from '../../../test/capture';
+import {
+  createSignedInServices,
+  getOutboxRequests,
+  launchStore,
+} from '../../../test/createTestStore';
+import { createTestContext } from '../../../test/records';
+import { renderComponent } from '../../../test/renderComponent';
+import { DesignProvider } from '../DesignProvider/DesignProvider';
+import { ContextSheet } from './ContextSheet';
+
+function ContextChoice() {
+  const [contextIds, setContextIds] = useState<string[]>([]);
+  return (
+    <ContextSheet isOpen onClose={() => {}} contextIds={contextIds} onChange={setContextIds} />
+  );
+}
+
+async function renderSheet(names: string[]) {
+  const services = await createSignedInServices({
+    context: names.map((name) => createTestContext({ name })),
+  });
+  const store = await launchStore(services);
+  // A sheet's content renders inside DesignProvider, so the store must be above one.
+  renderComponent(
+    <Provider store={store}>
+      <DesignProvider appearance="light" direction="ltr">
+        <ContextChoice />
+      </DesignProvider>
+    </Provider>,
+  );
+  return { store, field: await screen.findByLabelText('New context') };
+}
+
+test('several contexts can be chosen', async () => {
+  await renderSheet(['Home', 'Office', 'Errands']);
+
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Home' }));
+  await screen.findByRole('checkbox', { name: 'Home', checked: true });
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Errands' }));
+
+  await screen.findByRole('checkbox', { name: 'Errands', checked: true });
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+});
+
+test('a typed name becomes a manual context, already chosen', async () => {
+  const { store, field } = await renderSheet([]);
+
+  await captureText(' @Errands ', field);
+
+  expect(getOutboxRequests(store)).toMatchObject([{ body: { name: 'Errands', type: 'manual' } }]);
+  expect(await screen.findByRole('checkbox', { name: 'Errands', checked: true })).toBeOnTheScreen();
+});
+
+test('the name of an existing context chooses it', async () => {
+  const { store, field } = await renderSheet(['Office']);
+
+  await captureText('office', field);
+
+  expect(getOutboxRequests(store)).toEqual([]);
+  expect(await screen.findByRole('checkbox', { name: 'Office', checked: true })).toBeOnTheScreen();
+});
+
+test('a name over the limit stays in the field', async () => {
+  const { store, field } = await renderSheet([]);
+
+  await captureText('x'.repeat(61), field);
+
+  expect(getOutboxRequests(store)).toEqual([]);
+  expect(screen.getByText('1 character too long')).toBeOnTheScreen();
+});
