@@ -1,7 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ArchivedGoalsScreen } from '../screens/ArchivedGoals/ArchivedGoalsScreen';
+import { ClarifyScreen } from '../screens/Clarify/ClarifyScreen';
 import { GoalDetailScreen } from '../screens/GoalDetail/GoalDetailScreen';
 import { GoalReviewScreen } from '../screens/GoalReview/GoalReviewScreen';
+import { LaterScreen } from '../screens/Later/LaterScreen';
+import { RecentlyClarifiedScreen } from '../screens/RecentlyClarified/RecentlyClarifiedScreen';
 import { SignInAgainScreen } from '../screens/SignIn/SignInAgainScreen';
 import { TaskDetailScreen } from '../screens/TaskDetail/TaskDetailScreen';
 import { useTheme } from '../theme';
@@ -19,11 +22,14 @@ export function RootNavigator() {
       screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Later" component={LaterScreen} />
+      <Stack.Screen name="RecentlyClarified" component={RecentlyClarifiedScreen} />
       <Stack.Screen name="GoalDetail" component={GoalDetailScreen} />
       <Stack.Screen name="ArchivedGoals" component={ArchivedGoalsScreen} />
       <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
       {/* A native modal presentation would cover sheets and toasts, which render at the root. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
+        <Stack.Screen name="Clarify" component={ClarifyScreen} />
         <Stack.Screen name="GoalReview" component={GoalReviewScreen} />
         <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
       </Stack.Group>

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { GardenScreen } from '../screens/Garden/GardenScreen';
+import { InboxScreen } from '../screens/Inbox/InboxScreen';
 import { AppTabBar } from './AppTabBar';
 import type { TabRoutes } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -14,6 +15,7 @@ export function TabNavigator() {
       tabBar={(props) => <AppTabBar {...props} />}
     >
       <Tabs.Screen name="Garden" component={GardenScreen} />
+      <Tabs.Screen name="Inbox" component={InboxScreen} />
     </Tabs.Navigator>
   );
 }

@@ -15,6 +15,8 @@ export type RootRoutes = {
 
   /** Without `itemId`, steps through the whole inbox. */
   Clarify: { itemId: string } | undefined;
+  Later: undefined;
+  RecentlyClarified: undefined;
 
   GoalDetail: { goalId: string };
   GoalReview: undefined;

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getLinkHost } from '../../domain/capture/findLinks';
 import type { CaptureToken } from '../../domain/capture/types';
 import { isUrgency } from '../../domain/capture/urgencyWords';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -33,7 +34,7 @@ export function TokenChips({ editor }: { editor: CaptureEditor }) {
       case 'urgency':
         return isUrgency(value) ? t(`common:urgency.${value}`) : '';
       case 'link':
-        return value.replace(/^https?:\/\/(?:www\.)?([^/?#]*).*/, '$1');
+        return getLinkHost(value);
     }
   }
 

@@ -24,10 +24,11 @@ export function ToastHost() {
     return null;
   }
   const { message, action, position } = toast;
+  const bottomInset = typeof position === 'object' ? position.bottom : tabBarInset;
   const offset =
     hasOpenSheet || position === 'top'
       ? { top: insets.top + SPACING.xs }
-      : { bottom: Math.max(tabBarInset, keyboardHeight + SPACING.md) };
+      : { bottom: Math.max(bottomInset, keyboardHeight + SPACING.md) };
   return (
     <View style={[styles.host, offset]}>
       <Animated.View role="status" entering={ENTERING_ANIMATION} style={styles.toast}>

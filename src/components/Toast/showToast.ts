@@ -2,8 +2,11 @@ export interface Toast {
   message: string;
   /** A button such as Undo. Pressing it hides the toast. */
   action?: { label: string; onPress: () => void };
-  /** Default: `bottom`, above the tab bar. Over an open sheet a toast is always at the top. */
-  position?: 'top' | 'bottom';
+  /**
+   * Default: `bottom`, above the tab bar. An object gives the distance from the screen's bottom.
+   * Over an open sheet a toast is always at the top.
+   */
+  position?: 'top' | 'bottom' | { bottom: number };
 }
 
 type ToastListener = (toast: Toast) => void;

@@ -33,3 +33,8 @@ export function findLinks(text: string): Link[] {
     return { start, end, url };
   });
 }
+
+/** Returns the host of `url` without "www.", as a link's short label. */
+export function getLinkHost(url: string): string {
+  return url.replace(/^https?:\/\/(?:www\.)?([^/?#]*).*/, '$1');
+}

@@ -1,0 +1,52 @@
+import { useEffect, useReducer } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { getItemCapture } from '../../domain/inbox/inboxItem';
+import type { InboxItem } from '../../domain/records';
+import { useFormatters } from '../../i18n';
+import { Text } from '../Text/Text';
+import { UserText } from '../UserText/UserText';
+import { CaptureTags } from './CaptureTags';
+import { styles } from './InboxItemSummary.styles';
+
+const AGE_REFRESH_INTERVAL_MS = 60_000;
+
+/** An inbox item's title, age, details and recognised parts. It fills the row that holds it. */
+export function InboxItemSummary({ item }: { item: InboxItem }) {
+  const capture = getItemCapture(item);
+  return (
+    <View style={styles.summary}>
+      <View style={styles.titleRow}>
+        <UserText variant="row" numberOfLines={3} style={styles.title}>
+          {capture.title}
+        </UserText>
+        <ItemAge capturedAt={item.capturedAt} />
+      </View>
+      {capture.details !== '' && (
+        <UserText variant="bodySmall" color="textMuted" numberOfLines={2}>
+          {capture.details}
+        </UserText>
+      )}
+      <CaptureTags capture={capture} />
+    </View>
+  );
+}
+
+function ItemAge({ capturedAt }: Pick<InboxItem, 'capturedAt'>) {
+  const { t } = useTranslation('inbox');
+  const { formatAge, formatDateTime } = useFormatters();
+  const [, refreshAge] = useReducer((refreshCount: number) => refreshCount + 1, 0);
+  useEffect(() => {
+    const timer = setInterval(refreshAge, AGE_REFRESH_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+  return (
+    <Text
+      aria-label={t('capturedAt', { dateTime: formatDateTime(capturedAt) })}
+      variant="caption"
+      color="textMuted"
+    >
+      {formatAge(capturedAt)}
+    </Text>
+  );
+}

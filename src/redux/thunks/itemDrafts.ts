@@ -1,0 +1,78 @@
+import * as v from 'valibot';
+import { isBlank } from '../../domain/capture/textRanges';
+import { readItemFields, writeItemFields, type ItemFields } from '../../domain/clarify/itemFields';
+import { TEXT_LIMITS } from '../../domain/limits';
+import type { InboxItem } from '../../domain/records';
+import { countCodePoints } from '../../domain/text/countCodePoints';
+import { buildEnqueueChange } from '../../sync/outboxChanges';
+import { defineLocalCollection } from '../localValue';
+import { buildUpdateInboxItemMutation } from '../mutations/inboxItems';
+import { selectContexts } from '../selectors/contexts';
+import { selectActiveGoals } from '../selectors/goals';
+import { selectRecord } from '../selectors/records';
+import type { AppThunk, RootState } from '../store';
+import { commitChange } from './outbox';
+
+/** The clarify form's unsaved edits, by item id. */
+export const itemFieldDrafts = defineLocalCollection<ItemFields | null>({
+  name: 'itemFieldDrafts',
+  schema: v.object({
+    title: v.string(),
+    details: v.string(),
+    dueAt: v.nullable(v.string()),
+    urgency: v.picklist(['low', 'normal', 'high', 'critical']),
+    contextIds: v.array(v.string()),
+  }),
+  defaultValue: null,
+});
+
+/** The first next action typed for an item that is to become a goal, by item id. */
+export const firstActionDrafts = defineLocalCollection({
+  name: 'firstActionDrafts',
+  schema: v.string(),
+  defaultValue: '',
+});
+
+/** Returns the text and tokens of `item` with its draft applied. A blank title keeps the old one. */
+export function selectDraftedText(
+  state: RootState,
+  item: InboxItem,
+): Pick<InboxItem, 'text' | 'tokens'> {
+  const draft = itemFieldDrafts.getEntry(item.id).selectValue(state);
+  if (!draft) {
+    return item;
+  }
+  const names = { goals: selectActiveGoals(state), contexts: selectContexts(state) };
+  const storedFields = readItemFields(item);
+  const title = isBlank(draft.title) ? storedFields.title : draft.title;
+  const drafted = writeItemFields(item, { ...draft, title }, names);
+  return drafted.text === writeItemFields(item, storedFields, names).text ? item : drafted;
+}
+
+/**
+ * Writes the item's draft to the item. Resolves with false, and keeps the draft, if it is too long
+ * or storage failed. If another device clarified the item, the refusal's notice keeps the text.
+ */
+export function saveItemDraft(itemId: string): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState) => {
+    const draft = itemFieldDrafts.getEntry(itemId);
+    const savedFields = draft.selectValue(getState());
+    if (savedFields === null) {
+      return true;
+    }
+    let isTooLong = false;
+    const isStored = await dispatch(
+      commitChange((replica) => {
+        const item = selectRecord(getState(), 'inboxItem', itemId);
+        const drafted = item && selectDraftedText(getState(), item);
+        if (!item || !drafted || drafted === item) {
+          return {};
+        }
+        isTooLong = countCodePoints(drafted.text) > TEXT_LIMITS.inboxItemText;
+        const mutations = isTooLong ? [] : [buildUpdateInboxItemMutation(item, drafted)];
+        return buildEnqueueChange(replica, mutations);
+      }),
+    );
+    return isStored && !isTooLong && dispatch(draft.saveValue(null));
+  };
+}

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { RADII, SHADOWS, SPACING, type Theme } from '../../theme';
+
+export const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    progress: { marginHorizontal: SPACING.gutter },
+    body: { flex: 1 },
+    inert: { pointerEvents: 'none' },
+    hidden: { display: 'none' },
+    // The bottom padding lets the last control scroll clear of a toast.
+    form: { gap: SPACING.md, padding: SPACING.gutter, paddingTop: SPACING.lg, paddingBottom: 64 },
+    card: { gap: 6, padding: SPACING.gutter, borderRadius: RADII.hero },
+    stack: { paddingBottom: SPACING.sm },
+    nextCard: {
+      position: 'absolute',
+      start: SPACING.lg,
+      end: SPACING.lg,
+      bottom: 0,
+      height: 60,
+      borderRadius: RADII.hero,
+      backgroundColor: colors.surfaceMuted,
+      boxShadow: SHADOWS.card,
+    },
+    links: { marginTop: 2 },
+    panel: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs },
+    footer: { flexDirection: 'row', gap: SPACING.sm },
+    footerButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
+    taskList: { paddingVertical: SPACING.xs },
+  });

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet/ConfirmSheet';
+import { CaptureTags } from '../../components/InboxItemSummary/CaptureTags';
+import { Sheet } from '../../components/Sheet/Sheet';
+import { TextField } from '../../components/TextField/TextField';
+import { reparseCapture } from '../../domain/capture/reparseCapture';
+import { isBlank } from '../../domain/capture/textRanges';
+import { TEXT_LIMITS } from '../../domain/limits';
+import type { InboxItem } from '../../domain/records';
+import { countCodePoints } from '../../domain/text/countCodePoints';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { useToday } from '../../hooks/useToday';
+import { buildUpdateInboxItemMutation } from '../../redux/mutations/inboxItems';
+import { selectContexts } from '../../redux/selectors/contexts';
+import { selectActiveGoals } from '../../redux/selectors/goals';
+import { enqueueMutations } from '../../redux/thunks/outbox';
+
+interface EditItemSheetProps {
+  item: InboxItem;
+  onClose: () => void;
+}
+
+/** Edits the item's text as it was typed, and recognises new parts in it. */
+export function EditItemSheet({ item, onClose }: EditItemSheetProps) {
+  const { t } = useTranslation(['inbox', 'common']);
+  const [isDirty, setIsDirty] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <Sheet
+        isOpen
+        title={t('edit.title')}
+        canSwipeToClose={!isDirty}
+        onClose={isDirty ? () => setIsConfirming(true) : onClose}
+      >
+        <EditItemForm item={item} onDirtyChange={setIsDirty} onClose={onClose} />
+      </Sheet>
+      <ConfirmSheet
+        isOpen={isConfirming}
+        onClose={() => setIsConfirming(false)}
+        title={t('edit.discardTitle')}
+        confirmLabel={t('common:actions.discard')}
+        cancelLabel={t('edit.keepEditing')}
+        isDestructive
+        onConfirm={onClose}
+      />
+    </>
+  );
+}
+
+interface EditItemFormProps extends EditItemSheetProps {
+  onDirtyChange: (isDirty: boolean) => void;
+}
+
+function EditItemForm({ item, onDirtyChange, onClose }: EditItemFormProps) {
+  const { t } = useTranslation(['inbox', 'common']);
+  const dispatch = useAppDispatch();
+  const { localization } = useServices();
+  const [text, setText] = useState(item.text);
+  const capture = reparseCapture(item.text, item.tokens, text, {
+    referenceDate: useToday(),
+    regionCode: localization.getRegionCode(),
+    goals: useAppSelector(selectActiveGoals),
+    contexts: useAppSelector(selectContexts),
+  });
+
+  async function saveText() {
+    const mutation = buildUpdateInboxItemMutation(item, { text, tokens: capture.tokens });
+    if (text === item.text || (await dispatch(enqueueMutations([mutation])))) {
+      onClose();
+    }
+  }
+
+  return (
+    <>
+      <TextField
+        autoFocus
+        multiline
+        label={t('edit.label')}
+        limit={TEXT_LIMITS.inboxItemText}
+        value={text}
+        onChangeText={(newText) => {
+          setText(newText);
+          onDirtyChange(newText !== item.text);
+        }}
+      />
+      <CaptureTags capture={capture} />
+      <Button
+        label={t('common:actions.save')}
+        isDisabled={isBlank(text) || countCodePoints(text) > TEXT_LIMITS.inboxItemText}
+        onPress={saveText}
+      />
+    </>
+  );
+}

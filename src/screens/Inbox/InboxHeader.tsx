@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { ActionSheet } from '../../components/ActionSheet/ActionSheet';
+import { Button } from '../../components/Button/Button';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+
+/** Below this width the Clarify button drops its label, so that the header stays on one line. */
+const MIN_LABELLED_WIDTH = 390;
+
+interface InboxHeaderProps {
+  itemCount: number;
+  laterCount: number;
+  isLoading: boolean;
+  onSearch: () => void;
+}
+
+export function InboxHeader({ itemCount, laterCount, isLoading, onSearch }: InboxHeaderProps) {
+  const { t } = useTranslation(['inbox', 'common']);
+  const navigation = useNavigation();
+  const { width } = useWindowDimensions();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const emptyGreeting = isLoading ? t('common:loading') : t('allClear');
+  const clarifyProps = {
+    icon: 'wand-sparkles',
+    label: t('clarify.title'),
+    onPress: () => navigation.navigate('Clarify'),
+  } as const;
+
+  return (
+    <>
+      <ScreenHeader
+        title={t('common:tabs.inbox')}
+        greeting={itemCount > 0 ? t('itemCount', { count: itemCount }) : emptyGreeting}
+        actions={
+          <>
+            <IconButton icon="history" label={t('history')} onPress={() => setIsMenuOpen(true)} />
+            {itemCount + laterCount > 0 && (
+              <IconButton icon="search" label={t('search.label')} onPress={onSearch} />
+            )}
+            {itemCount > 0 &&
+              (width < MIN_LABELLED_WIDTH ? (
+                <IconButton variant="primary" {...clarifyProps} />
+              ) : (
+                <Button size="medium" {...clarifyProps} />
+              ))}
+          </>
+        }
+      />
+      <ActionSheet
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        actions={[
+          {
+            icon: 'clock',
+            label: t('later.title'),
+            description:
+              laterCount > 0 ? t('later.count', { count: laterCount }) : t('later.emptyTitle'),
+            onPress: () => navigation.navigate('Later'),
+          },
+          {
+            icon: 'history',
+            label: t('recent.title'),
+            description: t('recent.description'),
+            onPress: () => navigation.navigate('RecentlyClarified'),
+          },
+        ]}
+      />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button/Button';
+import { Card } from '../../components/Card/Card';
+import { CheckboxIndicator } from '../../components/Checkbox/CheckboxIndicator';
+import { Plant } from '../../components/Plant/Plant';
+import { Text } from '../../components/Text/Text';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useToday } from '../../hooks/useToday';
+import { useFormatters } from '../../i18n';
+import { selectClarifiedCount, selectWeekHistory } from '../../redux/selectors/clarifications';
+import { useStyles } from '../../theme';
+import { createStyles } from './InboxZero.styles';
+import { PetalBurst } from './PetalBurst';
+
+export function InboxZero({ isCelebrating }: { isCelebrating: boolean }) {
+  const { t } = useTranslation('inbox');
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const { formatDateAs, formatLongDate } = useFormatters();
+  const today = useToday();
+  const count = useAppSelector((state) => selectClarifiedCount(state, today));
+  const days = useAppSelector((state) => selectWeekHistory(state, today));
+  return (
+    <View style={styles.container}>
+      <View style={styles.circle}>
+        {isCelebrating && <PetalBurst />}
+        <Plant species="tulip" stage={4} size={176} isAnimated style={styles.plant} />
+      </View>
+      <Text role="heading" variant="title" align="center">
+        {t('zero.title')}
+      </Text>
+      <Text color="textMuted" align="center">
+        {count > 0 ? t('zero.clarifiedToday', { count }) : t('zero.nothingToday')}
+      </Text>
+      <Card style={styles.week}>
+        {days.map(({ date, hasReachedZero }) => (
+          <View
+            key={date}
+            accessible
+            role="img"
+            aria-label={t(hasReachedZero ? 'zero.dayReached' : 'zero.dayMissed', {
+              date: formatLongDate(date),
+            })}
+            style={styles.day}
+          >
+            <CheckboxIndicator isChecked={hasReachedZero} />
+            <Text
+              variant="caption"
+              color={date === today ? 'text' : 'textMuted'}
+              weight={date === today ? 'bold' : undefined}
+            >
+              {formatDateAs(date, 'weekdayNarrow')}
+            </Text>
+          </View>
+        ))}
+      </Card>
+      <Button
+        variant="surface"
+        size="medium"
+        endIcon="arrow-right"
+        label={t('zero.seeNext')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Next' })}
+      />
+    </View>
+  );
+}
