@@ -34,6 +34,12 @@ export function Conversation({
   // On a small phone the keyboard leaves room for the timeline or the summary, not for both.
   const isSummaryCollapsed = useKeyboardState(({ isVisible }) => isVisible) && isComposerFocused;
 
+  function openSearch() {
+    // The composer unmounts without a blur event.
+    setIsComposerFocused(false);
+    setIsSearching(true);
+  }
+
   if (isSearching) {
     return (
       <CommentSearch
@@ -51,11 +57,7 @@ export function Conversation({
         actions={
           !isSummaryCollapsed && (
             <>
-              <IconButton
-                icon="search"
-                label={t('search.label')}
-                onPress={() => setIsSearching(true)}
-              />
+              <IconButton icon="search" label={t('search.label')} onPress={openSearch} />
               <IconButton
                 icon="ellipsis"
                 label={t('common:actions.more')}

@@ -27,6 +27,6 @@ export const createStyles = ({ colors }: Theme) =>
     tools: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
     collapsedTools: { maxWidth: '48%' },
     visibility: { flexShrink: 1 },
-    input: { maxHeight: 140, paddingHorizontal: 10, paddingTop: 13, paddingBottom: 4 },
-    collapsedInput: { flex: 1, minWidth: 0, paddingEnd: 0, paddingBottom: 13 },
+    input: { maxHeight: 140, paddingHorizontal: 10, marginTop: 13, marginBottom: SPACING.sm },
+    collapsedInput: { flex: 1, minWidth: 0, paddingEnd: 0, marginBottom: 13 },
   });

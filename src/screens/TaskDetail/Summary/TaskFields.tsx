@@ -17,6 +17,7 @@ export function TaskFields({ task, onOpenSheet }: TaskSummaryProps) {
   const { formatDate, formatShortDate, formatList } = useFormatters();
   const today = useToday();
   const isPermitted = useTaskPermissions(task);
+  const canReportProgress = isPermitted('reportProgress');
   const contextNames = useAppSelector(selectContexts)
     .filter(({ id }) => task.contextIds.includes(id))
     .map(({ name }) => name);
@@ -29,10 +30,10 @@ export function TaskFields({ task, onOpenSheet }: TaskSummaryProps) {
     <WrapRow gap={8}>
       <Chip
         icon="flag"
-        tone={isUrgent ? URGENCY_TONES[urgency] : undefined}
+        tone={isUrgent && canReportProgress ? URGENCY_TONES[urgency] : undefined}
         label={urgencyLabel}
         accessibilityLabel={t('common:urgency.label', { urgency: urgencyLabel })}
-        isDisabled={!isPermitted('reportProgress')}
+        isDisabled={!canReportProgress}
         onPress={() => onOpenSheet('urgency')}
       />
       <Chip
@@ -50,7 +51,7 @@ export function TaskFields({ task, onOpenSheet }: TaskSummaryProps) {
           icon="calendar-clock"
           tone={isTaskOpen(task) && nextUpdateAt < today ? 'warning' : undefined}
           label={t('fields.nextUpdateValue', { date: formatShortDate(nextUpdateAt) })}
-          isDisabled={!isPermitted('reportProgress')}
+          isDisabled={!canReportProgress}
           onPress={() => onOpenSheet('nextUpdate')}
         />
       )}
@@ -62,7 +63,7 @@ export function TaskFields({ task, onOpenSheet }: TaskSummaryProps) {
           onPress={() => onOpenSheet('contexts')}
         />
       )}
-      {isPermitted('reportProgress') && isTaskOpen(task) && (
+      {canReportProgress && isTaskOpen(task) && (
         <Chip
           icon="refresh-cw"
           tone="tint"

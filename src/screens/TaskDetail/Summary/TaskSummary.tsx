@@ -65,6 +65,7 @@ export function TaskSummary({ task, onOpenSheet }: TaskSummaryProps) {
           >
             <UserText
               role="heading"
+              weight="extraBold"
               variant={task.title.length > LONG_TITLE_LENGTH ? 'subtitle' : 'heading'}
             >
               {task.title}

@@ -12,8 +12,7 @@ import { createStyles } from './Timeline.styles';
 
 interface CommentCaptionProps {
   comment: Comment;
-  /** Null for the user's own comment. */
-  authorName: string | null;
+  authorName: string;
   color: ColorName;
   isHighlighted: boolean;
   actionLabel: string;
@@ -40,18 +39,16 @@ export function CommentCaption({
   const detail = isPending ? t('comment.pending') : sentDetail;
   return (
     <Touchable
-      aria-label={[heading ?? t('comment.you'), detail, actionLabel].join(', ')}
+      aria-label={[heading, detail, actionLabel].join(', ')}
       aria-selected={isHighlighted}
       feedback="dim"
       onPress={onPress}
       style={styles.caption}
     >
       {isPrivate && <Icon name="lock" size={13} color={color} />}
-      {heading !== null && (
-        <UserText variant="label" color={color} numberOfLines={1} style={styles.author}>
-          {heading}
-        </UserText>
-      )}
+      <UserText variant="label" color={color} numberOfLines={1} style={styles.author}>
+        {heading}
+      </UserText>
       {isPending && <Icon name="clock" size={13} color={color} />}
       <Text variant="caption" color={color}>
         {detail}

@@ -62,7 +62,7 @@ export const CommentRow = memo(function CommentRow({
       >
         <CommentCaption
           comment={comment}
-          authorName={isOwn ? null : authorName}
+          authorName={isOwn ? t('comment.you') : authorName}
           color={isOwn ? foreground : 'textMuted'}
           isHighlighted={isHighlighted}
           actionLabel={actionLabel}

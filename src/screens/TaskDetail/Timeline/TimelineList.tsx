@@ -26,7 +26,7 @@ interface TimelineListProps {
   onPressItem: (target: TimelineTarget) => void;
 }
 
-const POSITION_OPTIONS = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.1 };
+const POSITION_OPTIONS = { autoscrollToBottomThreshold: 0.1 };
 /** Leaves the end of the previous item visible above a highlighted comment. */
 const HIGHLIGHT_SCROLL_OPTIONS = { viewOffset: -48 };
 
@@ -78,7 +78,7 @@ export function TimelineList({
       renderItem={renderItem}
       keyExtractor={({ id }) => id}
       getItemType={({ type }) => type}
-      initialScrollIndex={hasHighlight ? highlightedIndex : undefined}
+      initialScrollIndex={hasHighlight ? highlightedIndex : items.length - 1}
       initialScrollIndexParams={hasHighlight ? HIGHLIGHT_SCROLL_OPTIONS : undefined}
       maintainVisibleContentPosition={POSITION_OPTIONS}
       keyboardDismissMode="on-drag"

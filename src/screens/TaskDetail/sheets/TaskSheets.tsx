@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ContextSheet } from '../../../components/ContextSheet/ContextSheet';
 import { DateTimePickerSheet } from '../../../components/DateTimePickerSheet/DateTimePickerSheet';
+import { MoveTaskSheet } from '../../../components/MoveTaskSheet/MoveTaskSheet';
 import { omitUnchangedFields, type Schedule } from '../../../domain/conversation/guidedUpdate';
 import { TEXT_LIMITS } from '../../../domain/limits';
 import type { Task } from '../../../domain/records';
@@ -10,7 +11,6 @@ import { enqueueMutations } from '../../../redux/thunks/outbox';
 import { updateTask } from '../../../redux/thunks/tasks';
 import type { Sheets } from '../useSheets';
 import { GuidedUpdateSheet } from './GuidedUpdateSheet';
-import { MoveSheet } from './MoveSheet';
 import { RejectionSheet } from './RejectionSheet';
 import { SchedulePickers, type SchedulePickerName } from './SchedulePickers';
 import { TaskMenu } from './TaskMenu';
@@ -72,7 +72,7 @@ export function TaskSheets({ task, sheets }: { task: Task; sheets: Sheets<TaskSh
           dispatch(enqueueMutations([buildSetTaskContextsMutation(task, contextIds)]))
         }
       />
-      <MoveSheet {...getSheetProps('goal')} task={task} />
+      <MoveTaskSheet {...getSheetProps('goal')} task={task} />
       <GuidedUpdateSheet {...getSheetProps('guidedUpdate')} task={task} />
       <RejectionSheet {...getSheetProps('rejection')} task={task} />
     </>

@@ -1,0 +1,93 @@
+import { act, screen } from '@testing-library/react-native';
+import { getOutboxRequests } from '../../../../test/createTestStore';
+import {
+  createSharedTestTask,
+  enterText,
+  pressControl,
+  renderConversation,
+} from '../../../../test/renderConversation';
+import { addDays, toCalendarDate } from '../../../domain/dates/calendarDate';
+import { syncNow } from '../../../redux/thunks/sync';
+
+const today = toCalendarDate(new Date());
+
+async function chooseUrgency(urgency: string) {
+  await pressControl(/^Urgency(?!:)/);
+  await pressControl(urgency, 'radio');
+}
+
+test('message, due date, next update and urgency are one write', async () => {
+  const { store } = await renderConversation(createSharedTestTask('creator'));
+
+  await pressControl('Update');
+  await enterText('Message', 'Proof approved');
+  await chooseUrgency('High');
+  await pressControl(/^Next update/);
+  await pressControl('Today');
+  await pressControl(/^Due date/);
+  await pressControl('Tomorrow');
+  await pressControl('Confirm update');
+
+  expect(getOutboxRequests(store)).toMatchObject([
+    {
+      operation: 'createGuidedUpdate',
+      body: {
+        comment: { body: 'Proof approved', visibility: 'shared' },
+        dueAt: addDays(today, 1),
+        nextUpdateAt: today,
+        urgency: 'high',
+      },
+    },
+  ]);
+});
+
+test('a delegate sees the due date read-only', async () => {
+  await renderConversation(createSharedTestTask('delegate'));
+
+  await pressControl('Update');
+
+  expect(await screen.findByText('Set by Maya')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Due date/ })).toBeNull();
+});
+
+test.each([
+  ['clears a next update that is due', today, null],
+  ['keeps a next update that is ahead', addDays(today, 1), undefined],
+])('an update %s', async (_description, nextUpdateAt, expectedValue) => {
+  const { store } = await renderConversation(createSharedTestTask('delegate', { nextUpdateAt }));
+
+  await pressControl('Update');
+  await enterText('Message', 'On track');
+  await pressControl('Confirm update');
+
+  expect(getOutboxRequests(store).map(({ body }) => body)).toEqual([
+    { nextUpdateAt: expectedValue, comment: expect.objectContaining({ body: 'On track' }) },
+  ]);
+});
+
+test('F18: a sync under the open sheet keeps what was entered', async () => {
+  const task = createSharedTestTask('delegate');
+  const { store, publishRecords } = await renderConversation(task);
+  await pressControl('Update');
+  await enterText('Message', 'Printer is late');
+  await chooseUrgency('Critical');
+
+  publishRecords({ task: [{ ...task, title: 'Book hall', urgency: 'low', version: 2 }] });
+  await act(() => store.dispatch(syncNow()));
+  await pressControl('Confirm update');
+
+  expect(screen.getByText('Book hall')).toBeOnTheScreen();
+  expect(getOutboxRequests(store)).toMatchObject([
+    { body: { urgency: 'critical', comment: { body: 'Printer is late' } } },
+  ]);
+});
+
+test('a message past the limit blocks the update', async () => {
+  await renderConversation(createSharedTestTask('delegate'));
+
+  await pressControl('Update');
+  await enterText('Message', 'a'.repeat(5001));
+
+  expect(screen.getByText('1 character too long')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Confirm update' })).toBeDisabled();
+});
