@@ -5,6 +5,7 @@ import { GoalDetailScreen } from '../screens/GoalDetail/GoalDetailScreen';
 import { GoalReviewScreen } from '../screens/GoalReview/GoalReviewScreen';
 import { LaterScreen } from '../screens/Later/LaterScreen';
 import { RecentlyClarifiedScreen } from '../screens/RecentlyClarified/RecentlyClarifiedScreen';
+import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SignInAgainScreen } from '../screens/SignIn/SignInAgainScreen';
 import { TaskDetailScreen } from '../screens/TaskDetail/TaskDetailScreen';
 import { useTheme } from '../theme';
@@ -27,6 +28,7 @@ export function RootNavigator() {
       <Stack.Screen name="GoalDetail" component={GoalDetailScreen} />
       <Stack.Screen name="ArchivedGoals" component={ArchivedGoalsScreen} />
       <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
+      <Stack.Screen name="Search" component={SearchScreen} />
       {/* A native modal presentation would cover sheets and toasts, which render at the root. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Clarify" component={ClarifyScreen} />

@@ -2,6 +2,7 @@ import { CaptureCommand } from '../components/Capture/CaptureCommand';
 import { CaptureSheet } from '../components/Capture/CaptureSheet';
 import { SyncSheet } from '../components/Sync/SyncSheet';
 import { useSyncToasts } from '../components/Sync/useSyncToasts';
+import { useReminders } from '../hooks/useReminders';
 import { useSharedText } from '../hooks/useSharedText';
 import { RootNavigator } from './RootNavigator';
 import { useDeepLinks } from './useDeepLinks';
@@ -22,6 +23,7 @@ export function SignedInApp() {
 /** A component of its own, so that the effects' subscriptions never render the navigator again. */
 function SignedInEffects() {
   useDeepLinks();
+  useReminders();
   useSharedText();
   useSyncToasts();
   return null;

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { GardenScreen } from '../screens/Garden/GardenScreen';
 import { InboxScreen } from '../screens/Inbox/InboxScreen';
+import { NextScreen } from '../screens/Next/NextScreen';
 import { AppTabBar } from './AppTabBar';
 import type { TabRoutes } from './routes';
 import { ScreenBoundary } from './ScreenBoundary';
@@ -16,6 +17,7 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="Garden" component={GardenScreen} />
       <Tabs.Screen name="Inbox" component={InboxScreen} />
+      <Tabs.Screen name="Next" component={NextScreen} />
     </Tabs.Navigator>
   );
 }

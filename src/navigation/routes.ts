@@ -22,6 +22,8 @@ export type RootRoutes = {
   GoalReview: undefined;
   ArchivedGoals: undefined;
 
+  Search: undefined;
+
   TaskDetail: { taskId: string; commentId?: string };
 
   ShareReview: { taskId: string };

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button/Button';
+import { Card } from '../../components/Card/Card';
+import type { IconName } from '../../components/Icon/Icon';
+import { IconTile } from '../../components/IconTile/IconTile';
+import { Text } from '../../components/Text/Text';
+import { Touchable } from '../../components/Touchable/Touchable';
+import { UserText } from '../../components/UserText/UserText';
+import type { Tone } from '../../theme';
+import { styles } from './NextScreen.styles';
+
+interface AttentionCardProps {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  reason: string;
+  onPress: () => void;
+  /** The button that handles the item. */
+  actionLabel: string;
+  onAction: () => void;
+}
+
+export function AttentionCard({ icon, tone, title, reason, ...props }: AttentionCardProps) {
+  const { t } = useTranslation('next');
+  return (
+    <Card style={styles.attentionCard}>
+      <Touchable feedback="dim" onPress={props.onPress} style={styles.attentionBody}>
+        <IconTile icon={icon} tone={tone} />
+        <View style={styles.attentionText}>
+          <UserText variant="row" numberOfLines={2}>
+            {title}
+          </UserText>
+          <Text variant="caption" color="textMuted" numberOfLines={3}>
+            {reason}
+          </Text>
+        </View>
+      </Touchable>
+      <Button
+        variant="tint"
+        size="small"
+        label={props.actionLabel}
+        aria-label={t('filters.applied', { name: props.actionLabel, value: title })}
+        onPress={props.onAction}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../theme';
+
+export const styles = StyleSheet.create({
+  row: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.md },
+  sectionHeader: {
+    marginHorizontal: SPACING.gutter,
+    marginTop: SPACING.xs,
+    marginBottom: SPACING.sm,
+  },
+  filters: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.md,
+  },
+  filterChip: { maxWidth: 220 },
+  lead: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
+  leadTitle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xs,
+  },
+  leadText: { flex: 1 },
+  attentionCard: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    marginHorizontal: SPACING.gutter,
+    marginBottom: SPACING.sm,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: SPACING.md,
+  },
+  // The button wraps to its own line when it would leave the text less than flexBasis.
+  attentionBody: {
+    flexDirection: 'row',
+    flexGrow: 1,
+    flexBasis: 170,
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: 44,
+  },
+  attentionText: { flex: 1 },
+  attentionToggle: { alignSelf: 'center' },
+  spinner: { marginTop: 96 },
+});
