@@ -1,4 +1,5 @@
 import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
+import { emulateScrollLock } from './emulateScrollLock';
 import { emulateInitialCursor, emulateSubmitBehavior } from './emulateTextInput';
 
 /** Adds the React Native APIs that the app's libraries call and react-native-web lacks. */
@@ -9,6 +10,7 @@ export function installPolyfills(): void {
   BackHandler.addEventListener = () => ({ remove: () => undefined });
   emulateSubmitBehavior();
   emulateInitialCursor();
+  emulateScrollLock();
   // The capture editor queues its announcements. A browser has no such API.
   AccessibilityInfo.announceForAccessibilityWithOptions = () => undefined;
 }

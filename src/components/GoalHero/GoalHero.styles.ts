@@ -3,12 +3,8 @@ import { SPACING, type Theme } from '../../theme';
 
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    card: {
-      flexDirection: 'row',
-      alignItems: 'flex-start',
-      gap: SPACING.sm,
-      paddingEnd: SPACING.md,
-    },
+    card: { gap: SPACING.xs, paddingEnd: SPACING.md },
+    row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
     wilted: { backgroundColor: colors.warningTint },
     details: { flex: 1, alignSelf: 'center', gap: 6 },
     progress: { marginVertical: 2 },

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Goal } from '../../domain/records';
 import { useGoalLabels } from '../../hooks/useGoalLabels';
 import { useGoalSummary } from '../../hooks/useGoalSummary';
@@ -14,6 +14,11 @@ import { Touchable } from '../Touchable/Touchable';
 import { UserText } from '../UserText/UserText';
 import { createStyles } from './GoalHero.styles';
 
+const PLANT_SIZE = 140;
+const NARROW_PLANT_SIZE = 104;
+const MIN_REGULAR_WINDOW_WIDTH = 360;
+const SHORT_TITLE_LENGTH = 10;
+/** A longer title takes the card's whole width. */
 const LONG_TITLE_LENGTH = 24;
 const LONG_NOTE_LENGTH = 80;
 const COLLAPSED_NOTE_LINE_COUNT = 3;
@@ -26,35 +31,49 @@ export interface GoalHeroProps {
 /** A goal's title, note, progress and plant. The card turns yellow and says why when it wilts. */
 export function GoalHero({ goal, isAnimated }: GoalHeroProps) {
   const styles = useStyles(createStyles);
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
   const summary = useGoalSummary(goal);
   const { progressLabel, wiltLabel } = useGoalLabels(summary);
   const isWilted = wiltLabel !== null && !goal.archived;
   const color = isWilted ? 'warning' : 'onTint';
+  const isTitleLong = goal.title.length > LONG_TITLE_LENGTH;
+  const isTitleShort = goal.title.length <= SHORT_TITLE_LENGTH;
+  const title = (
+    <UserText
+      role="heading"
+      variant={isTitleShort ? 'title' : 'section'}
+      weight="extraBold"
+      color={color}
+      maxFontSizeMultiplier={1.4}
+    >
+      {goal.title}
+    </UserText>
+  );
   return (
     <HeroCard style={[styles.card, isWilted && styles.wilted]}>
-      <View style={styles.details}>
-        <UserText
-          role="heading"
-          variant={goal.title.length > LONG_TITLE_LENGTH ? 'section' : 'title'}
-          color={color}
-          maxFontSizeMultiplier={1.4}
-        >
-          {goal.title}
-        </UserText>
-        {goal.note !== null && <GoalNote note={goal.note} color={color} />}
-        <ProgressBar progress={summary.progress} trackColor="surface" style={styles.progress} />
-        <View>
-          <Text variant="label" color={color}>
-            {progressLabel}
-          </Text>
-          {isWilted && (
+      {isTitleLong && title}
+      <View style={styles.row}>
+        <View style={styles.details}>
+          {!isTitleLong && title}
+          {goal.note !== null && <GoalNote note={goal.note} color={color} />}
+          <ProgressBar progress={summary.progress} trackColor="surface" style={styles.progress} />
+          <View>
             <Text variant="label" color={color}>
-              {wiltLabel}
+              {progressLabel}
             </Text>
-          )}
+            {isWilted && (
+              <Text variant="label" color={color}>
+                {wiltLabel}
+              </Text>
+            )}
+          </View>
         </View>
+        <GoalPlant
+          goal={goal}
+          size={isNarrow ? NARROW_PLANT_SIZE : PLANT_SIZE}
+          isAnimated={isAnimated}
+        />
       </View>
-      <GoalPlant goal={goal} size={140} isAnimated={isAnimated} />
     </HeroCard>
   );
 }

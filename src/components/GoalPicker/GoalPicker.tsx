@@ -6,6 +6,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectActiveGoals } from '../../redux/selectors/goals';
 import { useStyles } from '../../theme';
 import { Button } from '../Button/Button';
+import { GoalPlant } from '../GoalPlant/GoalPlant';
 import { Icon } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
 import { Text } from '../Text/Text';
@@ -13,7 +14,6 @@ import { Touchable } from '../Touchable/Touchable';
 import { UserText } from '../UserText/UserText';
 import type { GoalChoice } from './goalChoice';
 import { createStyles } from './GoalPicker.styles';
-import { GoalPlant } from './GoalPlant';
 import { GoalSearchSheet } from './GoalSearchSheet';
 import { NewGoalSheet } from './NewGoalSheet';
 

@@ -5,12 +5,12 @@ import { compareRecentActivity } from '../../domain/clarify/pickerGoals';
 import { createTextMatcher } from '../../domain/inbox/createTextMatcher';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectActiveGoals } from '../../redux/selectors/goals';
+import { GoalPlant } from '../GoalPlant/GoalPlant';
 import { ListRow } from '../ListRow/ListRow';
 import { SearchField } from '../SearchField/SearchField';
 import { Sheet, type SheetStateProps } from '../Sheet/Sheet';
 import { Text } from '../Text/Text';
 import type { GoalChoice } from './goalChoice';
-import { GoalPlant } from './GoalPlant';
 
 const MAX_RESULT_COUNT = 30;
 

@@ -38,3 +38,13 @@ test.each<[Task['status'], string, string | null]>([
 ])('a task with status %s due on %s gives wilt reason %s', (status, dueAt, expected) => {
   expect(summarizeGoal(activeGoal, [{ status, dueAt }], TODAY).wiltReason).toBe(expected);
 });
+
+test.each<[Task['status'][], number]>([
+  [[], 0],
+  [['archived'], 0],
+  [['suggested'], 0],
+  [['done', 'open', 'archived'], 0.5],
+  [['done', 'archived'], 1],
+])('tasks %j give progress %d', (statuses, expectedProgress) => {
+  expect(summarizeGoal(activeGoal, buildTasks(...statuses), TODAY).progress).toBe(expectedProgress);
+});

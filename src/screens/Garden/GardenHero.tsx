@@ -10,7 +10,7 @@ import { useFormatters } from '../../i18n';
 import { selectGoalsToReview } from '../../redux/selectors/goals';
 import { useTheme } from '../../theme';
 
-const MAX_NAMED_GOAL_COUNT = 2;
+const MAX_LIST_LENGTH = 3;
 
 /** Names the goals that Review would step through. */
 export function GardenHero() {
@@ -24,9 +24,8 @@ export function GardenHero() {
     return <HeroCard icon="sun" title={t('hero.healthyTitle')} subtitle={t('hero.healthy')} />;
   }
 
-  const names = goals
-    .slice(0, MAX_NAMED_GOAL_COUNT)
-    .map(({ title }) => isolateText(title, direction));
+  const nameCount = goals.length > MAX_LIST_LENGTH ? MAX_LIST_LENGTH - 1 : goals.length;
+  const names = goals.slice(0, nameCount).map(({ title }) => isolateText(title, direction));
   const otherCount = goals.length - names.length;
   return (
     <HeroCard

@@ -18,7 +18,7 @@ import { GoalCard } from './GoalCard';
 
 const COLUMN_COUNT = 2;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 0 };
-// Goals never enter above the viewport by surprise, so the list need not anchor its position.
+// Anchoring would scroll the hero card out of view when it appears above the first goal.
 const SCROLL_ANCHORING = { disabled: true };
 
 export function GoalGrid() {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { GoalPlant } from '../../components/GoalPicker/GoalPlant';
+import { GoalPlant } from '../../components/GoalPlant/GoalPlant';
 import type { Option } from '../../components/OptionSheet/OptionSheet';
 import { URGENCY_TONES } from '../../components/UrgencyTag/urgencyTones';
 import { URGENCIES } from '../../domain/capture/urgencyWords';
