@@ -1,4 +1,5 @@
 import type { Task } from '../records';
+import { reusePreviousOrder } from '../reusePreviousOrder';
 import { filterTasks, type NextFilter } from './nextFilter';
 import {
   DUE_SECTIONS,
@@ -18,30 +19,39 @@ export interface NextList {
   leadTaskId: string | null;
   /** The sections that have tasks, in display order. */
   sections: NextSection[];
-  taskCount: number;
+  /** Every matching task in rank order, the lead included. */
+  tasks: Task[];
   /** The tasks with status `open`, which excludes those that await a decision on a suggestion. */
   actionableCount: number;
 }
 
-/** `tasks` must be all tasks, because a goal's next action does not depend on `filter`. */
+/**
+ * `allTasks` is unfiltered, because a goal's next action does not depend on `filter`.
+ * `previousTasks`, the `tasks` of an earlier result, affects only the speed.
+ */
 export function buildNextList(
-  tasks: readonly Task[],
+  allTasks: readonly Task[],
   filter: NextFilter,
   userId: string,
   dates: ReferenceDates,
+  previousTasks: readonly Task[] = [],
 ): NextList {
-  const matchingTasks = filterTasks(tasks, filter, userId, dates.today);
-  const taskCount = matchingTasks.length;
+  const matchingTasks = reusePreviousOrder(
+    filterTasks(allTasks, filter, userId, dates.today),
+    previousTasks,
+  );
   if (filter.view === 'done' || filter.view === 'archived') {
-    const taskIds = matchingTasks.sort(compareClosingTime).map(({ id }) => id);
-    const sections = taskCount > 0 ? [{ name: filter.view, taskIds }] : [];
-    return { leadTaskId: null, sections, taskCount, actionableCount: 0 };
+    const tasks = matchingTasks.sort(compareClosingTime);
+    const taskIds = tasks.map(({ id }) => id);
+    const sections = tasks.length > 0 ? [{ name: filter.view, taskIds }] : [];
+    return { leadTaskId: null, sections, tasks, actionableCount: 0 };
   }
 
-  const rankedTasks = rankTasks(matchingTasks, findNextActionIds(tasks), dates);
-  const actionableTasks = rankedTasks.filter(({ task }) => task.status === 'open');
+  const rankedTasks = rankTasks(matchingTasks, findNextActionIds(allTasks), dates);
+  const tasks = rankedTasks.map(({ task }) => task);
+  const actionableTasks = tasks.filter(({ status }) => status === 'open');
   const hasLead = filter.view === 'mine' && filter.contextId !== null;
-  const leadTask = hasLead ? actionableTasks[0]?.task : undefined;
+  const leadTask = hasLead ? actionableTasks[0] : undefined;
   const sections = DUE_SECTIONS.map((name): NextSection => ({ name, taskIds: [] }));
   for (const { task, sectionIndex } of rankedTasks) {
     if (task !== leadTask) {
@@ -51,7 +61,7 @@ export function buildNextList(
   return {
     leadTaskId: leadTask?.id ?? null,
     sections: sections.filter(({ taskIds }) => taskIds.length > 0),
-    taskCount,
+    tasks,
     actionableCount: actionableTasks.length,
   };
 }

@@ -3,6 +3,7 @@ import { compareCreation } from '../compareCreation';
 import type { CalendarDate } from '../dates/calendarDate';
 import type { Task } from '../records';
 import { compareTaskOrder } from '../tasks/taskOrder';
+import { canBeNextAction } from '../tasks/taskStatus';
 
 export const DUE_SECTIONS = ['overdue', 'today', 'thisWeek', 'upcoming', 'anyTime'] as const;
 
@@ -67,7 +68,7 @@ export function getDueSection(
 export function findNextActionIds(tasks: readonly Task[]): Set<string> {
   const tasksByGoalId = new Map<string, Task>();
   for (const task of tasks) {
-    if (task.status === 'open' && task.goalId !== null && task.delegateId === null) {
+    if (task.goalId !== null && canBeNextAction(task)) {
       const firstTask = tasksByGoalId.get(task.goalId);
       if (!firstTask || compareTaskOrder(task, firstTask) < 0) {
         tasksByGoalId.set(task.goalId, task);

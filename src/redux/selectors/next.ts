@@ -2,7 +2,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { buildNextList, type NextList } from '../../domain/next/buildNextList';
 import { findAttentionItems, type AttentionItem } from '../../domain/next/findAttentionItems';
-import { countTasksByView, type NextFilter } from '../../domain/next/nextFilter';
+import { countTasksByView, type NextFilter, type NextView } from '../../domain/next/nextFilter';
 import type { ReferenceDates } from '../../domain/next/rankTasks';
 import type { FollowUp, InboxItem, Task } from '../../domain/records';
 import type { RootState } from '../store';
@@ -10,7 +10,15 @@ import { selectUnclarifiedItems } from './inbox';
 import { selectRecords } from './records';
 import { selectUserId } from './session';
 
-const getNextList = lruMemoize(buildNextList);
+const previousTasksByView = new Map<NextView, Task[]>();
+
+const getNextList = lruMemoize(
+  (tasks: readonly Task[], filter: NextFilter, userId: string, dates: ReferenceDates) => {
+    const list = buildNextList(tasks, filter, userId, dates, previousTasksByView.get(filter.view));
+    previousTasksByView.set(filter.view, list.tasks);
+    return list;
+  },
+);
 
 /** Memoised on the identity of `filter` and `dates`. */
 export function selectNextList(

@@ -88,7 +88,7 @@ export function NextScreen() {
     }
   }
 
-  const count = isOwnView ? list.actionableCount : list.taskCount;
+  const count = isOwnView ? list.actionableCount : list.tasks.length;
   return (
     <Screen>
       <ScreenHeader

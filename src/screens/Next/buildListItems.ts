@@ -13,7 +13,7 @@ export type ListItem = { key: string } & (
 
 /** Flattens Next into the rows of one virtualised list. A task's `key` is its id. */
 export function buildListItems(
-  { leadTaskId, sections, taskCount }: NextList,
+  { leadTaskId, sections, tasks }: NextList,
   attentionItems: readonly AttentionItem[],
   isAttentionExpanded: boolean,
 ): ListItem[] {
@@ -41,7 +41,7 @@ export function buildListItems(
       items.push({ type: 'task', key: taskId });
     }
   }
-  if (taskCount === 0) {
+  if (tasks.length === 0) {
     items.push({ type: 'empty', key: 'empty' });
   }
   return items;
