@@ -3,10 +3,12 @@ import Config from 'react-native-config';
 import { name as appName } from '../app.json';
 import { App } from '../src/App';
 import { createNativeServices } from '../src/services/native';
+import { createFakePushGateway } from './fakePushGateway';
+import { PUSH_SCRIPTS, playPushScript } from './pushScripts';
 import { signInWithMailedCode } from './signInWithMailedCode';
 import { TEST_LOGINS } from './testLogins';
 
-const services = createNativeServices();
+const services = { ...createNativeServices(), pushGateway: createFakePushGateway() };
 
 const apiUrl = services.server.baseUrl;
 const mailUrl = `http://${new URL(apiUrl).hostname}:${Config.MAIL_WEB_PORT ?? 1080}`;
@@ -22,6 +24,14 @@ async function switchLogin(email) {
 
 for (const { email } of TEST_LOGINS) {
   DevSettings.addMenuItem(`Sign in as ${email}`, () => switchLogin(email));
+}
+
+for (const script of PUSH_SCRIPTS) {
+  DevSettings.addMenuItem(`Push: ${script.name}`, () =>
+    playPushScript(services, { apiUrl, mailUrl }, script).catch((error) =>
+      Alert.alert(`Could not play "${script.name}"`, error.message),
+    ),
+  );
 }
 
 function Root() {

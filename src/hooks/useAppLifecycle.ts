@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
+import { acquireStorage, releaseStorage } from '../redux/headlessSync';
 import { urlReceived } from '../redux/slices/shellSlice';
 import { restoreSession } from '../redux/thunks/session';
 import { reconnect, setConnectivity, stopSync } from '../redux/thunks/sync';
@@ -17,7 +18,7 @@ export function useAppLifecycle(): void {
   );
 
   useEffect(() => {
-    void dispatch(restoreSession());
+    void acquireStorage().then(() => dispatch(restoreSession()));
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') {
         dispatch(reconnect());
@@ -26,6 +27,7 @@ export function useAppLifecycle(): void {
     return () => {
       subscription.remove();
       dispatch(stopSync());
+      releaseStorage();
     };
   }, [dispatch]);
 

@@ -1,11 +1,14 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ArchivedGoalsScreen } from '../screens/ArchivedGoals/ArchivedGoalsScreen';
+import { BlockedPeopleScreen } from '../screens/BlockedPeople/BlockedPeopleScreen';
 import { ClarifyScreen } from '../screens/Clarify/ClarifyScreen';
 import { GoalDetailScreen } from '../screens/GoalDetail/GoalDetailScreen';
 import { GoalReviewScreen } from '../screens/GoalReview/GoalReviewScreen';
 import { LaterScreen } from '../screens/Later/LaterScreen';
 import { RecentlyClarifiedScreen } from '../screens/RecentlyClarified/RecentlyClarifiedScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
+import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
+import { ShareReviewScreen } from '../screens/ShareReview/ShareReviewScreen';
 import { SignInAgainScreen } from '../screens/SignIn/SignInAgainScreen';
 import { TaskDetailScreen } from '../screens/TaskDetail/TaskDetailScreen';
 import { useTheme } from '../theme';
@@ -29,10 +32,13 @@ export function RootNavigator() {
       <Stack.Screen name="ArchivedGoals" component={ArchivedGoalsScreen} />
       <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
+      <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
       {/* A native modal presentation would cover sheets and toasts, which render at the root. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Clarify" component={ClarifyScreen} />
         <Stack.Screen name="GoalReview" component={GoalReviewScreen} />
+        <Stack.Screen name="ShareReview" component={ShareReviewScreen} />
         <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
       </Stack.Group>
     </Stack.Navigator>

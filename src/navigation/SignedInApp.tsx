@@ -1,9 +1,11 @@
 import { CaptureCommand } from '../components/Capture/CaptureCommand';
 import { CaptureSheet } from '../components/Capture/CaptureSheet';
+import { useSharingToasts } from '../components/Sharing/useSharingToasts';
 import { SyncSheet } from '../components/Sync/SyncSheet';
 import { useSyncToasts } from '../components/Sync/useSyncToasts';
 import { useReminders } from '../hooks/useReminders';
 import { useSharedText } from '../hooks/useSharedText';
+import { useSystemNotifications } from '../hooks/useSystemNotifications';
 import { RootNavigator } from './RootNavigator';
 import { useDeepLinks } from './useDeepLinks';
 
@@ -25,6 +27,8 @@ function SignedInEffects() {
   useDeepLinks();
   useReminders();
   useSharedText();
+  useSharingToasts();
   useSyncToasts();
+  useSystemNotifications();
   return null;
 }

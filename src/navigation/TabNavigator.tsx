@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { FeedScreen } from '../screens/Feed/FeedScreen';
 import { GardenScreen } from '../screens/Garden/GardenScreen';
 import { InboxScreen } from '../screens/Inbox/InboxScreen';
 import { NextScreen } from '../screens/Next/NextScreen';
@@ -18,6 +19,7 @@ export function TabNavigator() {
       <Tabs.Screen name="Garden" component={GardenScreen} />
       <Tabs.Screen name="Inbox" component={InboxScreen} />
       <Tabs.Screen name="Next" component={NextScreen} />
+      <Tabs.Screen name="Feed" component={FeedScreen} />
     </Tabs.Navigator>
   );
 }

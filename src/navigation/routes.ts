@@ -26,7 +26,8 @@ export type RootRoutes = {
 
   TaskDetail: { taskId: string; commentId?: string };
 
-  ShareReview: { taskId: string };
+  /** With `noticeId`, starts from the choices that a version conflict returned. */
+  ShareReview: { taskId: string; noticeId?: string };
   Notifications: undefined;
   BlockedPeople: undefined;
 

@@ -10,6 +10,7 @@ import type { LocationService } from './location';
 import type { NetworkService } from './network';
 import type { NotificationService } from './notifications';
 import type { PermissionService } from './permissions';
+import type { PushGateway } from './pushGateway';
 import type { ServerConnection } from './server';
 import type { SharedTextService } from './sharedText';
 import type { StorageService } from './storage';
@@ -28,6 +29,7 @@ export interface Services {
   network: NetworkService;
   notifications: NotificationService;
   permissions: PermissionService;
+  pushGateway: PushGateway;
   server: ServerConnection;
   sharedText: SharedTextService;
   storage: StorageService;

@@ -1,3 +1,4 @@
+import { createFakePushGateway } from '../../dev/fakePushGateway';
 import type { Services } from '../../src/services';
 import type { HapticEffect } from '../../src/services/haptics';
 import type { Credentials } from '../../src/services/keychain';
@@ -25,6 +26,7 @@ export function createFakeServices() {
     network: new FakeNetwork(),
     notifications: new FakeNotifications(),
     permissions: new FakePermissions(),
+    pushGateway: createFakePushGateway(),
     server: new FakeServer(),
     sharedText: new FakeSharedText(),
     storage: new FakeStorage(),

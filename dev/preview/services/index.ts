@@ -1,4 +1,5 @@
 import type { Services } from '../../../src/services';
+import { createFakePushGateway } from '../../fakePushGateway';
 import { createPreviewCalendar } from './calendar';
 import { createPreviewClipboard } from './clipboard';
 import { createPreviewContacts } from './contacts';
@@ -30,6 +31,7 @@ export function createPreviewServices() {
     network,
     notifications: createPreviewNotifications(),
     permissions: createPreviewPermissions(),
+    pushGateway: createFakePushGateway(),
     server: createPreviewServerConnection(network),
     sharedText: createPreviewSharedText(),
     storage: createPreviewStorage(),

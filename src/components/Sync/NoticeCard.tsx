@@ -9,6 +9,7 @@ import { getNoticeTexts, type Notice } from '../../sync/notice';
 import { useStyles } from '../../theme';
 import { Button } from '../Button/Button';
 import { IconButton } from '../IconButton/IconButton';
+import { ReviewAgainButton } from '../Sharing/ReviewAgainButton';
 import { Text } from '../Text/Text';
 import { showToast } from '../Toast/showToast';
 import { UserText } from '../UserText/UserText';
@@ -68,6 +69,7 @@ export function NoticeCard({ notice }: { notice: Notice }) {
           </UserText>
         </View>
       ))}
+      {kind === 'review' && <ReviewAgainButton notice={notice} />}
       {(kind === 'conflict' || texts.length > 0) && (
         <WrapRow gap={8}>
           {kind === 'conflict' && (

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { NotificationBell } from '../../components/NotificationBell/NotificationBell';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SyncBanner } from '../../components/Sync/SyncBanner';
@@ -16,7 +17,12 @@ export function GardenScreen() {
       <ScreenHeader
         title={t('tabs.garden')}
         greeting={formatLongDate(today)}
-        actions={<SyncRing />}
+        actions={
+          <>
+            <SyncRing />
+            <NotificationBell />
+          </>
+        }
       />
       <SyncBanner />
       <GoalGrid />

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
+import { SharingButtons } from '../../components/Sharing/SharingButtons';
+import { SharingStatus } from '../../components/Sharing/SharingStatus';
 import { SyncBanner } from '../../components/Sync/SyncBanner';
 import type { Task } from '../../domain/records';
 import { CommentSearch } from './CommentSearch';
@@ -58,6 +60,7 @@ export function Conversation({
           !isSummaryCollapsed && (
             <>
               <IconButton icon="search" label={t('search.label')} onPress={openSearch} />
+              <SharingButtons task={task} />
               <IconButton
                 icon="ellipsis"
                 label={t('common:actions.more')}
@@ -68,6 +71,7 @@ export function Conversation({
         }
       />
       <SyncBanner />
+      {!isSummaryCollapsed && <SharingStatus task={task} />}
       {!isSummaryCollapsed && <TaskSummary task={task} onOpenSheet={sheets.openSheet} />}
       <Timeline task={task} highlightedCommentId={highlightedCommentId} listRef={listRef} />
       <Composer

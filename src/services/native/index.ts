@@ -11,6 +11,7 @@ import { createLocationService } from './location';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
 import { createPermissionService } from './permissions';
+import { createPushServices } from './pushGateway';
 import { createConfiguredServerConnection } from './server';
 import { createSharedTextService } from './sharedText';
 import { createStorageService } from './storage';
@@ -30,7 +31,7 @@ export function createNativeServices(): Services {
     network: createNetworkService(),
     notifications: createNotificationService(),
     permissions: createPermissionService(),
-    server: createConfiguredServerConnection(),
+    ...createPushServices(createConfiguredServerConnection()),
     sharedText: createSharedTextService(),
     storage: createStorageService(),
   };

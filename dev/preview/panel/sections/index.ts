@@ -4,6 +4,7 @@ import { DeepLinkSection } from './DeepLinkSection';
 import { DeviceSection } from './DeviceSection';
 import { NotificationSection } from './NotificationSection';
 import { PermissionSection } from './PermissionSection';
+import { PushSection } from './PushSection';
 import { ShareSheetSection } from './ShareSheetSection';
 import { TestLoginSection } from './TestLoginSection';
 
@@ -12,6 +13,7 @@ export const PANEL_SECTIONS: ComponentType<SectionProps>[] = [
   TestLoginSection,
   DeviceSection,
   PermissionSection,
+  PushSection,
   NotificationSection,
   DeepLinkSection,
   ShareSheetSection,

@@ -1,0 +1,18 @@
+import { Avatar } from '../Avatar/Avatar';
+import { ListRow, type ListRowProps } from '../ListRow/ListRow';
+
+export interface PersonRowProps extends Omit<ListRowProps, 'title' | 'startAccessory'> {
+  name: string;
+}
+
+export function PersonRow({ name, subtitle, ...props }: PersonRowProps) {
+  return (
+    <ListRow
+      hasChevron={false}
+      {...props}
+      title={name}
+      subtitle={subtitle === name || subtitle === '' ? undefined : subtitle}
+      startAccessory={<Avatar name={name} />}
+    />
+  );
+}

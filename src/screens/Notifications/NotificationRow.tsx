@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { IconTile, type IconTileProps } from '../../components/IconTile/IconTile';
+import { Text } from '../../components/Text/Text';
+import { Touchable } from '../../components/Touchable/Touchable';
+import { getNotificationEvent } from '../../domain/notifications/getNotificationEvent';
+import type { Notification } from '../../domain/records';
+import { useFormatters } from '../../i18n';
+import { describeNotification } from '../../i18n/describeNotification';
+import { useStyles } from '../../theme';
+import { createStyles } from './Notifications.styles';
+
+const EVENT_TILES: Record<ReturnType<typeof getNotificationEvent>, IconTileProps> = {
+  delegated: { icon: 'user-check', tone: 'tint' },
+  shared: { icon: 'users', tone: 'info' },
+  comment: { icon: 'message-circle', tone: 'info' },
+  nudge: { icon: 'bell-ring', tone: 'warning' },
+  pending: { icon: 'circle-check', tone: 'tint' },
+  accepted: { icon: 'party-popper', tone: 'tint' },
+  rejected: { icon: 'rotate-ccw', tone: 'warning' },
+  withdrawn: { icon: 'undo-2', tone: 'neutral' },
+};
+
+export function NotificationRow({ notification }: { notification: Notification }) {
+  const { t } = useTranslation('notifications');
+  const styles = useStyles(createStyles);
+  const { formatAge, formatDateTime } = useFormatters();
+  const navigation = useNavigation();
+  const { taskId, commentId, createdAt, read } = notification;
+  const description = describeNotification(notification);
+  const tile = EVENT_TILES[getNotificationEvent(notification)];
+  return (
+    <Touchable
+      aria-label={[...(read ? [] : [t('unread')]), description, formatDateTime(createdAt)].join(
+        ', ',
+      )}
+      feedback="dim"
+      style={styles.row}
+      onPress={() =>
+        navigation.navigate('TaskDetail', { taskId, commentId: commentId ?? undefined })
+      }
+    >
+      <IconTile icon={tile.icon} tone={read ? 'neutral' : tile.tone} />
+      <Text color={read ? 'textMuted' : 'text'} numberOfLines={3} style={styles.description}>
+        {description}
+      </Text>
+      <View style={styles.age}>
+        <Text variant="caption" color="textMuted">
+          {formatAge(createdAt)}
+        </Text>
+        {!read && <View style={styles.unreadDot} />}
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,25 @@
+import { StyleSheet } from 'react-native';
+import { RADII, SPACING, type Theme } from '../../theme';
+
+export const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    field: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.xs },
+    content: {
+      gap: SPACING.lg,
+      paddingHorizontal: SPACING.gutter,
+      paddingTop: SPACING.md,
+      paddingBottom: SPACING.lg,
+    },
+    comment: { minHeight: 54, alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
+    commentBody: { flex: 1 },
+    sharedComment: { gap: 2, paddingVertical: 10 },
+    footer: {
+      maxHeight: '45%',
+      gap: 10,
+      paddingHorizontal: SPACING.gutter,
+      paddingVertical: SPACING.sm,
+    },
+    summary: { flexGrow: 0, borderRadius: RADII.card, backgroundColor: colors.tint },
+    summaryContent: { padding: SPACING.lg },
+    placeholder: { marginTop: 72 },
+  });
