@@ -1,3 +1,4 @@
+import { splitQuery } from '../search/searchIndex';
 import { foldText } from '../text/foldText';
 
 const foldedTextsByRecord = new WeakMap<object, string>();
@@ -7,7 +8,7 @@ const foldedTextsByRecord = new WeakMap<object, string>();
  * folded `text` is cached by the identity of its immutable `record`.
  */
 export function createTextMatcher(query: string): (record: object, text: string) => boolean {
-  const words = foldText(query).split(/\s+/).filter(Boolean);
+  const words = splitQuery(query);
   return (record, text) =>
     words.every((word) => {
       const foldedText = foldedTextsByRecord.get(record) ?? foldText(text);

@@ -4,6 +4,7 @@ import { compareCreation } from '../../domain/compareCreation';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { compareCaptureTime, getItemCapture, isItemHidden } from '../../domain/inbox/inboxItem';
 import type { InboxItem, Task } from '../../domain/records';
+import { reusePreviousOrder } from '../../domain/reusePreviousOrder';
 import type { RootState } from '../store';
 import { selectActiveGoals } from './goals';
 import { selectRecords } from './records';
@@ -31,11 +32,9 @@ export const selectLaterItems = createSelector(
 
 let previousSortedTasks: readonly Task[] = [];
 
-/** Starts from the previous order: a nearly sorted array takes a fraction of a full sort's time. */
 const sortOwnTasks = lruMemoize((tasks: readonly Task[], userId: string) => {
-  const addedTasks = new Set(tasks.filter(({ creatorId }) => creatorId === userId));
-  const keptTasks = previousSortedTasks.filter((task) => addedTasks.delete(task));
-  previousSortedTasks = keptTasks.concat(Array.from(addedTasks)).sort(compareCreation);
+  const ownTasks = tasks.filter(({ creatorId }) => creatorId === userId);
+  previousSortedTasks = reusePreviousOrder(ownTasks, previousSortedTasks).sort(compareCreation);
   return previousSortedTasks;
 });
 

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { Chip } from '../../components/Chip/Chip';
+import { CONTEXT_ICONS } from '../../components/ContextSheet/contextIcons';
 import type { IconName } from '../../components/Icon/Icon';
 import { OptionSheet } from '../../components/OptionSheet/OptionSheet';
 import { NO_GOAL_ID, type NextFilter } from '../../domain/next/nextFilter';
@@ -12,13 +13,6 @@ import { useFilterOptions, type FilterField } from './useFilterOptions';
 const CRITERIA = ['contextId', 'goalId', 'urgency', 'window'] as const;
 
 type Criterion = (typeof CRITERIA)[number];
-
-const CRITERION_ICONS: Record<Criterion, IconName> = {
-  contextId: 'at-sign',
-  goalId: 'sprout',
-  urgency: 'flag',
-  window: 'calendar',
-};
 
 interface FilterBarProps {
   filter: NextFilter;
@@ -36,6 +30,12 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
     goalId: filter.goalId === NO_GOAL_ID ? t('filters.noGoal') : goal?.title,
     urgency: filter.urgency && t(`common:urgency.${filter.urgency}`),
     window: filter.window && t(`windows.${filter.window}`),
+  };
+  const icons: Record<Criterion, IconName> = {
+    contextId: CONTEXT_ICONS[context?.type ?? 'manual'],
+    goalId: 'sprout',
+    urgency: 'flag',
+    window: 'calendar',
   };
   const viewLabel = t(`views.${filter.view}`);
   // Applied criteria come first, so that none is scrolled out of sight.
@@ -63,7 +63,7 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
           <Chip
             key={field}
             isSelected
-            icon={CRITERION_ICONS[field]}
+            icon={icons[field]}
             label={valueLabels[field] ?? ''}
             accessibilityLabel={t('filters.applied', {
               name: t(`filters.${field}`),

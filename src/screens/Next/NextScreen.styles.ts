@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../theme';
+import { RADII, SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
   row: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.md },
@@ -15,6 +15,13 @@ export const styles = StyleSheet.create({
     paddingBottom: SPACING.md,
   },
   filterChip: { maxWidth: 220 },
+  plantTile: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    borderRadius: RADII.small,
+  },
   lead: { gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingBottom: SPACING.md },
   leadTitle: {
     flexDirection: 'row',

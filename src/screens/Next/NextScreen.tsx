@@ -14,6 +14,7 @@ import { getNextWeekStart } from '../../domain/dates/workingWeek';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
+import { useFormatters } from '../../i18n';
 import { selectNextList } from '../../redux/selectors/next';
 import type { ColorName } from '../../theme';
 import { AttentionRow } from './AttentionRow';
@@ -31,6 +32,7 @@ const HEADER_COLORS: Record<string, ColorName> = { attention: 'warning', overdue
 export function NextScreen() {
   const { t } = useTranslation(['next', 'common']);
   const navigation = useNavigation();
+  const { formatLongDate } = useFormatters();
   const { localization } = useServices();
   const tabBarInset = useTabBarInset();
   const today = useToday();
@@ -93,7 +95,7 @@ export function NextScreen() {
     <Screen>
       <ScreenHeader
         title={t('common:tabs.next')}
-        greeting={count === 0 ? t(`views.${filter.view}`) : t(`counts.${filter.view}`, { count })}
+        greeting={count === 0 ? formatLongDate(today) : t(`counts.${filter.view}`, { count })}
         actions={
           <>
             <IconButton

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { CONTEXT_ICONS } from '../../components/ContextSheet/contextIcons';
 import { GoalPlant } from '../../components/GoalPlant/GoalPlant';
 import type { Option } from '../../components/OptionSheet/OptionSheet';
 import { URGENCY_TONES } from '../../components/UrgencyTag/urgencyTones';
@@ -15,6 +17,8 @@ import { useFormatters } from '../../i18n';
 import { selectContexts } from '../../redux/selectors/contexts';
 import { selectActiveGoals } from '../../redux/selectors/goals';
 import { selectViewCounts } from '../../redux/selectors/next';
+import { useTheme } from '../../theme';
+import { styles } from './NextScreen.styles';
 import { VIEW_ICONS } from './viewIcons';
 
 export type FilterField = keyof NextFilter;
@@ -23,6 +27,7 @@ export type FilterField = keyof NextFilter;
 export function useFilterOptions(filter: NextFilter, field: FilterField): Option<string | null>[] {
   const { t } = useTranslation(['next', 'common']);
   const { formatNumber } = useFormatters();
+  const { colors } = useTheme();
   const today = useToday();
   const contexts = useAppSelector(selectContexts);
   const goals = useAppSelector(selectActiveGoals);
@@ -41,14 +46,18 @@ export function useFilterOptions(filter: NextFilter, field: FilterField): Option
     contextId: contexts.map(({ id, name, type }) => ({
       value: id,
       label: name,
-      icon: type === 'place' ? 'map-pin' : 'at-sign',
+      icon: CONTEXT_ICONS[type],
     })),
     goalId: [
       { value: NO_GOAL_ID, label: t('filters.noGoal'), icon: 'leaf', tone: 'neutral' },
       ...goals.map((goal) => ({
         value: goal.id,
         label: goal.title,
-        startAccessory: <GoalPlant goal={goal} size={42} />,
+        startAccessory: (
+          <View style={[styles.plantTile, { backgroundColor: colors.tintMuted }]}>
+            <GoalPlant goal={goal} size={40} />
+          </View>
+        ),
       })),
     ],
     urgency: URGENCIES.map((urgency) => ({

@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { FollowUpPrompt } from '../../components/FollowUpPrompt/FollowUpPrompt';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
 import { SharingButtons } from '../../components/Sharing/SharingButtons';
@@ -74,6 +75,7 @@ export function Conversation({
       {!isSummaryCollapsed && <SharingStatus task={task} />}
       {!isSummaryCollapsed && <TaskSummary task={task} onOpenSheet={sheets.openSheet} />}
       <Timeline task={task} highlightedCommentId={highlightedCommentId} listRef={listRef} />
+      <FollowUpPrompt taskId={task.id} />
       <Composer
         task={task}
         onFocusChange={setIsComposerFocused}
