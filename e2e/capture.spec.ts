@@ -128,3 +128,23 @@ test('a shared page reaches the server with its title', async ({ openDevice }) =
 
   await expectServerTexts(account, ['Ferns\nhttps://example.com/ferns']);
 });
+
+test('Command-N opens the Inbox from a goal and loses no key typed after it', async ({
+  openDevice,
+}) => {
+  const account = await createAccount();
+  const goalId = randomUUID();
+  await account.api.call('createGoal', { body: { id: goalId, title: 'Launch' } });
+  const device = await openDevice(account, { reducedMotion: 'no-preference' });
+  const { page } = device;
+  await device.openUrl(`tendril://goals/${goalId}`);
+  await page.getByRole('textbox', { name: 'Add a task' }).tap();
+
+  await page.keyboard.press('Meta+n');
+  await page.keyboard.type('Buy stamps\nCall the');
+  await expect(page.getByRole('textbox', { name: TITLE_LABEL })).toBeFocused();
+  await page.keyboard.type(' plumber\n');
+
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expectServerTexts(account, ['Buy stamps', 'Call the plumber']);
+});

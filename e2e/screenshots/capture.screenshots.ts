@@ -57,3 +57,37 @@ test('capture sheet', async ({ openDevice, t }) => {
   await expect(sheet.getByText(t('field.tooLong', { count: 40 }))).toBeVisible();
   await saveScreenshot(page, 'tooLong');
 });
+
+test('inline fields and contexts', async ({ openDevice, t }) => {
+  const account = await createGardener();
+  const [goalId, taskId] = [randomUUID(), randomUUID()];
+  await account.api.call('createGoal', { body: { id: goalId, title: 'Garden party' } });
+  await account.api.call('createTask', { body: { id: taskId, title: 'Hire chairs', goalId } });
+  await account.api.call('createInboxItem', { body: { id: randomUUID(), text: 'Buy stamps' } });
+  const device = await openDevice(account);
+  const { page } = device;
+
+  await device.openUrl('tendril://inbox');
+  await page
+    .getByRole('textbox', { name: t('capture:placeholder') })
+    .fill('Ask the plumber about the tap tomorrow @Home');
+  await expect(page.getByText(t('capture:create.context', { name: 'Home' }))).toBeVisible();
+  await saveScreenshot(page, 'quickAdd');
+
+  await device.openUrl(`tendril://goals/${goalId}`);
+  await page.getByRole('textbox', { name: t('capture:addTask') }).fill('明日までに招待状を送る');
+  await expect(
+    page.getByRole('button', { name: t('actions.removeNamed', { name: t('dates.tomorrow') }) }),
+  ).toBeVisible();
+  await saveScreenshot(page, 'addTask');
+
+  await device.openUrl(`tendril://tasks/${taskId}`);
+  await page.getByRole('button', { name: t('actions.more') }).tap();
+  await page.getByRole('dialog').getByText(t('conversation:fields.contexts')).tap();
+  const nameField = page.getByRole('textbox', { name: t('capture:contextSheet.newContext') });
+  await nameField.fill('Errands');
+  await nameField.press('Enter');
+  await expect(page.getByRole('checkbox', { name: 'Errands' })).toBeChecked();
+  await nameField.fill('Phone');
+  await saveScreenshot(page, 'contextSheet');
+});
