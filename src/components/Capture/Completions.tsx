@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+// Unlike React Native's, this ScrollView scrolls inside a sheet on Android.
+import { ScrollView } from 'react-native-gesture-handler';
 import type { Completion } from '../../domain/capture/completion';
 import { useAppStore } from '../../hooks/useAppStore';
 import { buildContext, buildCreateContextMutation } from '../../redux/mutations/contexts';

@@ -1,4 +1,6 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+// Unlike React Native's, this ScrollView scrolls inside a sheet on Android.
+import { ScrollView } from 'react-native-gesture-handler';
 import { useStyles } from '../../theme';
 import { TextInput, type TextInputProps } from '../TextInput/TextInput';
 import { createStyles } from './Capture.styles';
