@@ -57,7 +57,7 @@ export const test = base.extend<TestOptions & Fixtures>({
       });
       contexts.push(context);
       context.on('weberror', (event) =>
-        pageErrors.push(event.error().stack ?? String(event.error())),
+        pageErrors.push(event.error().stack || String(event.error())),
       );
       await context.addInitScript((name) => (window.name = name), PHONE_FRAME_NAME);
 

@@ -39,7 +39,8 @@ export const createStyles = ({ colors }: Theme) =>
     },
     completionChip: { maxWidth: 280 },
     footer: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
-    chips: { flex: 1, minWidth: 0, paddingVertical: 3 },
+    chipScroll: { flex: 1, maxHeight: 156 },
+    chips: { paddingVertical: 3 },
     markers: { flex: 1, flexDirection: 'row', gap: SPACING.sm },
     markerButton: { backgroundColor: colors.surfaceMuted },
 

@@ -14,6 +14,7 @@ const INBOX_LINK = { url: 'tendril://inbox' };
 
 const queryKeyBuffer = () => screen.queryByTestId('keyBuffer', { includeHiddenElements: true });
 
+beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 test('a capture appears in the Inbox at once', async () => {
@@ -65,7 +66,6 @@ test('Command-N opens the Inbox from a goal, and keeps the keys typed meanwhile'
 
 test('Command-N opens the capture sheet if the Inbox’s field never takes the focus', async () => {
   const { store, services } = await renderApp();
-  jest.useFakeTimers();
 
   act(() => services.keyCommands.pressCaptureCommand());
   await act(() => jest.advanceTimersByTimeAsync(1500));

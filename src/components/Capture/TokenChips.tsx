@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { getLinkHost } from '../../domain/capture/findLinks';
+// Unlike React Native's, this ScrollView scrolls inside a sheet on Android.
+import { ScrollView } from 'react-native-gesture-handler';
 import type { CaptureToken } from '../../domain/capture/types';
 import { isUrgency } from '../../domain/capture/urgencyWords';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -44,17 +46,19 @@ export function TokenChips({ editor }: { editor: CaptureEditor }) {
   );
 
   return (
-    <WrapRow gap={8} style={styles.chips}>
-      {editor.tokens.map((token) => (
-        <Chip
-          key={token.start}
-          icon={TOKEN_ICONS[token.kind]}
-          tone={getTokenTone(token)}
-          label={getLabel(token)}
-          onPress={token.kind === 'link' ? () => openLink(token.value) : undefined}
-          onDismiss={() => editor.dismissToken(token)}
-        />
-      ))}
-    </WrapRow>
+    <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="always" style={styles.chipScroll}>
+      <WrapRow gap={8} style={styles.chips}>
+        {editor.tokens.map((token) => (
+          <Chip
+            key={token.start}
+            icon={TOKEN_ICONS[token.kind]}
+            tone={getTokenTone(token)}
+            label={getLabel(token)}
+            onPress={token.kind === 'link' ? () => openLink(token.value) : undefined}
+            onDismiss={() => editor.dismissToken(token)}
+          />
+        ))}
+      </WrapRow>
+    </ScrollView>
   );
 }
