@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Goal } from '../../domain/records';
 import { useGoalLabels } from '../../hooks/useGoalLabels';
 import { useGoalSummary } from '../../hooks/useGoalSummary';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStyles } from '../../theme';
 import { GoalPlant } from '../GoalPlant/GoalPlant';
 import { HeroCard } from '../HeroCard/HeroCard';
@@ -16,7 +17,6 @@ import { createStyles } from './GoalHero.styles';
 
 const PLANT_SIZE = 140;
 const NARROW_PLANT_SIZE = 104;
-const MIN_REGULAR_WINDOW_WIDTH = 360;
 const SHORT_TITLE_LENGTH = 10;
 /** A longer title takes the card's whole width. */
 const LONG_TITLE_LENGTH = 24;
@@ -26,12 +26,13 @@ const COLLAPSED_NOTE_LINE_COUNT = 3;
 export interface GoalHeroProps {
   goal: Goal;
   isAnimated: boolean;
+  isNoteHidden?: boolean;
 }
 
 /** A goal's title, note, progress and plant. The card turns yellow and says why when it wilts. */
-export function GoalHero({ goal, isAnimated }: GoalHeroProps) {
+export function GoalHero({ goal, isAnimated, isNoteHidden = false }: GoalHeroProps) {
   const styles = useStyles(createStyles);
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const summary = useGoalSummary(goal);
   const { progressLabel, wiltLabel } = useGoalLabels(summary);
   const isWilted = wiltLabel !== null && !goal.archived;
@@ -55,7 +56,7 @@ export function GoalHero({ goal, isAnimated }: GoalHeroProps) {
       <View style={styles.row}>
         <View style={styles.details}>
           {!isTitleLong && title}
-          {goal.note !== null && <GoalNote note={goal.note} color={color} />}
+          {goal.note !== null && !isNoteHidden && <GoalNote note={goal.note} color={color} />}
           <ProgressBar progress={summary.progress} trackColor="surface" style={styles.progress} />
           <View>
             <Text variant="label" color={color}>

@@ -53,7 +53,7 @@ export const TaskRow = memo(function TaskRow({
           {...touchableProps}
           feedback="dim"
           onPress={() => navigation.navigate('TaskDetail', { taskId, commentId })}
-          style={styles.body}
+          style={[styles.body, !endAccessory && styles.endPadding]}
         >
           <UserText
             variant="row"

@@ -9,6 +9,7 @@ import { toCalendarDate } from '../../domain/dates/calendarDate';
 import type { Goal } from '../../domain/records';
 import { useGoalActions } from '../../hooks/useGoalActions';
 import { useGoalSummary } from '../../hooks/useGoalSummary';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useFormatters } from '../../i18n';
 import { styles } from './ArchivedGoals.styles';
 
@@ -16,6 +17,7 @@ export const ArchivedGoalRow = memo(function ArchivedGoalRow({ goal }: { goal: G
   const { t } = useTranslation(['garden', 'common']);
   const { formatShortDate } = useFormatters();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const summary = useGoalSummary(goal);
   const { restoreGoal } = useGoalActions();
   return (
@@ -26,7 +28,7 @@ export const ArchivedGoalRow = memo(function ArchivedGoalRow({ goal }: { goal: G
           count: summary.doneCount,
           date: formatShortDate(toCalendarDate(goal.lastActivityAt)),
         })}
-        startAccessory={<GoalPlant goal={goal} size={52} />}
+        startAccessory={!isNarrow && <GoalPlant goal={goal} size={64} style={styles.plant} />}
         onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}
         control={
           <Button

@@ -26,7 +26,8 @@ export const createStyles = ({ colors }: Theme) =>
     cardDetails: { flexGrow: 1, gap: 6, padding: SPACING.sm, paddingBottom: 6 },
     cardTitle: { flexGrow: 1 },
     loading: { marginTop: 160 },
-    empty: { alignItems: 'center', paddingTop: 48 },
-    emptyState: { paddingBottom: SPACING.sm },
+    empty: { alignItems: 'center' },
+    emptyState: { paddingTop: 72, paddingBottom: SPACING.sm },
+    narrowEmptyState: { paddingTop: 0, paddingHorizontal: 0 },
     emptyPlant: { marginBottom: 40 },
   });

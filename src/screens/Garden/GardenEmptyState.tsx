@@ -5,6 +5,7 @@ import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Plant } from '../../components/Plant/Plant';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { selectRecords } from '../../redux/selectors/records';
 import { selectIsFirstSync } from '../../redux/selectors/sync';
 import { sheetOpened } from '../../redux/slices/shellSlice';
@@ -31,6 +32,7 @@ export function GardenEmptyState({ onNewGoal }: { onNewGoal: () => void }) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const isNarrow = useIsNarrowWindow();
   const isFirstSync = useAppSelector(selectIsFirstSync);
   const reason = useAppSelector(selectEmptyReason);
   if (isFirstSync) {
@@ -72,7 +74,7 @@ export function GardenEmptyState({ onNewGoal }: { onNewGoal: () => void }) {
           size: 'large',
           onPress: continueWorkflow,
         }}
-        style={styles.emptyState}
+        style={[styles.emptyState, isNarrow && styles.narrowEmptyState]}
       />
       <Button label={t('form.newTitle')} icon="sprout" variant="text" onPress={onNewGoal} />
     </View>

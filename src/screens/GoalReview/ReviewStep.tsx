@@ -13,6 +13,7 @@ import type { CalendarDate } from '../../domain/dates/calendarDate';
 import type { Goal, Task } from '../../domain/records';
 import { canBeNextAction, isTaskOverdue } from '../../domain/tasks/taskStatus';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useToday } from '../../hooks/useToday';
 import { buildUpdateTaskMutation } from '../../redux/mutations/tasks';
 import { selectGoalTaskGroups, selectReviewReason } from '../../redux/selectors/goals';
@@ -30,6 +31,7 @@ export function ReviewStep({ goal, onAdvance }: ReviewStepProps) {
   const { t } = useTranslation('garden');
   const dispatch = useAppDispatch();
   const isFocused = useIsFocused();
+  const isNarrow = useIsNarrowWindow();
   const today = useToday();
   const reason = useAppSelector((state) => selectReviewReason(state, goal, today));
   const openTasks = useAppSelector((state) => selectGoalTaskGroups(state, goal.id).open);
@@ -46,7 +48,7 @@ export function ReviewStep({ goal, onAdvance }: ReviewStepProps) {
 
   const header = (
     <View style={styles.header}>
-      <GoalHero goal={goal} isAnimated={isFocused} />
+      <GoalHero goal={goal} isAnimated={isFocused} isNoteHidden={isNarrow} />
       <View aria-live="polite" style={styles.prompt}>
         <SectionHeader size="large" title={t(`review.prompts.${prompt}.title`)} />
         <Text color="textMuted">{t(`review.prompts.${prompt}.message`)}</Text>
