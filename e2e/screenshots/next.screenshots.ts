@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { buildNextUrl } from '../../src/domain/next/nextLink';
+import { buildTaskUrl } from '../../src/domain/tasks/taskLink';
 import { createAccount, expect, saveScreenshot, test } from '../harness';
 import { createTask, delegateTask, getDate } from '../nextData';
 
@@ -119,4 +120,19 @@ test('empty, then needing attention', async ({ openDevice, t }) => {
   await showMoreButton.tap();
   await expect(page.getByText('Order badges')).toBeAttached();
   await saveScreenshot(page, 'attentionExpanded');
+});
+
+test('a new follow-up without the permission', async ({ openDevice, t }) => {
+  const maya = await createAccount();
+  const task = await createTask(maya, 'Book venue');
+  const { page } = await openDevice(maya, { initialUrl: buildTaskUrl(task.id) });
+  await expect(page.getByRole('heading', { name: 'Book venue' })).toBeVisible();
+
+  await maya.api.call('createFollowUp', {
+    path: { id: task.id },
+    body: { id: randomUUID(), remindAt: `${getDate(2)}T09:00:00.000Z` },
+  });
+
+  await expect(page.getByText(t('reminders:prompt.followUp'))).toBeVisible();
+  await saveScreenshot(page, 'followUpPrompt');
 });

@@ -45,7 +45,7 @@ export const styles = StyleSheet.create({
   attentionBody: {
     flexDirection: 'row',
     flexGrow: 1,
-    flexBasis: 170,
+    flexBasis: 140,
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: 44,
