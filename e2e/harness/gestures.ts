@@ -67,3 +67,9 @@ export async function drag(
   const { center } = await getTouchableBounds(locator);
   await performTouch(locator.page(), center, offset, afterLongPress ? LONG_PRESS_DURATION_MS : 0);
 }
+
+/** Swipes over `locator` from 24 points off the left edge, as the system's back gesture does. */
+export async function swipeFromEdge(locator: Locator): Promise<void> {
+  const { center } = await getTouchableBounds(locator);
+  await performTouch(locator.page(), { x: 24, y: center.y }, { x: DEFAULT_SWIPE_DISTANCE, y: 0 });
+}

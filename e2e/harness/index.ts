@@ -3,5 +3,5 @@ export { createAccount, createEmailAddress, receiveCode, signIn, type Account } 
 export type { Device } from './Device';
 export { API_URL, MAIL_URL } from './environment.mts';
 export { test } from './fixtures';
-export { drag, longPress, swipe } from './gestures';
+export { drag, longPress, swipe, swipeFromEdge } from './gestures';
 export { saveScreenshot } from './saveScreenshot';

@@ -15,7 +15,6 @@ export const createStyles = ({ colors }: Theme) =>
     tile: {
       flex: 1,
       alignItems: 'center',
-      justifyContent: 'center',
       gap: 2,
       minHeight: 70,
       paddingHorizontal: 2,
@@ -28,10 +27,11 @@ export const createStyles = ({ colors }: Theme) =>
     tileInSheet: { backgroundColor: colors.background },
     highlightedTile: { backgroundColor: colors.tint, borderColor: colors.primary },
     newTile: {
+      justifyContent: 'center',
       gap: SPACING.xs,
       borderStyle: 'dashed',
       borderColor: colors.border,
       backgroundColor: 'transparent',
     },
-    tileLabel: { maxWidth: '100%' },
+    tileLabel: { maxWidth: '100%', marginVertical: 'auto' },
   });

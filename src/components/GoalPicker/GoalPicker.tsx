@@ -44,7 +44,7 @@ export function GoalPicker({
 }: GoalPickerProps) {
   const { t } = useTranslation('inbox');
   const styles = useStyles(createStyles);
-  const plantSize = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT ? 40 : 58;
+  const plantSize = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT ? 40 : 56;
   const [openSheet, setOpenSheet] = useState<'new' | 'search' | null>(null);
   const goals = useAppSelector(selectActiveGoals);
   const [pinnedIds, setPinnedIds] = useState<string[]>([]);
@@ -114,7 +114,7 @@ export function GoalPicker({
                 <UserText
                   variant="tag"
                   align="center"
-                  numberOfLines={1}
+                  numberOfLines={2}
                   maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
                   style={styles.tileLabel}
                 >

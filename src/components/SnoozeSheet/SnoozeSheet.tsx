@@ -51,9 +51,14 @@ function SnoozeChoices({ items, onSelect, onSkip, onClose }: Omit<SnoozeSheetPro
   const rowProps = { hasChevron: false, isDisabled: itemIds.length === 0 };
   return (
     <>
-      {dueCount > 0 && <Banner icon="calendar" message={t('later.alreadyDue', { count: dueCount })} />}
+      {dueCount > 0 && (
+        <Banner icon="calendar" message={t('later.alreadyDue', { count: dueCount })} />
+      )}
       {dueCount === 0 && dueAt !== null && (
-        <Banner icon="calendar" message={t('later.returnsByDueDate', { date: formatDate(dueAt) })} />
+        <Banner
+          icon="calendar"
+          message={t('later.returnsByDueDate', { date: formatDate(dueAt) })}
+        />
       )}
       {isCalendarVisible ? (
         <Calendar value={null} minDate={tomorrow} onSelect={selectDate} />
@@ -91,7 +96,12 @@ function SnoozeChoices({ items, onSelect, onSkip, onClose }: Omit<SnoozeSheetPro
             title={t('later.pickDate')}
             onPress={() => setIsCalendarVisible(true)}
           />
-          <ListRow {...rowProps} icon="moon" title={t('later.someday')} onPress={() => selectDate(null)} />
+          <ListRow
+            {...rowProps}
+            icon="moon"
+            title={t('later.someday')}
+            onPress={() => selectDate(null)}
+          />
         </View>
       )}
     </>

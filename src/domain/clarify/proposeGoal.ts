@@ -22,7 +22,7 @@ export interface GoalIndex {
 }
 
 const MAX_INDEXED_TASKS = 1000;
-const MAX_INDEXED_TASKS_PER_GOAL = 50;
+export const MAX_INDEXED_TASKS_PER_GOAL = 50;
 
 /** Posting weight of a term in a goal's title. A term in a task's title weighs 1 / sqrt(the task's term count). */
 const TITLE_TERM_WEIGHT = 2;

@@ -82,7 +82,10 @@ export function countClarifiedItems(
 ): number {
   const dayStart = getStartTime(today);
   const itemIds = clarifications
-    .filter(({ clarifiedAt, snoozedUntil }) => Date.parse(clarifiedAt) >= dayStart && snoozedUntil !== today)
+    .filter(
+      ({ clarifiedAt, snoozedUntil }) =>
+        Date.parse(clarifiedAt) >= dayStart && snoozedUntil !== today,
+    )
     .map(({ inboxItemId }) => inboxItemId);
   return new Set(itemIds).size;
 }
@@ -94,6 +97,9 @@ export function listRecentClarifications(
 ): Clarification[] {
   const earliestTime = getStartTime(addDays(today, -RECENT_DAY_COUNT));
   return clarifications
-    .filter(({ outcome, clarifiedAt }) => outcome !== 'snoozed' && Date.parse(clarifiedAt) >= earliestTime)
+    .filter(
+      ({ outcome, clarifiedAt }) =>
+        outcome !== 'snoozed' && Date.parse(clarifiedAt) >= earliestTime,
+    )
     .sort((first, second) => compareClarifyTime(second, first));
 }

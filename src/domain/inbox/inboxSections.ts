@@ -24,7 +24,9 @@ export function buildInboxEntries(
   const visibleItems = matches.filter((item) => !isItemHidden(item, today));
   const hiddenItems = query.trim() ? matches.filter((item) => isItemHidden(item, today)) : [];
   return [
-    ...buildListEntries(visibleItems, ({ capturedAt }) => capturedAt >= dayStart ? 'today' : 'earlier'),
+    ...buildListEntries(visibleItems, ({ capturedAt }) =>
+      capturedAt >= dayStart ? 'today' : 'earlier',
+    ),
     ...buildListEntries(hiddenItems, () => 'later' as const),
   ];
 }
@@ -35,6 +37,9 @@ export function buildLaterEntries(laterItems: readonly InboxItem[]): ListEntry<s
     id: item.id,
     section: getReturnDate(item, item.snoozedUntil) ?? SOMEDAY_SECTION,
   }));
-  rows.sort((first, second) => Number(first.section > second.section) - Number(first.section < second.section));
+  rows.sort(
+    (first, second) =>
+      Number(first.section > second.section) - Number(first.section < second.section),
+  );
   return buildListEntries(rows, ({ section }) => section);
 }

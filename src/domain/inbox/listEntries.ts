@@ -1,7 +1,6 @@
 /** An entry of a flat list with section headers. */
 export type ListEntry<Section> = { id: string } & (
-  | { kind: 'header'; section: Section }
-  | { kind: 'row' }
+  { kind: 'header'; section: Section } | { kind: 'row' }
 );
 
 /** Returns a row for each of `records`, with a header wherever `getSection` changes. */

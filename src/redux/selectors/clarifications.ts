@@ -1,6 +1,10 @@
 import { createSelector } from '@reduxjs/toolkit';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
-import { countClarifiedItems, listRecentClarifications, listWeekHistory } from '../../domain/inbox/inboxHistory';
+import {
+  countClarifiedItems,
+  listRecentClarifications,
+  listWeekHistory,
+} from '../../domain/inbox/inboxHistory';
 import type { Clarification, Comment, Goal, Task } from '../../domain/records';
 import type { RootState } from '../store';
 import { selectTaskComments } from './comments';
@@ -10,9 +14,15 @@ import { selectRecord, selectRecords } from './records';
 const selectClarifications = (state: RootState) => selectRecords(state, 'clarification');
 const selectToday = (_state: RootState, today: CalendarDate) => today;
 
-export const selectRecentClarifications = createSelector([selectClarifications, selectToday], listRecentClarifications);
+export const selectRecentClarifications = createSelector(
+  [selectClarifications, selectToday],
+  listRecentClarifications,
+);
 
-export const selectClarifiedCount = createSelector([selectClarifications, selectToday], countClarifiedItems);
+export const selectClarifiedCount = createSelector(
+  [selectClarifications, selectToday],
+  countClarifiedItems,
+);
 
 export const selectWeekHistory = createSelector(
   [(state: RootState) => selectRecords(state, 'inboxItem'), selectClarifications, selectToday],

@@ -1,13 +1,16 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { buildGoalIndex, proposeGoal } from '../../domain/clarify/proposeGoal';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import {
+  buildGoalIndex,
+  MAX_INDEXED_TASKS_PER_GOAL,
+  proposeGoal,
+} from '../../domain/clarify/proposeGoal';
 import { compareCreation } from '../../domain/compareCreation';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { compareCaptureTime, getItemCapture, isItemHidden } from '../../domain/inbox/inboxItem';
 import type { InboxItem, Task } from '../../domain/records';
-import { reusePreviousOrder } from '../../domain/reusePreviousOrder';
 import type { RootState } from '../store';
-import { selectActiveGoals } from './goals';
-import { selectRecords } from './records';
+import { selectActiveGoals, selectGoalTasks } from './goals';
+import { haveSameElements, selectRecords } from './records';
 import { selectUserId } from './session';
 
 const selectToday = (_state: RootState, today: CalendarDate) => today;
@@ -30,20 +33,27 @@ export const selectLaterItems = createSelector(
   (items, today) => items.filter((item) => isItemHidden(item, today)),
 );
 
-let previousSortedTasks: readonly Task[] = [];
+/** Memoised per goal, so that filing an item sorts one goal's tasks and not the whole account. */
+const listNewestOwnTasks = weakMapMemoize((goalTasks: readonly Task[], userId: string) =>
+  goalTasks
+    .filter(({ creatorId }) => creatorId === userId)
+    .sort(compareCreation)
+    .slice(-MAX_INDEXED_TASKS_PER_GOAL),
+);
 
-const sortOwnTasks = lruMemoize((tasks: readonly Task[], userId: string) => {
-  const ownTasks = tasks.filter(({ creatorId }) => creatorId === userId);
-  previousSortedTasks = reusePreviousOrder(ownTasks, previousSortedTasks).sort(compareCreation);
-  return previousSortedTasks;
-});
-
-const getGoalIndex = lruMemoize(buildGoalIndex);
-
-function selectGoalIndex(state: RootState) {
-  const tasks = sortOwnTasks(selectRecords(state, 'task'), selectUserId(state));
-  return getGoalIndex(selectActiveGoals(state), tasks);
-}
+const selectGoalIndex = createSelector(
+  [
+    selectActiveGoals,
+    lruMemoize(
+      (state: RootState) =>
+        [null, ...selectActiveGoals(state).map(({ id }) => id)].map((goalId) =>
+          listNewestOwnTasks(selectGoalTasks(state, goalId), selectUserId(state)),
+        ),
+      { resultEqualityCheck: haveSameElements },
+    ),
+  ],
+  (goals, tasksByGoal) => buildGoalIndex(goals, tasksByGoal.flat().sort(compareCreation)),
+);
 
 /** Returns the active goal that `item` names with `#`, else the proposed one, else null. */
 export const selectProposedGoalId = createSelector(

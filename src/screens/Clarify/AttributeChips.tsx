@@ -20,7 +20,12 @@ interface AttributeChipsProps {
   onShareChange: ((shouldShare: boolean) => void) | undefined;
 }
 
-export function AttributeChips({ fields, onChange, shouldShare, onShareChange }: AttributeChipsProps) {
+export function AttributeChips({
+  fields,
+  onChange,
+  shouldShare,
+  onShareChange,
+}: AttributeChipsProps) {
   const { t } = useTranslation(['common', 'inbox']);
   const { formatDate, formatList } = useFormatters();
   const { dueAt, urgency, contextIds } = fields;

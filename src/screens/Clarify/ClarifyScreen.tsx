@@ -58,7 +58,8 @@ export function ClarifyScreen({ navigation, route }: RootScreenProps<'Clarify'>)
     }
     Keyboard.dismiss();
     queue.addStep({ itemId, filing });
-    if (decision.outcome === 'goal') void dispatch(firstActionDrafts.getEntry(itemId).saveValue(null));
+    if (decision.outcome === 'goal')
+      void dispatch(firstActionDrafts.getEntry(itemId).saveValue(null));
     const taskId = filing.clarifications[0]?.taskId;
     if (shouldShare && taskId) navigation.navigate('ShareReview', { taskId });
     else if (isSingleItem && decision.outcome === 'snoozed') navigation.goBack();

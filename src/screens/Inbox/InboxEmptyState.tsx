@@ -39,7 +39,9 @@ export function InboxEmptyState({ isLoading, isSearching, isCelebrating }: Inbox
   }
   return (
     <EmptyState
-      artwork={<Plant species="tulip" stage={1} size={132} isAnimated />}
+      artwork={
+        <Plant species="tulip" stage={2} size={132} style={styles.welcomePlant} isAnimated />
+      }
       title={t('zero.title')}
       message={t('zero.welcome')}
       action={{

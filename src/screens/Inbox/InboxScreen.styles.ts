@@ -22,6 +22,7 @@ export const createStyles = ({ colors }: Theme) =>
       marginHorizontal: SPACING.lg,
     },
     laterButton: { alignSelf: 'center' },
+    welcomePlant: { marginBottom: SPACING.xl },
     spinner: { paddingVertical: 4 * SPACING.xl },
     sheetButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
     sheetButton: { flexGrow: 1 },

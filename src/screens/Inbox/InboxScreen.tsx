@@ -125,7 +125,12 @@ export function InboxScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Inb
             onChangeText={setQuery}
             style={styles.searchField}
           />
-          <Button variant="text" size="medium" label={t('common:actions.cancel')} onPress={closeSearch} />
+          <Button
+            variant="text"
+            size="medium"
+            label={t('common:actions.cancel')}
+            onPress={closeSearch}
+          />
         </View>
       )}
       <FlashList
@@ -158,7 +163,9 @@ export function InboxScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Inb
             isCelebrating={isCelebrating}
           />
         }
-        ListFooterComponent={query === null && laterCount > 0 ? <LaterButton count={laterCount} /> : null}
+        ListFooterComponent={
+          query === null && laterCount > 0 ? <LaterButton count={laterCount} /> : null
+        }
       />
       {isSelecting && (
         <SelectionBar onAction={(action) => actions.runFilingAction(selectedIds, action)} />

@@ -94,7 +94,13 @@ function SwipePanels({ offset, zone, position, onAction }: SwipePanelsProps) {
             style={[styles.action, { backgroundColor: colors[tone.background] }]}
           >
             <Icon name={ACTION_ICONS[action]} color={tone.foreground} />
-            <Text variant="tag" color={tone.foreground} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.2}>
+            <Text
+              variant="tag"
+              color={tone.foreground}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
+            >
               {t(`actions.${action}`)}
             </Text>
           </Touchable>

@@ -71,7 +71,8 @@ export function useRowSwipe({ itemId, position, isEnabled, onRelease }: RowSwipe
       // An open row only closes, so that closing it cannot overshoot into the goal picker.
       const maxOffset = position === 'open' ? 0 : width;
       const newOffset = clamp(restOffset + translationX * directionSign, -width, maxOffset);
-      const openThreshold = position === 'open' ? ACTIONS_WIDTH - ACTIONS_THRESHOLD : ACTIONS_THRESHOLD;
+      const openThreshold =
+        position === 'open' ? ACTIONS_WIDTH - ACTIONS_THRESHOLD : ACTIONS_THRESHOLD;
       let newZone: SwipeZone = 'none';
       if (newOffset >= GOAL_THRESHOLD) newZone = 'goal';
       else if (newOffset <= -taskThreshold) newZone = 'task';
@@ -85,7 +86,9 @@ export function useRowSwipe({ itemId, position, isEnabled, onRelease }: RowSwipe
     .onEnd((_event, isSuccessful) => {
       // The system cancels the touch when it recognises a gesture of its own.
       const releasedZone = isSuccessful ? zone.get() : 'none';
-      const targetOffset = { goal: 0, none: 0, actions: -ACTIONS_WIDTH, task: -width }[releasedZone];
+      const targetOffset = { goal: 0, none: 0, actions: -ACTIONS_WIDTH, task: -width }[
+        releasedZone
+      ];
       zone.set(releasedZone);
       offset.set(withTiming(targetOffset, { duration: SLIDE_DURATION_MS }));
       scheduleOnRN(onRelease, releasedZone);

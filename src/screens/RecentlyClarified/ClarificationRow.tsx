@@ -35,7 +35,10 @@ export const ClarificationRow = memo(function ClarificationRow(props: { clarific
   const clarification = useRecord('clarification', props.clarificationId);
   const item = useRecord('inboxItem', clarification?.inboxItemId);
   const task = useRecord('task', clarification?.taskId);
-  const goal = useRecord('goal', clarification?.outcome === 'goal' ? clarification.goalId : task?.goalId);
+  const goal = useRecord(
+    'goal',
+    clarification?.outcome === 'goal' ? clarification.goalId : task?.goalId,
+  );
   const canUndo = useAppSelector((state) => clarification && selectCanUndo(state, clarification));
   if (!clarification || !item) {
     return null;

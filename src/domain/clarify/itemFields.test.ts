@@ -1,0 +1,58 @@
+import { createParsedItem } from '../../../test/inbox';
+import { fitTitle } from './fitTitle';
+import { readItemFields, writeItemFields, type ItemFields } from './itemFields';
+
+const NAMES = {
+  goals: [{ id: 'launch', title: 'Launch' }],
+  contexts: [{ id: 'home', name: 'At home' }],
+};
+const OPTIONS = { ...NAMES, referenceDate: '2027-03-10' };
+
+test('a link that left the title becomes the first line of the details', () => {
+  const item = createParsedItem('Read the venue guide: https://example.com/guide\nPage 4');
+  expect(readItemFields(item)).toMatchObject({
+    title: 'Read the venue guide',
+    details: 'https://example.com/guide\nPage 4',
+  });
+});
+
+test('written fields read back unchanged', () => {
+  const fields: ItemFields = {
+    title: 'Print the Friday menu',
+    details: 'Two copies\n\nSee https://example.com',
+    dueAt: '2027-04-01',
+    urgency: 'high',
+    contextIds: ['home'],
+  };
+  expect(readItemFields(writeItemFields(createParsedItem('Print'), fields, NAMES))).toEqual(fields);
+});
+
+test('writing keeps the named goal and removes a cleared date', () => {
+  const item = createParsedItem('Book venue by Friday #Launch', OPTIONS);
+  expect(writeItemFields(item, { ...readItemFields(item), dueAt: null }, NAMES)).toEqual({
+    text: 'Book venue #Launch',
+    tokens: [{ kind: 'goal', value: 'launch', start: 11, end: 18 }],
+  });
+});
+
+test('writing leaves a dismissed link as plain text', () => {
+  const item = { text: 'Read https://example.com', tokens: [] };
+  expect(writeItemFields(item, { ...readItemFields(item), details: 'Soon' }, NAMES).tokens).toEqual(
+    [],
+  );
+});
+
+test('a line break pasted into the title becomes a space', () => {
+  const item = createParsedItem('Book');
+  expect(
+    writeItemFields(item, { ...readItemFields(item), title: 'Book\r\nvenue' }, NAMES).text,
+  ).toBe('Book venue');
+});
+
+test.each([
+  ['Book venue', 'Book venue', 'Soon'],
+  ['Book the big venue', 'Book the…', 'Book the big venue\nSoon'],
+  ['A 🌱🌱🌱🌱🌱🌱🌱🌱🌱', 'A 🌱🌱🌱🌱🌱🌱🌱…', 'A 🌱🌱🌱🌱🌱🌱🌱🌱🌱\nSoon'],
+])('fitTitle fits "%s" into 10 code points', (fullTitle, title, remainder) => {
+  expect(fitTitle({ title: fullTitle, details: 'Soon' }, 10)).toEqual({ title, remainder });
+});
