@@ -8,6 +8,7 @@ import type { Task } from '../../../domain/records';
 import { countCodePoints } from '../../../domain/text/countCodePoints';
 import { isValidText } from '../../../domain/text/isValidText';
 import { useStyles } from '../../../theme';
+import { useIsNarrow } from '../useIsNarrow';
 import { createStyles } from './Composer.styles';
 import { useCommentDraft } from './useCommentDraft';
 import { VisibilityToggle } from './VisibilityToggle';
@@ -26,6 +27,7 @@ export function Composer({ task, onFocusChange, onSent }: ComposerProps) {
   const { draft, changeDraft, postDraft } = useCommentDraft(task);
   // With text, the input takes the full width and the tools move under it.
   const isExpanded = draft.text !== '';
+  const hasSendButton = !useIsNarrow() || isExpanded;
   const isTooLong = countCodePoints(draft.text) > LIMIT;
 
   async function sendComment() {
@@ -74,14 +76,16 @@ export function Composer({ task, onFocusChange, onSent }: ComposerProps) {
             style={[styles.input, !isExpanded && styles.collapsedInput]}
           />
         </View>
-        <IconButton
-          icon="arrow-up"
-          variant="primary"
-          size="large"
-          label={t('common:actions.send')}
-          isDisabled={!isValidText(draft.text, LIMIT)}
-          onPress={sendComment}
-        />
+        {hasSendButton && (
+          <IconButton
+            icon="arrow-up"
+            variant="primary"
+            size="large"
+            label={t('common:actions.send')}
+            isDisabled={!isValidText(draft.text, LIMIT)}
+            onPress={sendComment}
+          />
+        )}
       </View>
     </View>
   );

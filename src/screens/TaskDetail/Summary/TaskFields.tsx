@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../../components/Chip/Chip';
+import { IconButton } from '../../../components/IconButton/IconButton';
 import { URGENCY_TONES } from '../../../components/UrgencyTag/urgencyTones';
 import { WrapRow } from '../../../components/WrapRow/WrapRow';
 import { isTaskOpen, isTaskOverdue } from '../../../domain/tasks/taskStatus';
@@ -7,6 +8,7 @@ import { useAppSelector } from '../../../hooks/useAppStore';
 import { useToday } from '../../../hooks/useToday';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { selectContexts } from '../../../redux/selectors/contexts';
+import { useIsNarrow } from '../useIsNarrow';
 import { useTaskPermissions } from '../useTaskPermissions';
 import type { TaskSummaryProps } from './TaskSummary';
 import { styles } from './TaskSummary.styles';
@@ -27,7 +29,7 @@ export function TaskFields({ task, onOpenSheet }: TaskSummaryProps) {
   const isOverdue = isTaskOverdue(task, today);
   const dueLabelKey = isOverdue ? 'common:dates.overdueLabel' : 'common:dates.dueLabel';
   return (
-    <WrapRow gap={8}>
+    <WrapRow gap={8} style={styles.fields}>
       <Chip
         icon="flag"
         tone={isUrgent && canReportProgress ? URGENCY_TONES[urgency] : undefined}
@@ -64,14 +66,19 @@ export function TaskFields({ task, onOpenSheet }: TaskSummaryProps) {
         />
       )}
       {canReportProgress && isTaskOpen(task) && (
-        <Chip
-          icon="refresh-cw"
-          tone="tint"
-          label={t('update.open')}
-          onPress={() => onOpenSheet('guidedUpdate')}
-          style={styles.update}
-        />
+        <UpdateButton onPress={() => onOpenSheet('guidedUpdate')} />
       )}
     </WrapRow>
   );
+}
+
+function UpdateButton({ onPress }: { onPress: () => void }) {
+  const { t } = useTranslation('conversation');
+  const props = {
+    icon: 'refresh-cw',
+    label: t('update.open'),
+    onPress,
+    style: styles.update,
+  } as const;
+  return useIsNarrow() ? <IconButton {...props} variant="tint" /> : <Chip {...props} tone="tint" />;
 }

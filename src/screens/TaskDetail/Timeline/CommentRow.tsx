@@ -41,6 +41,7 @@ export const CommentRow = memo(function CommentRow({
   const isOwn = comment.authorId === userId;
   const authorName = comment.authorId === null ? t('comment.deletedAuthor') : comment.authorName;
   const { background, foreground } = isOwn ? OWN_COLORS[comment.visibility] : INCOMING_COLORS;
+  const detailColor = isOwn ? foreground : 'textMuted';
   const pressComment = () => onPress(commentId);
   return (
     <View style={[styles.row, isOwn && styles.ownRow, isGroupStart && styles.groupStart]}>
@@ -63,7 +64,7 @@ export const CommentRow = memo(function CommentRow({
         <CommentCaption
           comment={comment}
           authorName={isOwn ? t('comment.you') : authorName}
-          color={isOwn ? foreground : 'textMuted'}
+          color={detailColor}
           isHighlighted={isHighlighted}
           actionLabel={actionLabel}
           onPress={pressComment}
@@ -71,7 +72,7 @@ export const CommentRow = memo(function CommentRow({
         <View style={styles.content}>
           {comment.actionable && (
             // The key keeps a recycled row from animating between two comments' states.
-            <CommentCheckbox key={commentId} comment={comment} color={foreground} />
+            <CommentCheckbox key={commentId} comment={comment} color={detailColor} />
           )}
           <LinkedText
             align="natural"

@@ -30,7 +30,7 @@ export const createStyles = ({ colors }: Theme) =>
     caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 5 },
     author: { flexShrink: 1 },
     content: { flexDirection: 'row', alignItems: 'flex-start', gap: 10 },
-    body: { flexShrink: 1 },
+    body: { flexShrink: 1, minWidth: 0 },
     checkedBody: { textDecorationLine: 'line-through' },
     followUpRow: { alignItems: 'center', paddingTop: SPACING.md },
     followUp: {
