@@ -310,3 +310,43 @@ test('a timeline that fits on the screen shows its first comment too', async ({ 
   await expect(page.getByText('Note 11.')).toBeInViewport({ ratio: 1 });
   await expect(page.getByText('Note 0.')).toBeInViewport({ ratio: 1 });
 });
+
+test('offline changes to comments, follow-ups and the status all reach the server', async ({
+  openDevice,
+}) => {
+  const { delegate, taskId, initialUrl } = await createSharedTask();
+  const path = { id: taskId };
+  await postComment(delegate, taskId, 'Wrong task, sorry');
+  const device = await openDevice(delegate, { initialUrl });
+  const { page } = device;
+  await device.goOffline();
+
+  await page.getByText('Wrong task, sorry').tap();
+  await getButton(page, 'Delete').tap();
+  await getButton(page, 'Delete comment').tap();
+  await getComposer(page).fill('Order paper');
+  await page.getByRole('switch', { name: 'Add a checkbox' }).tap();
+  await getButton(page, 'Send').tap();
+  await page.getByRole('checkbox', { name: 'Order paper' }).tap();
+  await page.getByText('Order paper').tap();
+  await getButton(page, 'Edit').tap();
+  await page.getByRole('textbox', { name: 'Your comment' }).fill('Order matte paper');
+  await getButton(page, 'Save').tap();
+  await getButton(page, 'More options').tap();
+  await page.getByRole('button', { name: 'Set a follow-up' }).tap();
+  await page.getByRole('button', { name: 'Save · Tomorrow' }).tap();
+  await getButton(page, 'Suggest completion').tap();
+  await getButton(page, 'Undo').tap();
+  await expect(page.getByLabel('Status: Open')).toBeVisible();
+  await device.goOnline();
+  await device.waitUntilSynced();
+
+  await expect(page.getByRole('button', { name: 'Follow up · Tomorrow' })).toBeVisible();
+  expect(await delegate.api.call('getTask', { path })).toMatchObject({
+    status: 'open',
+    version: 4,
+  });
+  expect(await delegate.api.call('listComments', { path })).toMatchObject([
+    { body: 'Order matte paper', checked: true },
+  ]);
+});
