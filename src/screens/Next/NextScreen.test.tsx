@@ -12,6 +12,8 @@ import * as taskTags from '../../components/TaskRow/TaskTags';
 import { buildNextUrl } from '../../domain/next/nextLink';
 import type { Task } from '../../domain/records';
 import { selectCurrentContext } from '../../redux/currentContext';
+import * as nextSelectors from '../../redux/selectors/next';
+import { updateTask } from '../../redux/thunks/tasks';
 
 const DELEGATED_TO_NOA: Partial<Task> = {
   delegateId: 'noa',
@@ -22,7 +24,7 @@ const DELEGATED_TO_NOA: Partial<Task> = {
 
 const renderNext = (records: TestRecords, url = 'tendril://next') => renderApp(records, { url });
 
-async function pressControl(role: 'button' | 'radio' | 'checkbox', name: string | RegExp) {
+async function pressControl(role: 'button' | 'radio' | 'checkbox' | 'tab', name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }));
   await flushPromises();
 }
@@ -163,4 +165,17 @@ test('a comment of an archived task is found, and opens its conversation', async
   await pressControl('button', /Room for 80/);
 
   expect(screen.getByRole('heading', { name: 'Book venue' })).toBeOnTheScreen();
+});
+
+test('a change made in another tab is computed only on returning to Next', async () => {
+  const task = createTestTask();
+  const { store } = await renderNext({ task: [task] });
+  await pressControl('tab', 'Garden');
+  const selectList = jest.spyOn(nextSelectors, 'selectNextList');
+
+  await act(() => store.dispatch(updateTask(task.id, { status: 'done' })));
+  expect(selectList).not.toHaveBeenCalled();
+  await pressControl('tab', 'Next');
+
+  expect(screen.getByText('Nothing to do right now')).toBeOnTheScreen();
 });

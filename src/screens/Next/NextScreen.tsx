@@ -11,8 +11,8 @@ import { SyncBanner } from '../../components/Sync/SyncBanner';
 import { useTabBarInset } from '../../components/TabBar/useTabBarInset';
 import { TaskRow } from '../../components/TaskRow/TaskRow';
 import { getNextWeekStart } from '../../domain/dates/workingWeek';
-import { useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
+import { useTabSelector } from '../../hooks/useTabSelector';
 import { useToday } from '../../hooks/useToday';
 import { useFormatters } from '../../i18n';
 import { selectNextList } from '../../redux/selectors/next';
@@ -41,7 +41,7 @@ export function NextScreen() {
     [localization, today],
   );
   const [filter, updateFilter] = useNextFilter();
-  const list = useAppSelector((state) => selectNextList(state, filter, dates));
+  const list = useTabSelector((state) => selectNextList(state, filter, dates));
   const attentionItems = useAttentionItems();
   const [isAttentionExpanded, setIsAttentionExpanded] = useState(false);
   const isOwnView = filter.view === 'mine';

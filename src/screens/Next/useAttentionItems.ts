@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import type { AttentionItem } from '../../domain/next/findAttentionItems';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useTabSelector } from '../../hooks/useTabSelector';
 import { useToday } from '../../hooks/useToday';
 import { selectAttentionItems } from '../../redux/selectors/next';
 import { selectActiveFollowUps } from '../../redux/selectors/reminders';
@@ -38,5 +39,5 @@ export function useAttentionItems(): AttentionItem[] {
     () => followUps.filter(({ remindAt }) => Date.parse(remindAt) <= now),
     [followUps, now],
   );
-  return useAppSelector((state) => selectAttentionItems(state, dueFollowUps, today));
+  return useTabSelector((state) => selectAttentionItems(state, dueFollowUps, today));
 }

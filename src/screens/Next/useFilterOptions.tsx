@@ -12,6 +12,7 @@ import {
   type NextFilter,
 } from '../../domain/next/nextFilter';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useTabSelector } from '../../hooks/useTabSelector';
 import { useToday } from '../../hooks/useToday';
 import { useFormatters } from '../../i18n';
 import { selectContexts } from '../../redux/selectors/contexts';
@@ -31,7 +32,7 @@ export function useFilterOptions(filter: NextFilter, field: FilterField): Option
   const today = useToday();
   const contexts = useAppSelector(selectContexts);
   const goals = useAppSelector(selectActiveGoals);
-  const counts = useAppSelector((state) => selectViewCounts(state, filter, today));
+  const counts = useTabSelector((state) => selectViewCounts(state, filter, today));
 
   if (field === 'view') {
     return NEXT_VIEWS.map((view) => ({

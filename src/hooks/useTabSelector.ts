@@ -1,0 +1,20 @@
+import { useNavigationState, useRoute } from '@react-navigation/native';
+import { useRef } from 'react';
+import type { RootState } from '../redux/store';
+import { useAppSelector } from './useAppStore';
+
+/**
+ * Like `useAppSelector`, for a costly selector in a tab. While another tab is selected, it returns
+ * the last result without calling `selector`.
+ */
+export function useTabSelector<Result>(selector: (state: RootState) => Result): Result {
+  const { key } = useRoute();
+  const isTabSelected = useNavigationState(({ routes, index }) => routes[index]?.key === key);
+  const lastResultRef = useRef<Result>(undefined);
+  return useAppSelector((state) => {
+    if (isTabSelected || lastResultRef.current === undefined) {
+      lastResultRef.current = selector(state);
+    }
+    return lastResultRef.current;
+  });
+}
