@@ -22,7 +22,7 @@ interface FilterBarProps {
 export function FilterBar({ filter, onChange }: FilterBarProps) {
   const { t } = useTranslation(['next', 'common']);
   const [sheet, setSheet] = useState({ field: 'view' as FilterField, isOpen: false });
-  const options = useFilterOptions(filter, sheet.field);
+  const options = useFilterOptions(filter, sheet.field, sheet.isOpen);
   const context = useRecord('context', filter.contextId);
   const goal = useRecord('goal', filter.goalId);
   const valueLabels: Record<Criterion, string | null | undefined> = {

@@ -25,14 +25,18 @@ import { VIEW_ICONS } from './viewIcons';
 export type FilterField = keyof NextFilter;
 
 /** Returns the choices for one `field` of the filter. Null is "any". */
-export function useFilterOptions(filter: NextFilter, field: FilterField): Option<string | null>[] {
+export function useFilterOptions(
+  filter: NextFilter,
+  field: FilterField,
+  isVisible: boolean,
+): Option<string | null>[] {
   const { t } = useTranslation(['next', 'common']);
   const { formatNumber } = useFormatters();
   const { colors } = useTheme();
   const today = useToday();
   const contexts = useAppSelector(selectContexts);
   const goals = useAppSelector(selectActiveGoals);
-  const counts = useTabSelector((state) => selectViewCounts(state, filter, today));
+  const counts = useTabSelector((state) => selectViewCounts(state, filter, today), isVisible);
 
   if (field === 'view') {
     return NEXT_VIEWS.map((view) => ({
