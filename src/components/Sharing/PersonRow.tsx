@@ -10,9 +10,14 @@ export function PersonRow({ name, subtitle, ...props }: PersonRowProps) {
     <ListRow
       hasChevron={false}
       {...props}
-      title={name}
-      subtitle={subtitle === name || subtitle === '' ? undefined : subtitle}
+      title={allowBreakBeforeDomain(name)}
+      subtitle={subtitle && subtitle !== name ? allowBreakBeforeDomain(subtitle) : undefined}
       startAccessory={<Avatar name={name} />}
     />
   );
+}
+
+/** A zero-width space lets a long address wrap before its `@` instead of inside a word. */
+function allowBreakBeforeDomain(text: string): string {
+  return text.replace('@', '\u200B@');
 }

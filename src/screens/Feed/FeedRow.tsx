@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar/Avatar';
 import { Card } from '../../components/Card/Card';
@@ -10,11 +9,11 @@ import { getTextDirection } from '../../domain/text/getTextDirection';
 import { isolateText } from '../../domain/text/isolateText';
 import { useRecord } from '../../hooks/useRecord';
 import { useFormatters } from '../../i18n';
+import { getAuthorName } from '../../i18n/describeNotification';
 import { useTheme } from '../../theme';
 import { styles } from './Feed.styles';
 
 export const FeedRow = memo(function FeedRow({ commentId }: { commentId: string }) {
-  const { t } = useTranslation('notifications');
   const { direction } = useTheme();
   const { formatTime } = useFormatters();
   const navigation = useNavigation();
@@ -25,7 +24,7 @@ export const FeedRow = memo(function FeedRow({ commentId }: { commentId: string 
   }
 
   const { body } = comment;
-  const authorName = comment.authorName || t('formerTeammate');
+  const authorName = getAuthorName(comment);
   return (
     <View style={styles.row}>
       <Card

@@ -4,10 +4,11 @@ import { View } from 'react-native';
 import { IconTile, type IconTileProps } from '../../components/IconTile/IconTile';
 import { Text } from '../../components/Text/Text';
 import { Touchable } from '../../components/Touchable/Touchable';
+import { UserText } from '../../components/UserText/UserText';
 import { getNotificationEvent } from '../../domain/notifications/getNotificationEvent';
 import type { Notification } from '../../domain/records';
 import { useFormatters } from '../../i18n';
-import { describeNotification } from '../../i18n/describeNotification';
+import { describeEvent, describeNotification } from '../../i18n/describeNotification';
 import { useStyles } from '../../theme';
 import { createStyles } from './Notifications.styles';
 
@@ -27,7 +28,7 @@ export function NotificationRow({ notification }: { notification: Notification }
   const styles = useStyles(createStyles);
   const { formatAge, formatDateTime } = useFormatters();
   const navigation = useNavigation();
-  const { taskId, commentId, createdAt, read } = notification;
+  const { taskId, commentId, snippet, createdAt, read } = notification;
   const description = describeNotification(notification);
   const tile = EVENT_TILES[getNotificationEvent(notification)];
   return (
@@ -42,9 +43,16 @@ export function NotificationRow({ notification }: { notification: Notification }
       }
     >
       <IconTile icon={tile.icon} tone={read ? 'neutral' : tile.tone} />
-      <Text color={read ? 'textMuted' : 'text'} numberOfLines={3} style={styles.description}>
-        {description}
-      </Text>
+      <View style={styles.description}>
+        <Text color={read ? 'textMuted' : 'text'} weight={read ? 'regular' : 'medium'}>
+          {describeEvent(notification)}
+        </Text>
+        {snippet !== '' && (
+          <UserText variant="bodySmall" color="textMuted" numberOfLines={2}>
+            {snippet}
+          </UserText>
+        )}
+      </View>
       <View style={styles.age}>
         <Text variant="caption" color="textMuted">
           {formatAge(createdAt)}

@@ -7,6 +7,7 @@ import { ListGroup, type ListGroupProps } from '../../components/ListGroup/ListG
 import { Tag } from '../../components/Tag/Tag';
 import { UserText } from '../../components/UserText/UserText';
 import type { Comment } from '../../domain/records';
+import { getAuthorName } from '../../i18n/describeNotification';
 import { useStyles } from '../../theme';
 import { createStyles } from './ShareReview.styles';
 
@@ -23,7 +24,7 @@ interface CommentChoicesProps {
 
 /** The private comments, which can be ticked, and then those that every member sees anyway. */
 export function CommentChoices({ comments, tickedIds, lockedIds, onChange }: CommentChoicesProps) {
-  const { t } = useTranslation(['sharing', 'notifications']);
+  const { t } = useTranslation('sharing');
   const styles = useStyles(createStyles);
   const isShared = ({ id, visibility }: Comment) =>
     visibility === 'shared' || lockedIds.includes(id);
@@ -54,7 +55,7 @@ export function CommentChoices({ comments, tickedIds, lockedIds, onChange }: Com
     return (
       <View key={id} style={styles.sharedComment}>
         <UserText variant="label" color="textMuted">
-          {authorName || t('notifications:formerTeammate')}
+          {getAuthorName({ authorName })}
         </UserText>
         <UserText numberOfLines={3}>{body}</UserText>
       </View>

@@ -31,6 +31,8 @@ export function ShareForm({ task, noticeId }: { task: Task; noticeId: string | u
   const { members } = choices;
   const input = usePeopleInput(members, (newMembers) => changeChoices({ members: newMembers }));
   const isSearching = input.text.trim() !== '';
+  // A list with a mistake in it adds its valid addresses, which must be visible beside the error.
+  const showsMembers = members.length > 0 && (!isSearching || input.errorMessage !== null);
   const discardGuard = useDiscardGuard(hasChanges || isSearching);
   const { runRequest } = useRequest();
 
@@ -61,15 +63,15 @@ export function ShareForm({ task, noticeId }: { task: Task; noticeId: string | u
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       >
-        {!isSearching && members.length > 0 && (
+        {showsMembers && (
           <MemberChoices
             members={members}
             getName={input.getName}
             onChange={(newMembers) => changeChoices({ members: newMembers })}
           />
         )}
-        <PeopleSuggestions input={input} isCompact={!isSearching && members.length > 0} />
-        {!isSearching && members.length > 0 && (
+        <PeopleSuggestions input={input} isCompact={showsMembers} />
+        {showsMembers && (
           <CommentChoices
             comments={comments}
             tickedIds={choices.sharedCommentIds}
