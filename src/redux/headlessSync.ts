@@ -1,4 +1,5 @@
-import { i18n, resolveLanguage } from '../i18n';
+import { i18n } from '../i18n/i18n';
+import { resolveLanguage } from '../i18n/resolveLanguage';
 import type { Services } from '../services';
 import { languagePreference } from './preferences';
 import { createAppStore } from './store';
