@@ -10,7 +10,7 @@ import { useAppDispatch, useAppStore } from './useAppStore';
 import { useServices } from './useServices';
 
 /** Returns memoised functions that file inbox items and undo it, each with its toast. */
-export function useFiling(toastPosition?: Toast['position']) {
+export function useFiling(toastOptions?: Pick<Toast, 'position' | 'durationMs'>) {
   const { t } = useTranslation(['inbox', 'common', 'errors']);
   const { formatDate } = useFormatters();
   const { haptics } = useServices();
@@ -49,7 +49,7 @@ export function useFiling(toastPosition?: Toast['position']) {
       const result = await dispatch(undoFiling(filing));
       if (result !== 'skipped') {
         const message = result === 'undone' ? t('undone') : t('errors:codes.result_changed');
-        showToast({ message, position: toastPosition });
+        showToast({ message, ...toastOptions });
       }
       return result === 'undone';
     }
@@ -59,7 +59,7 @@ export function useFiling(toastPosition?: Toast['position']) {
       showToast({
         message: describeFiling(filing),
         action: { label: t('common:actions.undo'), onPress: () => void restoreItems(filing) },
-        position: toastPosition,
+        ...toastOptions,
       });
     }
 
@@ -74,5 +74,5 @@ export function useFiling(toastPosition?: Toast['position']) {
     }
 
     return { fileItems, restoreItems, showFilingToast };
-  }, [dispatch, formatDate, haptics, store, t, toastPosition]);
+  }, [dispatch, formatDate, haptics, store, t, toastOptions]);
 }

@@ -7,6 +7,8 @@ export interface Toast {
    * Over an open sheet a toast is always at the top.
    */
   position?: 'top' | 'bottom' | { bottom: number };
+  /** Shortens a toast whose action the screen also offers. Default: 3,500, or 7,000 with `action`. */
+  durationMs?: number;
 }
 
 type ToastListener = (toast: Toast) => void;

@@ -16,7 +16,7 @@ export function useCurrentToast(): { toast: Toast | null; hideToast: () => void 
       return;
     }
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const duration = toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS;
+    const duration = toast.durationMs ?? (toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
     const timer = setTimeout(() => setToast(null), duration);
     return () => clearTimeout(timer);
   }, [toast]);

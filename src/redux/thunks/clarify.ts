@@ -10,17 +10,20 @@ import {
 import { selectCanUndo } from '../selectors/clarifications';
 import { selectRecord } from '../selectors/records';
 import type { AppThunk, RootState } from '../store';
+import { saveItemDraft } from './itemDrafts';
 import { commitChange } from './outbox';
 
 /**
- * Applies `decision` to those of `itemIds` that are still unclarified. Resolves with null if there
- * is none or storage failed. Commits are serialised, so a double tap files an item once.
+ * Saves the drafts of `itemIds`, then applies `decision` to those that are still unclarified.
+ * Resolves with null if there is none or storage failed. Commits are serialised, so a double tap
+ * files an item once.
  */
 export function clarifyItems(
   itemIds: readonly string[],
   decision: Decision,
 ): AppThunk<Promise<Filing | null>> {
   return async (dispatch, getState) => {
+    await Promise.all(itemIds.map((id) => dispatch(saveItemDraft(id))));
     let filing: Filing | null = null;
     const isStored = await dispatch(
       commitChange((replica) => {

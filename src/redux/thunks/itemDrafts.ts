@@ -50,15 +50,14 @@ export function selectDraftedText(
 }
 
 /**
- * Writes the item's draft to the item. Resolves with false, and keeps the draft, if it is too long
- * or storage failed. If another device clarified the item, the refusal's notice keeps the text.
+ * Writes the item's draft to the item, and keeps the draft only if it is too long or storage
+ * failed. If another device clarified the item, the refusal's notice keeps the text.
  */
-export function saveItemDraft(itemId: string): AppThunk<Promise<boolean>> {
+export function saveItemDraft(itemId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const draft = itemFieldDrafts.getEntry(itemId);
-    const savedFields = draft.selectValue(getState());
-    if (savedFields === null) {
-      return true;
+    if (draft.selectValue(getState()) === null) {
+      return;
     }
     let isTooLong = false;
     const isStored = await dispatch(
@@ -73,6 +72,8 @@ export function saveItemDraft(itemId: string): AppThunk<Promise<boolean>> {
         return buildEnqueueChange(replica, mutations);
       }),
     );
-    return isStored && !isTooLong && dispatch(draft.saveValue(null));
+    if (isStored && !isTooLong) {
+      await dispatch(draft.saveValue(null));
+    }
   };
 }

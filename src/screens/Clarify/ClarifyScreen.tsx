@@ -14,11 +14,12 @@ import { useFiling } from '../../hooks/useFiling';
 import { useRecord } from '../../hooks/useRecord';
 import type { RootScreenProps } from '../../navigation/routes';
 import type { Decision } from '../../redux/mutations/clarifications';
-import { firstActionDrafts, saveItemDraft } from '../../redux/thunks/itemDrafts';
-import { SPACING, useStyles } from '../../theme';
+import { firstActionDrafts } from '../../redux/thunks/itemDrafts';
+import { useStyles } from '../../theme';
 import { ClarifyForm } from './ClarifyForm';
 import { createStyles } from './ClarifyScreen.styles';
 import { useClarifyQueue } from './useClarifyQueue';
+import { useFormToastOptions } from './useFormToastOptions';
 
 export function ClarifyScreen({ navigation, route }: RootScreenProps<'Clarify'>) {
   const { t } = useTranslation(['inbox', 'common']);
@@ -38,11 +39,9 @@ export function ClarifyScreen({ navigation, route }: RootScreenProps<'Clarify'>)
     if (isFinished && isFocused) navigation.goBack();
   }, [isFinished, isFocused, navigation]);
 
-  // While items remain, the toast sits above the panel, which it would otherwise cover.
-  const [panelHeight, setPanelHeight] = useState(0);
-  const abovePanel = { bottom: panelHeight + SPACING.xs };
-  const { fileItems } = useFiling(remainingCount > 1 ? abovePanel : undefined);
-  const { restoreItems } = useFiling(abovePanel);
+  const { toastOptions, setPanelHeight } = useFormToastOptions();
+  const { fileItems } = useFiling(remainingCount > 1 ? toastOptions : undefined);
+  const { restoreItems } = useFiling(toastOptions);
   const isSaving = useRef(false);
 
   async function applyDecision(itemId: string, decision: Decision, shouldShare: boolean) {
@@ -51,7 +50,7 @@ export function ClarifyScreen({ navigation, route }: RootScreenProps<'Clarify'>)
     }
     isSaving.current = true;
     setDecidedItemId(itemId);
-    const filing = (await dispatch(saveItemDraft(itemId))) && (await fileItems([itemId], decision));
+    const filing = await fileItems([itemId], decision);
     isSaving.current = false;
     if (!filing) {
       return;
@@ -69,7 +68,7 @@ export function ClarifyScreen({ navigation, route }: RootScreenProps<'Clarify'>)
     setDecidedItemId(itemId);
     queue.addStep({ itemId });
     if (remainingCount > 1) {
-      showToast({ message: t('clarify.skipped'), position: abovePanel });
+      showToast({ message: t('clarify.skipped'), ...toastOptions });
     }
   }
 

@@ -16,6 +16,7 @@ import { useToday } from '../../hooks/useToday';
 import { buildUpdateInboxItemMutation } from '../../redux/mutations/inboxItems';
 import { selectContexts } from '../../redux/selectors/contexts';
 import { selectActiveGoals } from '../../redux/selectors/goals';
+import { itemFieldDrafts } from '../../redux/thunks/itemDrafts';
 import { enqueueMutations } from '../../redux/thunks/outbox';
 
 interface EditItemSheetProps {
@@ -69,7 +70,11 @@ function EditItemForm({ item, onDirtyChange, onClose }: EditItemFormProps) {
 
   async function saveText() {
     const mutation = buildUpdateInboxItemMutation(item, { text, tokens: capture.tokens });
-    if (text === item.text || (await dispatch(enqueueMutations([mutation])))) {
+    if (text === item.text) {
+      onClose();
+    } else if (await dispatch(enqueueMutations([mutation]))) {
+      // A draft that the clarify form left behind would overwrite this edit on filing.
+      void dispatch(itemFieldDrafts.getEntry(item.id).saveValue(null));
       onClose();
     }
   }

@@ -7,8 +7,9 @@ import { Button } from '../../components/Button/Button';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 
-/** Below this width the Clarify button drops its label, so that the header stays on one line. */
-const MIN_LABELLED_WIDTH = 390;
+/** The window widths at which the Clarify button's parts fit on the header's one line. */
+const MIN_WIDTH_FOR_LABEL = 360;
+const MIN_WIDTH_FOR_ICON_AND_LABEL = 390;
 
 interface InboxHeaderProps {
   itemCount: number;
@@ -41,10 +42,14 @@ export function InboxHeader({ itemCount, laterCount, isLoading, onSearch }: Inbo
               <IconButton icon="search" label={t('search.label')} onPress={onSearch} />
             )}
             {itemCount > 0 &&
-              (width < MIN_LABELLED_WIDTH ? (
+              (width < MIN_WIDTH_FOR_LABEL ? (
                 <IconButton variant="primary" {...clarifyProps} />
               ) : (
-                <Button size="medium" {...clarifyProps} />
+                <Button
+                  size="medium"
+                  {...clarifyProps}
+                  icon={width < MIN_WIDTH_FOR_ICON_AND_LABEL ? undefined : clarifyProps.icon}
+                />
               ))}
           </>
         }

@@ -2,13 +2,14 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { pressButton, typeText } from '../../../test/capture';
-import { getOutboxRequests } from '../../../test/createTestStore';
+import { createSignedInServices, getOutboxRequests } from '../../../test/createTestStore';
 import { createParsedItem, performRowAction, renderInbox } from '../../../test/inbox';
 import { createTestGoal, createTestInboxItem, createTestTask } from '../../../test/records';
-import { flushPromises } from '../../../test/renderApp';
+import { flushPromises, launchApp } from '../../../test/renderApp';
 import * as summaryModule from '../../components/InboxItemSummary/InboxItemSummary';
 import type { InboxItem } from '../../domain/records';
 import { i18n } from '../../i18n';
+import { CURSOR_KEY } from '../../sync/storageFormat';
 
 const launch = createTestGoal({ title: 'Launch' });
 const venue = createTestInboxItem({ text: 'Book venue\nRoom for 80' });
@@ -33,6 +34,15 @@ test('a new account is welcomed under "Inbox zero", with no celebration', async 
   expect(screen.getByRole('heading', { name: 'Inbox zero' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Capture something' })).toBeOnTheScreen();
   expect(services.haptics.playedEffects).toEqual([]);
+});
+
+test('the first sync shows a spinner instead of "Inbox zero"', async () => {
+  const services = await createSignedInServices();
+  await services.storage.removeMany([CURSOR_KEY]);
+  services.deepLinks.getInitialUrl = async () => 'tendril://inbox';
+  await launchApp(services);
+  expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
+  expect(screen.queryByText('Inbox zero')).toBeNull();
 });
 
 test('a row shows title, details, recognised parts and age', async () => {

@@ -1,8 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { RADII, SPACING, type Theme } from '../../theme';
 
-const CIRCLE_SIZE = 200;
-
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     container: {
@@ -13,8 +11,6 @@ export const createStyles = ({ colors }: Theme) =>
       paddingHorizontal: SPACING.gutter,
     },
     circle: {
-      width: CIRCLE_SIZE,
-      height: CIRCLE_SIZE,
       alignItems: 'center',
       justifyContent: 'center',
       marginBottom: SPACING.md,

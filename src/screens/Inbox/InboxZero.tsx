@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { CheckboxIndicator } from '../../components/Checkbox/CheckboxIndicator';
@@ -14,19 +14,29 @@ import { useStyles } from '../../theme';
 import { createStyles } from './InboxZero.styles';
 import { PetalBurst } from './PetalBurst';
 
+const MIN_REGULAR_WINDOW_HEIGHT = 780;
+const PLANT_TO_CIRCLE_RATIO = 0.88;
+
 export function InboxZero({ isCelebrating }: { isCelebrating: boolean }) {
   const { t } = useTranslation('inbox');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { formatDateAs, formatLongDate } = useFormatters();
+  const circleSize = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT ? 124 : 200;
   const today = useToday();
   const count = useAppSelector((state) => selectClarifiedCount(state, today));
   const days = useAppSelector((state) => selectWeekHistory(state, today));
   return (
     <View style={styles.container}>
-      <View style={styles.circle}>
+      <View style={[styles.circle, { width: circleSize, height: circleSize }]}>
         {isCelebrating && <PetalBurst />}
-        <Plant species="tulip" stage={4} size={176} isAnimated style={styles.plant} />
+        <Plant
+          species="tulip"
+          stage={4}
+          size={circleSize * PLANT_TO_CIRCLE_RATIO}
+          isAnimated
+          style={styles.plant}
+        />
       </View>
       <Text role="heading" variant="title" align="center">
         {t('zero.title')}

@@ -42,7 +42,7 @@ export function SwipeRow({ onAction, children, ...options }: SwipeRowProps) {
   }));
   return (
     <View>
-      {wasSwiped && (
+      {(wasSwiped || options.position === 'open') && (
         <SwipePanels offset={offset} zone={zone} position={options.position} onAction={onAction} />
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
