@@ -7,6 +7,7 @@ const VARIANTS: Record<string, Partial<PlaywrightTestOptions & TestOptions>> = {
   dark: { colorScheme: 'dark' },
   hebrew: { language: 'he' },
   narrow: { viewport: { width: 320, height: 693 } },
+  largeText: { fontScale: 2 },
   spanish: { language: 'es' },
   japanese: { language: 'ja' },
 };

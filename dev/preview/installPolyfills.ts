@@ -1,4 +1,5 @@
 import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
+import { emulateFontScale } from './emulateFontScale';
 import { emulateScrollLock } from './emulateScrollLock';
 import { emulateInitialCursor, emulateSubmitBehavior } from './emulateTextInput';
 
@@ -11,6 +12,7 @@ export function installPolyfills(): void {
   emulateSubmitBehavior();
   emulateInitialCursor();
   emulateScrollLock();
+  emulateFontScale();
   // The capture editor queues its announcements. A browser has no such API.
   AccessibilityInfo.announceForAccessibilityWithOptions = () => undefined;
 }

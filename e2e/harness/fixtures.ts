@@ -4,6 +4,7 @@ import {
   type BrowserContext,
   type BrowserContextOptions,
 } from '@playwright/test';
+import { FONT_SCALE_KEY } from '../../dev/preview/fontScale';
 import { PHONE_FRAME_NAME } from '../../dev/preview/phoneFrame';
 import { CREDENTIALS_KEY } from '../../dev/preview/services/keychain';
 import type { Language } from '../../src/domain/languages';
@@ -17,6 +18,8 @@ const LOCALES: Record<Language, string> = { en: 'en-GB', he: 'he-IL', es: 'es-ES
 export interface TestOptions {
   /** The language of `t`, and of each device that does not name its own. */
   language: Language;
+  /** The system text size of each device: 2 is 200%. */
+  fontScale: number;
 }
 
 export interface DeviceOptions extends BrowserContextOptions {
@@ -32,27 +35,32 @@ interface Fixtures {
   openDevice(account: Credentials | null, options?: DeviceOptions): Promise<Device>;
 }
 
-function createStorageState({ userId, token }: Credentials) {
-  const localStorage = [{ name: CREDENTIALS_KEY, value: JSON.stringify({ userId, token }) }];
+function createStorageState(account: Credentials | null, fontScale: number) {
+  const localStorage = [{ name: FONT_SCALE_KEY, value: String(fontScale) }];
+  if (account) {
+    const { userId, token } = account;
+    localStorage.push({ name: CREDENTIALS_KEY, value: JSON.stringify({ userId, token }) });
+  }
   return { cookies: [], origins: [{ origin: PREVIEW_URL, localStorage }] };
 }
 
 export const test = base.extend<TestOptions & Fixtures>({
   language: ['en', { option: true }],
+  fontScale: [1, { option: true }],
 
   t: async ({ language }, use) => {
     await i18n.changeLanguage(language);
     await use(i18n.t);
   },
 
-  openDevice: async ({ browser, language: defaultLanguage }, use) => {
+  openDevice: async ({ browser, language: defaultLanguage, fontScale }, use) => {
     const contexts: BrowserContext[] = [];
     const pageErrors: string[] = [];
 
     await use(async (account, { language = defaultLanguage, initialUrl, ...options } = {}) => {
       const context = await browser.newContext({
         locale: LOCALES[language],
-        storageState: account ? createStorageState(account) : undefined,
+        storageState: createStorageState(account, fontScale),
         ...options,
       });
       contexts.push(context);

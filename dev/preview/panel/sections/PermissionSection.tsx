@@ -9,7 +9,9 @@ export function PermissionSection({ services: { permissions } }: SectionProps) {
     <PanelSection title="Permissions">
       {PERMISSION_NAMES.map((name) => (
         <div key={name} className="row">
-          <label htmlFor={`permission-${name}`}>{name.charAt(0).toUpperCase() + name.slice(1)}</label>
+          <label htmlFor={`permission-${name}`}>
+            {name.charAt(0).toUpperCase() + name.slice(1)}
+          </label>
           <select
             id={`permission-${name}`}
             value={statuses[name]}
