@@ -40,3 +40,32 @@ export function listRows<Row>(table: RecordTable<Row> | undefined): Row[] {
   });
   return ([] as Row[]).concat(...shardRows);
 }
+
+/** A changed row is in both lists: its old value is removed, and its new one added. */
+export interface TableDiff<Row> {
+  removedRows: Row[];
+  addedRows: Row[];
+}
+
+/** Compares two immutable tables, skipping the shards that they share. */
+export function diffTables<Row>(
+  previous: RecordTable<Row>,
+  next: RecordTable<Row>,
+): TableDiff<Row> {
+  return { removedRows: subtractTable(previous, next), addedRows: subtractTable(next, previous) };
+}
+
+function subtractTable<Row>(table: RecordTable<Row>, excludedTable: RecordTable<Row>): Row[] {
+  const rows: Row[] = [];
+  for (const [shardKey, shard] of Object.entries(table)) {
+    const excludedShard = excludedTable[shardKey];
+    if (shard !== excludedShard) {
+      for (const id in shard) {
+        if (shard[id] !== excludedShard?.[id]) {
+          rows.push(shard[id] as Row);
+        }
+      }
+    }
+  }
+  return rows;
+}

@@ -2,7 +2,13 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import type { RecordOf, RecordType } from '../../domain/records';
 import type { OutboxItem } from '../../sync/mutation';
 import { applyPatches } from '../../sync/patches';
-import { getRow, listRows, type RecordTable } from '../../sync/recordTable';
+import {
+  diffTables,
+  getRow,
+  listRows,
+  type RecordTable,
+  type TableDiff,
+} from '../../sync/recordTable';
 import type { RootState } from '../store';
 
 /** Returns the record as the user sees it: the confirmed one with the outbox's patches applied. */
@@ -34,28 +40,31 @@ export function createGroupSelector<Type extends RecordType>(
   type: Type,
   getGroupKey: (record: RecordOf<Type>) => string | null,
 ): (state: RootState, groupKey: string | null) => readonly RecordOf<Type>[] {
-  let previousGroups = new Map<string | null, RecordOf<Type>[]>();
-  const groupRecords = lruMemoize((records: readonly RecordOf<Type>[]) => {
-    const groups: typeof previousGroups = new Map();
-    for (const record of records) {
-      const groupKey = getGroupKey(record);
-      const group = groups.get(groupKey);
-      if (group) {
-        group.push(record);
-      } else {
-        groups.set(groupKey, [record]);
-      }
+  let groupedTable: RecordTable<RecordOf<Type>> = {};
+  const groups = new Map<string | null, RecordOf<Type>[]>();
+  return (state, groupKey) => {
+    const table = getView(type).selectTable(state) as typeof groupedTable;
+    if (table !== groupedTable) {
+      updateGroups(groups, diffTables(groupedTable, table), getGroupKey);
+      groupedTable = table;
     }
-    for (const [groupKey, group] of groups) {
-      const previousGroup = previousGroups.get(groupKey);
-      if (previousGroup && haveSameElements(previousGroup, group)) {
-        groups.set(groupKey, previousGroup);
-      }
-    }
-    previousGroups = groups;
-    return groups;
-  });
-  return (state, groupKey) => groupRecords(selectRecords(state, type)).get(groupKey) ?? NO_ROWS;
+    return groups.get(groupKey) ?? NO_ROWS;
+  };
+}
+
+/** Replaces the groups that lose or gain a row, and leaves the others as they are. */
+function updateGroups<Row>(
+  groups: Map<string | null, Row[]>,
+  { removedRows, addedRows }: TableDiff<Row>,
+  getGroupKey: (row: Row) => string | null,
+): void {
+  const removedRowSet = new Set(removedRows);
+  for (const groupKey of new Set([...removedRows, ...addedRows].map(getGroupKey))) {
+    groups.set(groupKey, groups.get(groupKey)?.filter((row) => !removedRowSet.has(row)) ?? []);
+  }
+  for (const row of addedRows) {
+    groups.get(getGroupKey(row))?.push(row);
+  }
 }
 
 export function haveSameElements(first: readonly unknown[], second: readonly unknown[]): boolean {
