@@ -8,6 +8,7 @@ import { LaterScreen } from '../screens/Later/LaterScreen';
 import { RecentlyClarifiedScreen } from '../screens/RecentlyClarified/RecentlyClarifiedScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
+import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { ShareReviewScreen } from '../screens/ShareReview/ShareReviewScreen';
 import { SignInAgainScreen } from '../screens/SignIn/SignInAgainScreen';
 import { TaskDetailScreen } from '../screens/TaskDetail/TaskDetailScreen';
@@ -34,6 +35,7 @@ export function RootNavigator() {
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
       {/* A native modal presentation would cover sheets and toasts, which render at the root. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Clarify" component={ClarifyScreen} />

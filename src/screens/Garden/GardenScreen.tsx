@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { NotificationBell } from '../../components/NotificationBell/NotificationBell';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
+import { SettingsButton } from '../../components/SettingsButton/SettingsButton';
 import { SyncBanner } from '../../components/Sync/SyncBanner';
 import { SyncRing } from '../../components/Sync/SyncRing';
 import { useToday } from '../../hooks/useToday';
@@ -21,6 +22,7 @@ export function GardenScreen() {
           <>
             <SyncRing />
             <NotificationBell />
+            <SettingsButton />
           </>
         }
       />

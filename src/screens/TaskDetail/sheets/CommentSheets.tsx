@@ -16,7 +16,7 @@ import { enqueueMutations } from '../../../redux/thunks/outbox';
 import { useCopyText } from '../useCopyText';
 import { useSheets } from '../useSheets';
 import { AudienceNote } from './AudienceNote';
-import { TextFormSheet } from './TextFormSheet';
+import { TextFormSheet } from '../../../components/TextFormSheet/TextFormSheet';
 
 /** A comment's menu, which opens on mounting, and the sheets that it leads to. */
 export function CommentSheets({ task, commentId }: { task: Task; commentId: string }) {

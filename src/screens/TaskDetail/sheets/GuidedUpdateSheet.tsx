@@ -26,7 +26,7 @@ import { useSheets } from '../useSheets';
 import { useTaskPermissions } from '../useTaskPermissions';
 import { AudienceNote } from './AudienceNote';
 import { SchedulePickers, type SchedulePickerName } from './SchedulePickers';
-import { useSubmit } from './useSubmit';
+import { useSubmit } from '../../../hooks/useSubmit';
 
 /** Confirms a message, the due date, the next update and the urgency as one write. */
 export function GuidedUpdateSheet({ task, ...sheetProps }: { task: Task } & SheetStateProps) {

@@ -8,7 +8,7 @@ import { buildDecideSuggestionMutation } from '../../../redux/mutations/suggesti
 import { selectPendingSuggestion } from '../../../redux/selectors/suggestions';
 import { enqueueMutations } from '../../../redux/thunks/outbox';
 import { AudienceNote } from './AudienceNote';
-import { TextFormSheet } from './TextFormSheet';
+import { TextFormSheet } from '../../../components/TextFormSheet/TextFormSheet';
 
 /** Rejects the pending suggestion, with an optional shared comment. */
 export function RejectionSheet({ task, ...sheetProps }: { task: Task } & SheetStateProps) {

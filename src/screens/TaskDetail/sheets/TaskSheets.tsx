@@ -14,7 +14,7 @@ import { GuidedUpdateSheet } from './GuidedUpdateSheet';
 import { RejectionSheet } from './RejectionSheet';
 import { SchedulePickers, type SchedulePickerName } from './SchedulePickers';
 import { TaskMenu } from './TaskMenu';
-import { TextFormSheet } from './TextFormSheet';
+import { TextFormSheet } from '../../../components/TextFormSheet/TextFormSheet';
 import { useFollowUpActions } from './useFollowUpActions';
 
 export type TaskSheetName =
