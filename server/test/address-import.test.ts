@@ -2,6 +2,7 @@ import { Readable } from 'node:stream';
 import { beforeEach, expect, test } from 'vitest';
 import { readOpenAddresses, type RejectedRow } from '../src/addresses/read-open-addresses.js';
 import { storeAddresses } from '../src/addresses/store-addresses.js';
+import { readTowns } from '../src/addresses/towns.js';
 import { addresses, addressWords } from '../src/database/schema/index.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -112,4 +113,17 @@ test.each([
   ['Latin-1 text', Buffer.from('LON,LAT,NUMBER,STREET\n1,2,5,Alcalá\n', 'latin1'), 'not UTF-8'],
 ])('refuses a file with %s', async (_fault, content, expectedMessage) => {
   await expect(importCsv(content)).rejects.toThrow(expectedMessage);
+});
+
+test('reads every town of the GeoNames package', { timeout: 120_000 }, async () => {
+  let townCount = 0;
+  let telAviv;
+  for await (const town of readTowns()) {
+    townCount += 1;
+    if (town.key === 'geonames 293397') telAviv = town;
+  }
+
+  expect(townCount).toBe(135_233);
+  expect(telAviv).toMatchObject({ name: 'Tel Aviv', locality: 'Israel', lat: 32.08088 });
+  expect(telAviv?.aliases).toEqual(expect.arrayContaining(['תל אביב', 'テルアビブ']));
 });
