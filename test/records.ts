@@ -4,6 +4,7 @@ import type {
   Context,
   Goal,
   InboxItem,
+  Place,
   RecordOf,
   RecordType,
   Task,
@@ -108,6 +109,18 @@ export function createTestContext(fields: Partial<Context> = {}): Context {
     placeId: null,
     calendarKeyword: null,
     createdAt: getNextInstant(),
+    ...fields,
+  };
+}
+
+export function createTestPlace(fields: Partial<Place> = {}): Place {
+  return {
+    id: createId(),
+    label: 'Office',
+    lat: 51.5,
+    lng: 0,
+    radiusM: 100,
+    address: '',
     ...fields,
   };
 }

@@ -6,5 +6,8 @@ export const TEXT_LIMITS = {
   goalNote: 5000,
   commentBody: 5000,
   contextName: 60,
+  calendarKeyword: 120,
+  placeLabel: 60,
+  addressQuery: 200,
   displayName: 60,
 } as const;

@@ -2,9 +2,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { ArchivedGoalsScreen } from '../screens/ArchivedGoals/ArchivedGoalsScreen';
 import { BlockedPeopleScreen } from '../screens/BlockedPeople/BlockedPeopleScreen';
 import { ClarifyScreen } from '../screens/Clarify/ClarifyScreen';
+import { ContextEditorScreen } from '../screens/ContextEditor/ContextEditorScreen';
+import { ContextsScreen } from '../screens/Contexts/ContextsScreen';
 import { GoalDetailScreen } from '../screens/GoalDetail/GoalDetailScreen';
 import { GoalReviewScreen } from '../screens/GoalReview/GoalReviewScreen';
 import { LaterScreen } from '../screens/Later/LaterScreen';
+import { PermissionsScreen } from '../screens/Permissions/PermissionsScreen';
+import { PlacesScreen } from '../screens/Places/PlacesScreen';
 import { RecentlyClarifiedScreen } from '../screens/RecentlyClarified/RecentlyClarifiedScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
@@ -36,6 +40,10 @@ export function RootNavigator() {
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="BlockedPeople" component={BlockedPeopleScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Contexts" component={ContextsScreen} />
+      <Stack.Screen name="ContextEditor" component={ContextEditorScreen} />
+      <Stack.Screen name="Places" component={PlacesScreen} />
+      <Stack.Screen name="Permissions" component={PermissionsScreen} />
       {/* A native modal presentation would cover sheets and toasts, which render at the root. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Clarify" component={ClarifyScreen} />

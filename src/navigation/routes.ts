@@ -32,7 +32,9 @@ export type RootRoutes = {
   BlockedPeople: undefined;
 
   Contexts: undefined;
-  Places: undefined;
+  /** Without `contextId`, creates a context. Places returns its result as `newPlaceId`. */
+  ContextEditor: { contextId?: string; newPlaceId?: string };
+  Places: { isForContextEditor: boolean } | undefined;
   Permissions: undefined;
 
   Reports: undefined;

@@ -4,9 +4,11 @@ import type { HapticEffect } from '../../src/services/haptics';
 import type { Credentials } from '../../src/services/keychain';
 import { FakeCalendar, FakeContacts, FakeLocation } from './deviceData';
 import { Emitter } from './Emitter';
+import { FakeMap } from './FakeMap';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeNotifications } from './FakeNotifications';
 import { FakePermissions } from './FakePermissions';
+import { FakePlaceSearch } from './FakePlaceSearch';
 import { FakeServer } from './FakeServer';
 import { FakeSharedText } from './FakeSharedText';
 import { FakeStorage } from './FakeStorage';
@@ -23,9 +25,11 @@ export function createFakeServices() {
     keyCommands: createFakeKeyCommands(),
     localization: { getLanguageCodes: () => ['en'], getRegionCode: (): string => 'GB' },
     location: new FakeLocation(),
+    map: new FakeMap(),
     network: new FakeNetwork(),
     notifications: new FakeNotifications(),
     permissions: new FakePermissions(),
+    placeSearch: new FakePlaceSearch(),
     pushGateway: createFakePushGateway(),
     server: new FakeServer(),
     sharedText: new FakeSharedText(),

@@ -38,3 +38,22 @@ export class FakeContacts implements ContactService {
     return this.contacts;
   }
 }
+
+/** Returns an event of half an hour that starts `minutesAhead` after `timestamp`. */
+export function createTestEvent(
+  timestamp: number,
+  minutesAhead: number,
+  fields: Partial<CalendarEvent> = {},
+): CalendarEvent {
+  const startTimestamp = timestamp + minutesAhead * 60_000;
+  const endTimestamp = startTimestamp + 30 * 60_000;
+  return {
+    id: 'event',
+    title: 'Standup',
+    startTimestamp,
+    endTimestamp,
+    isAllDay: false,
+    attendees: [],
+    ...fields,
+  };
+}

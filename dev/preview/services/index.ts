@@ -1,4 +1,6 @@
 import type { Services } from '../../../src/services';
+import { createPlaceSearch } from '../../../src/services/createPlaceSearch';
+import { PreviewMapView } from '../map/PreviewMapView';
 import { createFakePushGateway } from '../../fakePushGateway';
 import { createPreviewCalendar } from './calendar';
 import { createPreviewClipboard } from './clipboard';
@@ -18,21 +20,25 @@ import { createPreviewStorage } from './storage';
 
 export function createPreviewServices() {
   const network = createPreviewNetwork();
+  const keychain = createPreviewKeychain();
+  const server = createPreviewServerConnection(network);
   return {
     calendar: createPreviewCalendar(),
     clipboard: createPreviewClipboard(),
     contacts: createPreviewContacts(),
     deepLinks: createPreviewDeepLinks(),
     haptics: createPreviewHaptics(),
-    keychain: createPreviewKeychain(),
+    keychain,
     keyCommands: createPreviewKeyCommands(),
     localization: createPreviewLocalization(),
     location: createPreviewLocation(),
+    map: { MapView: PreviewMapView },
     network,
     notifications: createPreviewNotifications(),
     permissions: createPreviewPermissions(),
+    placeSearch: createPlaceSearch(server, keychain),
     pushGateway: createFakePushGateway(),
-    server: createPreviewServerConnection(network),
+    server,
     sharedText: createPreviewSharedText(),
     storage: createPreviewStorage(),
   } satisfies Services;

@@ -1,7 +1,8 @@
-import type { Context } from '../../domain/records';
+import type { ContextFields } from '../../domain/contexts/contextForm';
+import type { Context, Task } from '../../domain/records';
 import { createId } from '../../sync/createId';
 import type { Mutation } from '../../sync/mutation';
-import { buildCreatePatch } from '../../sync/patches';
+import { buildCreatePatch, buildDeletePatch, buildUpdatePatch } from '../../sync/patches';
 
 /** Returns the record that the server will create for these fields. */
 export function buildContext(
@@ -24,5 +25,33 @@ export function buildCreateContextMutation(context: Context): Mutation {
     patches: [buildCreatePatch('context', context)],
     subject: name,
     typedText: name,
+  };
+}
+
+export function buildUpdateContextMutation(
+  context: Context,
+  fields: Partial<ContextFields>,
+): Mutation {
+  return {
+    request: { operation: 'updateContext', path: { id: context.id }, body: fields },
+    patches: [buildUpdatePatch('context', context.id, fields)],
+    subject: context.name,
+    typedText: [fields.name, fields.calendarKeyword].filter(Boolean).join('\n'),
+  };
+}
+
+/** `tasks` are those that have the context. */
+export function buildDeleteContextMutation({ id, name }: Context, tasks: Task[]): Mutation {
+  return {
+    request: { operation: 'deleteContext', path: { id } },
+    patches: [
+      buildDeletePatch('context', id),
+      ...tasks.map((task) =>
+        buildUpdatePatch('task', task.id, {
+          contextIds: task.contextIds.filter((contextId) => contextId !== id),
+        }),
+      ),
+    ],
+    subject: name,
   };
 }

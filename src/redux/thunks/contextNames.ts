@@ -1,5 +1,5 @@
-import { normalizeName } from '../../domain/capture/normalizeText';
 import { isBlank } from '../../domain/capture/textRanges';
+import { cleanContextName, findContextByName } from '../../domain/contexts/contextForm';
 import { TEXT_LIMITS } from '../../domain/limits';
 import { countCodePoints } from '../../domain/text/countCodePoints';
 import { contextNameDraft } from '../captureDrafts';
@@ -14,13 +14,11 @@ import { submitDraft } from './outbox';
  */
 export function submitContextName(typedName: string): AppThunk<Promise<string | null>> {
   return async (dispatch, getState) => {
-    const name = typedName.trim().replace(/^[@＠]\s*/, '');
+    const name = cleanContextName(typedName);
     if (isBlank(name) || countCodePoints(name) > TEXT_LIMITS.contextName) {
       return null;
     }
-    const existingContext = selectContexts(getState()).find(
-      (context) => normalizeName(context.name) === normalizeName(name),
-    );
+    const existingContext = findContextByName(selectContexts(getState()), name);
     const context = existingContext ?? buildContext({ name });
     const mutations = existingContext ? [] : [buildCreateContextMutation(context)];
     return (await dispatch(submitDraft(contextNameDraft, mutations))) ? context.id : null;

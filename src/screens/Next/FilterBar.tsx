@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { Button } from '../../components/Button/Button';
 import { Chip } from '../../components/Chip/Chip';
 import { CONTEXT_ICONS } from '../../components/ContextSheet/contextIcons';
 import type { IconName } from '../../components/Icon/Icon';
@@ -20,7 +22,8 @@ interface FilterBarProps {
 }
 
 export function FilterBar({ filter, onChange }: FilterBarProps) {
-  const { t } = useTranslation(['next', 'common']);
+  const { t } = useTranslation(['next', 'common', 'contexts']);
+  const navigation = useNavigation();
   const [sheet, setSheet] = useState({ field: 'view' as FilterField, isOpen: false });
   const options = useFilterOptions(filter, sheet.field, sheet.isOpen);
   const context = useRecord('context', filter.contextId);
@@ -90,7 +93,19 @@ export function FilterBar({ filter, onChange }: FilterBarProps) {
         options={options}
         value={filter[sheet.field]}
         onSelect={(value) => onChange({ [sheet.field]: value })}
-      />
+      >
+        {sheet.field === 'contextId' && (
+          <Button
+            variant="secondary"
+            icon="sliders-horizontal"
+            label={t('contexts:manage')}
+            onPress={() => {
+              setSheet({ ...sheet, isOpen: false });
+              navigation.navigate('Contexts');
+            }}
+          />
+        )}
+      </OptionSheet>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
+import { ContextSuggestionBanner } from '../../components/ContextSuggestion/ContextSuggestionBanner';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
@@ -11,6 +12,7 @@ import { SyncBanner } from '../../components/Sync/SyncBanner';
 import { useTabBarInset } from '../../components/TabBar/useTabBarInset';
 import { TaskRow } from '../../components/TaskRow/TaskRow';
 import { getNextWeekStart } from '../../domain/dates/workingWeek';
+import { DEFAULT_NEXT_FILTER } from '../../domain/next/nextFilter';
 import { useServices } from '../../hooks/useServices';
 import { useTabSelector } from '../../hooks/useTabSelector';
 import { useToday } from '../../hooks/useToday';
@@ -117,6 +119,9 @@ export function NextScreen() {
         contentContainerStyle={{ paddingBottom: tabBarInset }}
         ListHeaderComponent={
           <>
+            <ContextSuggestionBanner
+              onApply={(contextId) => updateFilter({ ...DEFAULT_NEXT_FILTER, contextId })}
+            />
             <FilterBar filter={filter} onChange={updateFilter} />
             <ReminderPrompt />
           </>

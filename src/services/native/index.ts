@@ -1,4 +1,5 @@
 import type { Services } from '..';
+import { createPlaceSearch } from '../createPlaceSearch';
 import { createCalendarService } from './calendar';
 import { createClipboardService } from './clipboard';
 import { createContactService } from './contacts';
@@ -8,6 +9,7 @@ import { createKeychainService } from './keychain';
 import { createKeyCommandService } from './keyCommands';
 import { createLocalizationService } from './localization';
 import { createLocationService } from './location';
+import { createMapService } from './map';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
 import { createPermissionService } from './permissions';
@@ -18,20 +20,24 @@ import { createStorageService } from './storage';
 
 /** Creates the services that run on a phone. */
 export function createNativeServices(): Services {
+  const keychain = createKeychainService();
+  const server = createConfiguredServerConnection();
   return {
     calendar: createCalendarService(),
     clipboard: createClipboardService(),
     contacts: createContactService(),
     deepLinks: createDeepLinkService(),
     haptics: createHapticsService(),
-    keychain: createKeychainService(),
+    keychain,
     keyCommands: createKeyCommandService(),
     localization: createLocalizationService(),
     location: createLocationService(),
+    map: createMapService(),
     network: createNetworkService(),
     notifications: createNotificationService(),
     permissions: createPermissionService(),
-    ...createPushServices(createConfiguredServerConnection()),
+    placeSearch: createPlaceSearch(server, keychain),
+    ...createPushServices(server),
     sharedText: createSharedTextService(),
     storage: createStorageService(),
   };

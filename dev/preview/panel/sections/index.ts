@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
 import type { SectionProps } from '../PanelSection';
+import { CalendarSection } from './CalendarSection';
 import { DeepLinkSection } from './DeepLinkSection';
 import { DeviceSection } from './DeviceSection';
 import { NotificationSection } from './NotificationSection';
 import { PermissionSection } from './PermissionSection';
+import { PositionSection } from './PositionSection';
 import { PushSection } from './PushSection';
 import { ShareSheetSection } from './ShareSheetSection';
 import { TestLoginSection } from './TestLoginSection';
@@ -13,6 +15,8 @@ export const PANEL_SECTIONS: ComponentType<SectionProps>[] = [
   TestLoginSection,
   DeviceSection,
   PermissionSection,
+  PositionSection,
+  CalendarSection,
   PushSection,
   NotificationSection,
   DeepLinkSection,

@@ -1,5 +1,6 @@
 export { default as capture } from './capture.json';
 export { default as common } from './common.json';
+export { default as contexts } from './contexts.json';
 export { default as conversation } from './conversation.json';
 export { default as errors } from './errors.json';
 export { default as garden } from './garden.json';
@@ -8,6 +9,7 @@ export { default as next } from './next.json';
 export { default as notifications } from './notifications.json';
 export { default as passkeys } from './passkeys.json';
 export { default as permissions } from './permissions.json';
+export { default as places } from './places.json';
 export { default as reminders } from './reminders.json';
 export { default as settings } from './settings.json';
 export { default as sharing } from './sharing.json';

@@ -1,0 +1,123 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import type { FakeServices } from '../../../test/fakes/createFakeServices';
+import { createTestEvent } from '../../../test/fakes/deviceData';
+import { openNext, pressButton } from '../../../test/openContexts';
+import { createTestContext, createTestPlace, createTestTask } from '../../../test/records';
+import { flushPromises, launchApp } from '../../../test/renderApp';
+import { selectCurrentContext } from '../../redux/currentContext';
+
+const place = createTestPlace();
+const office = createTestContext({ name: 'Office', type: 'place', placeId: place.id });
+const RECORDS = {
+  place: [place],
+  context: [office],
+  task: [createTestTask({ contextIds: [office.id] })],
+};
+
+function arriveAtOffice(services: FakeServices) {
+  services.permissions.setStatus('location', 'granted');
+  services.location.position = { lat: 51.5, lng: 0, accuracyM: 10 };
+}
+
+afterEach(() => {
+  jest.useRealTimers();
+  AppState.currentState = 'active';
+});
+
+test('applying a suggestion makes its context the current one', async () => {
+  const { store } = await openNext(RECORDS, arriveAtOffice);
+  expect(screen.getByText('1 task fits here')).toBeOnTheScreen();
+
+  await pressButton('Focus');
+
+  expect(selectCurrentContext(store.getState())?.name).toBe('Office');
+  expect(screen.queryByText('At Office')).toBeNull();
+});
+
+test('a dismissed suggestion stays away after a restart', async () => {
+  const { services, unmount } = await openNext(RECORDS, arriveAtOffice);
+  await pressButton('Dismiss suggestion');
+  unmount();
+
+  await launchApp(services);
+  await screen.findByRole('button', { name: 'Context' });
+  await flushPromises();
+
+  expect(screen.queryByText('At Office')).toBeNull();
+});
+
+test('prefers a suggestion that has tasks', async () => {
+  const team = createTestContext({ name: 'Team', type: 'calendar', calendarKeyword: 'standup' });
+
+  await openNext({ ...RECORDS, context: [team, office] }, (services) => {
+    arriveAtOffice(services);
+    services.permissions.setStatus('calendar', 'granted');
+    services.calendar.events = [createTestEvent(Date.now(), 10)];
+  });
+
+  expect(screen.getByText('At Office')).toBeOnTheScreen();
+});
+
+test('reads the position each minute in the foreground, and never in the background', async () => {
+  // Only intervals and the clock are faked, so that no minutes of animation frames run.
+  jest.useFakeTimers({
+    doNotFake: [
+      'setTimeout',
+      'clearTimeout',
+      'setImmediate',
+      'clearImmediate',
+      'requestAnimationFrame',
+      'cancelAnimationFrame',
+      'queueMicrotask',
+      'nextTick',
+      'performance',
+    ],
+  });
+  const { services } = await openNext(RECORDS, arriveAtOffice);
+  services.location.requestCount = 0;
+
+  await act(async () => jest.advanceTimersByTime(60_000));
+  AppState.currentState = 'background';
+  await act(async () => jest.advanceTimersByTime(120_000));
+
+  expect(services.location.requestCount).toBe(1);
+});
+
+test('does not read the position without a place context', async () => {
+  const { services } = await openNext({ context: [createTestContext()] }, arriveAtOffice);
+
+  expect(services.location.requestCount).toBe(0);
+});
+
+test('revoking the permission withdraws the suggestion', async () => {
+  const { services } = await openNext(RECORDS, arriveAtOffice);
+
+  await act(async () => services.permissions.setStatus('location', 'denied'));
+
+  expect(screen.queryByText('At Office')).toBeNull();
+  expect(screen.getByRole('button', { name: 'Enable in Settings' })).toBeOnTheScreen();
+});
+
+test('explains a permission before the system asks for it', async () => {
+  const { services } = await openNext({ ...RECORDS, task: [] });
+
+  await pressButton('Turn on');
+  expect(await screen.findByText(/Only the places you save sync/)).toBeOnTheScreen();
+  expect(services.permissions.requestedNames).toEqual([]);
+  await pressButton('Continue');
+
+  expect(services.permissions.requestedNames).toEqual(['location']);
+});
+
+test('remembers a refusal that Android does not report', async () => {
+  await openNext({ ...RECORDS, task: [] }, ({ permissions }) => {
+    permissions.setStatus('location', 'notGranted');
+    permissions.promptResult = 'notGranted';
+  });
+
+  await pressButton('Turn on');
+  await pressButton('Continue');
+
+  expect(screen.getByRole('button', { name: 'Enable in Settings' })).toBeOnTheScreen();
+});

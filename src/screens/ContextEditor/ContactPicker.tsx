@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar } from '../../components/Avatar/Avatar';
+import { IconButton } from '../../components/IconButton/IconButton';
+import { ListGroup } from '../../components/ListGroup/ListGroup';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { PermissionSheet } from '../../components/Permission/PermissionSheet';
+import { usePermissionPrompt } from '../../components/Permission/usePermissionPrompt';
+import { Sheet } from '../../components/Sheet/Sheet';
+import { useDeviceContacts } from '../../hooks/useDeviceContacts';
+import { ContactList } from './ContactList';
+
+interface ContactPickerProps {
+  contactIds: string[];
+  onChange: (contactIds: string[]) => void;
+}
+
+export function ContactPicker({ contactIds, onChange }: ContactPickerProps) {
+  const { t } = useTranslation(['contexts', 'common']);
+  const { status, askPermission, sheetProps } = usePermissionPrompt('contacts');
+  const { contacts, hasFailed } = useDeviceContacts(status === 'granted');
+  const [isChoosing, setIsChoosing] = useState(false);
+  const chosenContacts = contacts?.filter(({ id }) => contactIds.includes(id)) ?? [];
+  // Ids of contacts that have left the address book are dropped by the next change.
+  const chosenIds = chosenContacts.map(({ id }) => id);
+
+  return (
+    <>
+      <ListGroup title={t('editor.people')}>
+        {chosenContacts.map(({ id, name, emails }) => (
+          <ListRow
+            key={id}
+            title={name}
+            subtitle={emails[0]}
+            startAccessory={<Avatar name={name} />}
+            control={
+              <IconButton
+                icon="x"
+                variant="plain"
+                label={t('common:actions.removeNamed', { name })}
+                onPress={() => onChange(chosenIds.filter((chosenId) => chosenId !== id))}
+              />
+            }
+          />
+        ))}
+        <ListRow
+          icon="user-plus"
+          tone="neutral"
+          title={t('editor.addPerson')}
+          onPress={() => askPermission(() => setIsChoosing(true))}
+        />
+      </ListGroup>
+      <PermissionSheet {...sheetProps} />
+      <Sheet isOpen={isChoosing} onClose={() => setIsChoosing(false)} title={t('editor.addPerson')}>
+        <ContactList
+          contacts={contacts?.filter(({ id }) => !chosenIds.includes(id)) ?? null}
+          hasFailed={hasFailed}
+          onSelect={({ id }) => {
+            setIsChoosing(false);
+            onChange([...chosenIds, id]);
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,134 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getOutboxRequests } from '../../../test/createTestStore';
+import { openContexts, pressButton } from '../../../test/openContexts';
+import { createTestContext, createTestPlace, createTestTask } from '../../../test/records';
+import { contextContactIds } from '../../redux/contextValues';
+import { selectRecord } from '../../redux/selectors/records';
+
+const typeName = (name: string) => fireEvent.changeText(screen.getByLabelText('Name'), name);
+const chooseType = (name: string) => fireEvent.press(screen.getByRole('radio', { name }));
+
+test('creates a calendar context from text as users type it', async () => {
+  const { store } = await openContexts({});
+  await pressButton('Add a context');
+
+  typeName(' @Team ');
+  chooseType('Before an event');
+  fireEvent.changeText(screen.getByLabelText('Word in the event’s title'), 'standup ');
+  await pressButton('Save');
+
+  expect(getOutboxRequests(store)).toMatchObject([
+    {
+      operation: 'createContext',
+      body: { name: 'Team', type: 'calendar', calendarKeyword: 'standup' },
+    },
+  ]);
+  expect(screen.getByText('Events with “standup”')).toBeOnTheScreen();
+});
+
+test('keeps a person context’s contacts on the device', async () => {
+  const { store } = await openContexts({}, (services) => {
+    services.permissions.setStatus('contacts', 'granted');
+    services.contacts.contacts = [{ id: 'contact-7', name: 'Dana', emails: [] }];
+  });
+  await pressButton('New context');
+
+  typeName('Call');
+  await act(async () => chooseType('With someone'));
+  await pressButton('Add a person');
+  await pressButton('Dana');
+  await pressButton('Save');
+
+  expect(getOutboxRequests(store).map((request) => 'body' in request && request.body)).toEqual([
+    { id: expect.any(String), name: 'Call', type: 'person', placeId: null, calendarKeyword: null },
+  ]);
+  expect(Object.values(contextContactIds.selectEntries(store.getState()))).toEqual([['contact-7']]);
+});
+
+test('a place picked on the map becomes the place of the context being edited', async () => {
+  const { store, services } = await openContexts({});
+  await pressButton('New context');
+  await pressButton('Pick on the map');
+
+  act(() => services.map.props?.onLongPress({ lat: 1, lng: 2 }));
+  fireEvent.changeText(screen.getByLabelText('Place name'), 'Gym');
+  await pressButton('Save');
+  await pressButton('Save');
+
+  expect(getOutboxRequests(store).map(({ operation }) => operation)).toEqual([
+    'createPlace',
+    'createContext',
+  ]);
+  expect(screen.getByText('Within 150 m of Gym')).toBeOnTheScreen();
+});
+
+test('explains a taken name and a missing place, and saves nothing', async () => {
+  const { store } = await openContexts({ context: [createTestContext({ name: 'Office' })] });
+  await pressButton('New context');
+
+  typeName('office');
+  await pressButton('Save');
+
+  expect(screen.getByText('You already have a context with this name.')).toBeOnTheScreen();
+  expect(screen.getByText('Choose a place first.')).toBeOnTheScreen();
+  expect(getOutboxRequests(store)).toEqual([]);
+});
+
+test('an edit sends only the changed fields', async () => {
+  const place = createTestPlace();
+  const context = createTestContext({ type: 'place', placeId: place.id });
+  const { store } = await openContexts({ place: [place], context: [context] });
+  await pressButton(/^Office/);
+
+  chooseType('Only when I choose');
+  await pressButton('Save');
+
+  expect(getOutboxRequests(store)).toEqual([
+    {
+      operation: 'updateContext',
+      path: { id: context.id },
+      body: { type: 'manual', placeId: null },
+    },
+  ]);
+});
+
+test('deleting removes the context from its tasks, and Undo puts it back', async () => {
+  const context = createTestContext();
+  const task = createTestTask({ contextIds: [context.id] });
+  const { store } = await openContexts({ context: [context], task: [task] });
+  const getContextIds = () => selectRecord(store.getState(), 'task', task.id)?.contextIds;
+  await pressButton(/^Office/);
+
+  await pressButton('Delete context');
+  expect(getContextIds()).toEqual([]);
+  await pressButton('Undo');
+
+  expect(getContextIds()).toEqual([context.id]);
+  expect(screen.getByText('1 task')).toBeOnTheScreen();
+});
+
+test('asks before typed text is discarded', async () => {
+  await openContexts({});
+  await pressButton('New context');
+  typeName('Errands');
+
+  await pressButton('Back');
+  await pressButton('Keep editing');
+  expect(screen.getByDisplayValue('Errands')).toBeOnTheScreen();
+  await pressButton('Back');
+  await pressButton('Discard');
+
+  expect(screen.queryByDisplayValue('Errands')).toBeNull();
+});
+
+test('keeps the form when storage fails', async () => {
+  const { services } = await openContexts({});
+  await pressButton('New context');
+  typeName('Errands');
+  chooseType('Only when I choose');
+  services.storage.isFull = true;
+
+  await pressButton('Save');
+
+  expect(screen.getByDisplayValue('Errands')).toBeOnTheScreen();
+});
