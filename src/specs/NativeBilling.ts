@@ -36,7 +36,8 @@ export type StorePurchaseResult = {
 
 /**
  * Subscriptions over StoreKit 2 and Play Billing. A failure rejects with an error whose `code` is
- * `product_not_found`, `already_owned` (Android; call `restorePurchases`) or `store_failed`.
+ * `product_not_found`, `store_failed` or `already_owned` (Android: the Google Account has one of
+ * the subscriptions; call `restorePurchases`).
  */
 export interface Spec extends TurboModule {
   /** Returns the subscriptions among `productIds`, in any order. Unknown ids are omitted. */
