@@ -46,6 +46,25 @@ test('every colour that Theme.swift names exists', () => {
   );
 });
 
+test('every icon that Theme.swift names exists', () => {
+  const iconNames = findCaptures(readText('ios/Shared/Theme.swift'), /Image\("([\w-]+)"\)/g);
+
+  assert.deepEqual(
+    iconNames.filter((name) => !existsSync(`ios/Shared/Theme.xcassets/${name}.imageset`)),
+    [],
+  );
+});
+
+test('the app declares its scene delegate, which the iOS 27 SDK requires at launch', () => {
+  const sceneManifest = readPropertyList('ios/Tendril/Info.plist').UIApplicationSceneManifest;
+
+  assert.match(JSON.stringify(sceneManifest), /"\$\(PRODUCT_MODULE_NAME\)\.SceneDelegate"/);
+  assert.match(
+    readText('ios/Tendril/SceneDelegate.swift'),
+    /class SceneDelegate: UIResponder, UIWindowSceneDelegate/,
+  );
+});
+
 for (const { name, sourcePaths, resourcePaths, buildSettings } of targets) {
   const members = [...sourcePaths, ...resourcePaths];
 
@@ -84,6 +103,18 @@ for (const { name, sourcePaths, resourcePaths, buildSettings } of targets) {
     assert.deepEqual(
       readPropertyList(`ios/${name}/Info.plist`).UIAppFonts,
       fonts.map((path) => basename(path)),
+    );
+  });
+
+  test(`${name} bundles each font that its sources name`, () => {
+    const source = sourcePaths.map(readText).join('\n');
+    const fontPaths = findCaptures(source, /Font\.custom\("([\w-]+)"/g).map(
+      (fontName) => `assets/fonts/${fontName}.ttf`,
+    );
+
+    assert.deepEqual(
+      fontPaths.filter((path) => !resourcePaths.includes(path)),
+      [],
     );
   });
 
