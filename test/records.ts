@@ -62,6 +62,7 @@ export function createTestTask(fields: Partial<Task> = {}): Task {
     members: [],
     latestCommentAt: null,
     completedAt: null,
+    archivedWithGoal: false,
     createdAt: now,
     updatedAt: now,
     version: 1,

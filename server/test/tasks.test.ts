@@ -260,3 +260,12 @@ test('an edit with no fields leaves a user, a context and a follow-up as they ar
   expect((await user.patch(`/contexts/${context.id}`, {})).body).toEqual(context);
   expect((await user.patch(`/follow-ups/${followUp.id}`, {})).body).toEqual(followUp);
 });
+
+test('archivedWithGoal is true for the creator and false for a member', async () => {
+  const { creator, delegate, goal, task } = await createSharedTask(server);
+
+  await creator.patch(`/goals/${goal.id}`, { version: 1, archived: true });
+
+  expect((await getTask(creator, task)).archivedWithGoal).toBe(true);
+  expect((await getTask(delegate, task)).archivedWithGoal).toBe(false);
+});

@@ -6,7 +6,6 @@ import type { TaskMember } from '../members/members.schemas.js';
 import { publicUserName } from '../users/users.records.js';
 import { MEMBER_SORT_INDEX } from './sort-index.js';
 
-const { archivedWithGoal, ...taskColumns } = getTableColumns(tasks);
 const viewerId = sql.placeholder('viewerId');
 
 const members = sql<TaskMember[]>`(
@@ -30,10 +29,11 @@ const latestCommentAt = sql`(
 const getLoadStatement = defineStatement((db) =>
   db
     .select({
-      ...taskColumns,
+      ...getTableColumns(tasks),
       creatorName: publicUserName,
       goalId: selectForCreator<string | null>(viewerId, tasks.goalId, null),
       sortIndex: selectForCreator(viewerId, tasks.sortIndex, MEMBER_SORT_INDEX),
+      archivedWithGoal: selectForCreator(viewerId, tasks.archivedWithGoal, false),
       contextIds,
       members,
       latestCommentAt,

@@ -32,6 +32,10 @@ export const TaskSchema = defineComponent(
     members: v.array(TaskMemberSchema),
     latestCommentAt: v.nullable(v.string()),
     completedAt: v.nullable(v.string()),
+    archivedWithGoal: v.pipe(
+ v.boolean(),
+ v.description('True if restoring the goal reopens this task. Always false for members.'),
+),
     createdAt: v.string(),
     updatedAt: v.string(),
     version: v.number(),

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { listMemberNames } from '../../domain/garden/archiveGoal';
+import { listMemberNames } from '../../domain/garden/listMemberNames';
 import type { Goal, Task } from '../../domain/records';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useGoalActions } from '../../hooks/useGoalActions';

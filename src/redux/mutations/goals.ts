@@ -1,4 +1,3 @@
-import { findTasksArchivedWithGoal } from '../../domain/garden/archiveGoal';
 import { chooseSpecies } from '../../domain/garden/chooseSpecies';
 import type { Goal, Task } from '../../domain/records';
 import { isTaskOpen } from '../../domain/tasks/taskStatus';
@@ -60,10 +59,9 @@ export function buildSetGoalArchivedMutation(
   archived: boolean,
 ): Mutation {
   const now = new Date().toISOString();
-  const tasks = selectGoalTasks(state, goal.id);
-  const affectedTasks = archived
-    ? tasks.filter(isTaskOpen)
-    : findTasksArchivedWithGoal(goal, tasks);
+  const affectedTasks = selectGoalTasks(state, goal.id).filter((task) =>
+    archived ? isTaskOpen(task) : task.archivedWithGoal,
+  );
   const pendingItems = selectPendingItems(state);
   return {
     request: { operation: 'updateGoal', path: { id: goal.id }, body: { archived } },
@@ -73,6 +71,7 @@ export function buildSetGoalArchivedMutation(
       ...affectedTasks.map((task) =>
         buildUpdatePatch('task', task.id, {
           status: archived ? 'archived' : 'open',
+          archivedWithGoal: archived,
           updatedAt: now,
           version: task.version + countQueuedEdits(pendingItems, task) + 1,
         }),

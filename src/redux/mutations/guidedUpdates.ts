@@ -5,18 +5,19 @@ import { buildCreateCommentMutation, toNewComment } from './comments';
 import { buildUpdateTaskMutation } from './tasks';
 
 /**
- * Writes `fields` and `comment`, at least one of them present, in one request. After a 409 they
- * are sent separately, so that the comment is posted even if the fields conflict.
+ * Writes `fields` and `comment`, at least one of them present, in one request. After a 409 the
+ * comment and each field are sent separately, so that only a conflicting field is dropped.
  */
 export function buildGuidedUpdateMutation(
   task: Task,
   fields: Partial<Schedule>,
   comment?: Comment,
 ): Mutation {
-  const fieldsMutation = buildUpdateTaskMutation(task, fields);
   const parts = [
     ...(comment ? [buildCreateCommentMutation(task, comment)] : []),
-    ...(Object.keys(fields).length > 0 ? [fieldsMutation] : []),
+    ...Object.entries(fields).map(([name, value]) =>
+      buildUpdateTaskMutation(task, { [name]: value }),
+    ),
   ];
   return {
     request: {
@@ -24,7 +25,7 @@ export function buildGuidedUpdateMutation(
       path: { id: task.id },
       body: { ...fields, comment: comment && toNewComment(comment) },
     },
-    edit: fieldsMutation.edit,
+    edit: { type: 'task', id: task.id, fields },
     patches: parts.flatMap(({ patches }) => patches),
     subject: task.title,
     typedText: comment?.body,

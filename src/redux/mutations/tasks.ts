@@ -35,6 +35,7 @@ export function buildTask(state: RootState, fields: NewTaskFields): Task {
     members: [],
     latestCommentAt: null,
     completedAt: null,
+    archivedWithGoal: false,
     createdAt: now,
     updatedAt: now,
     version: 1,
@@ -58,18 +59,28 @@ export function buildCreateTaskMutation(task: Task): Mutation {
 
 export function buildUpdateTaskMutation(task: Task, fields: TaskChanges): Mutation {
   const updatedAt = new Date().toISOString();
-  const completion = fields.status && { completedAt: fields.status === 'done' ? updatedAt : null };
+  const derivedFields = getDerivedFields(task, fields, updatedAt);
   return {
     request: { operation: 'updateTask', path: { id: task.id }, body: fields },
     edit: { type: 'task', id: task.id, fields },
     patches: [
-      buildUpdatePatch('task', task.id, { ...fields, ...completion, updatedAt }),
+      buildUpdatePatch('task', task.id, { ...fields, ...derivedFields, updatedAt }),
       ...buildActivityPatches(task.goalId),
       ...buildActivityPatches(fields.goalId),
     ],
     subject: task.title,
     typedText: fields.title,
   };
+}
+
+/** Returns the fields that the server derives from a change of `status` or `goalId`. */
+function getDerivedFields(task: Task, changes: TaskChanges, now: string): Partial<Task> {
+  const { status = task.status, goalId = task.goalId } = changes;
+  if (status === task.status && goalId === task.goalId) {
+    return {};
+  }
+  const completedAt = status === 'done' ? (task.completedAt ?? now) : task.completedAt;
+  return { completedAt: status === 'open' ? null : completedAt, archivedWithGoal: false };
 }
 
 export function buildSetTaskContextsMutation(task: Task, contextIds: string[]): Mutation {

@@ -10,15 +10,12 @@ import { selectRecord } from '../selectors/records';
 import { reorderTask, setGoalArchived } from './goals';
 import { updateTask } from './tasks';
 
+const COMPLETED_AT = '2020-01-01T00:00:00.000Z';
 const goal = createTestGoal();
 const openTask = createTestTask({ goalId: goal.id, title: 'First', sortIndex: 'a0' });
 const lastTask = createTestTask({ goalId: goal.id, title: 'Second', sortIndex: 'a1' });
-const doneTask = createTestTask({ goalId: goal.id, status: 'done' });
-const archivedTask = createTestTask({
-  goalId: goal.id,
-  status: 'archived',
-  updatedAt: '2020-01-01T00:00:00.000Z',
-});
+const doneTask = createTestTask({ goalId: goal.id, status: 'done', completedAt: COMPLETED_AT });
+const archivedTask = createTestTask({ goalId: goal.id, status: 'archived' });
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -58,6 +55,40 @@ test('restoring a goal reopens only the tasks that were archived with it', async
     ['done', 1],
     ['archived', 1],
   ]);
+});
+
+test('restoring a goal reopens its tasks after later activity on the goal', async () => {
+  const { store } = await launchDevice();
+  await store.dispatch(setGoalArchived(goal.id, true));
+  jest.advanceTimersByTime(1);
+  await store.dispatch(updateTask(openTask.id, { title: 'Renamed' }));
+
+  await store.dispatch(setGoalArchived(goal.id, false));
+
+  expect(selectGoalTaskGroups(store.getState(), goal.id).open.map(({ title }) => title)).toEqual([
+    'Renamed',
+    'Second',
+  ]);
+});
+
+test('a task that was restored and archived again by itself stays archived', async () => {
+  const { store } = await launchDevice();
+  await store.dispatch(setGoalArchived(goal.id, true));
+  await store.dispatch(updateTask(openTask.id, { status: 'open' }));
+  await store.dispatch(updateTask(openTask.id, { status: 'archived' }));
+
+  await store.dispatch(setGoalArchived(goal.id, false));
+
+  expect(selectRecord(store.getState(), 'task', openTask.id)?.status).toBe('archived');
+});
+
+test('a done task keeps completedAt through archiving and its Undo', async () => {
+  const { store } = await launchDevice();
+
+  await store.dispatch(updateTask(doneTask.id, { status: 'archived' }));
+  await store.dispatch(updateTask(doneTask.id, { status: 'done' }));
+
+  expect(selectRecord(store.getState(), 'task', doneTask.id)?.completedAt).toBe(COMPLETED_AT);
 });
 
 test('an edit queued after a rename, an archive and a restore is based on version 4', async () => {
