@@ -50,7 +50,6 @@ export function MemberChoices({ members, getName, onChange }: MemberChoicesProps
               subtitle={member.email}
               control={
                 <Chip
-                  isDropdown
                   label={role}
                   accessibilityLabel={t('people.roleLabel', { name, role })}
                   tone={member.role === 'delegate' ? 'primary' : undefined}
