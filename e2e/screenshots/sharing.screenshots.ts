@@ -116,6 +116,15 @@ test('Feed, notifications and leaving', async ({ openDevice, t }) => {
   await getButton(page, t('sharing:leave.action')).tap();
   await page.getByRole('switch').tap();
   await saveWhenVisible(page, t('sharing:leave.confirmWithBlock'), 'leave');
+  await getButton(page, t('sharing:leave.confirmWithBlock')).tap();
+
+  await page.getByRole('tab', { name: t('tabs.garden') }).tap();
+  await getButton(page, t('settings:title')).tap();
+  await getButton(page, t('sharing:blocked.title')).tap();
+  await saveWhenVisible(page, teammate.email, 'blocked');
+  await getButton(page, t('sharing:blocked.unblockNamed', { name: 'Lucía' })).tap();
+  await saveWhenVisible(page, t('sharing:blocked.emptyTitle'), 'blockedEmpty');
+  await device.waitUntilSynced();
 });
 
 test('Feed during the first sync', async ({ openDevice, t }) => {

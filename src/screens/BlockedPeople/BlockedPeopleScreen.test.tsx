@@ -1,0 +1,16 @@
+import { screen } from '@testing-library/react-native';
+import { getOutboxRequests } from '../../../test/createTestStore';
+import { renderApp } from '../../../test/renderApp';
+import { pressControl } from '../../../test/renderConversation';
+
+test('unblocking the only person leaves the empty state', async () => {
+  const block = { id: 'block', userId: 'maya', email: 'maya@example.com', displayName: 'Maya' };
+  const { store } = await renderApp({ block: [block] });
+
+  await pressControl('Settings');
+  await pressControl('Blocked people');
+  await pressControl('Unblock Maya');
+
+  expect(getOutboxRequests(store)).toEqual([{ operation: 'deleteBlock', path: { id: 'block' } }]);
+  expect(screen.getByText('Nobody is blocked')).toBeOnTheScreen();
+});
