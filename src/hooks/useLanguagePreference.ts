@@ -1,6 +1,7 @@
 import { useLayoutEffect } from 'react';
 import type { Language } from '../domain/languages';
-import { i18n, resolveLanguage } from '../i18n';
+import { i18n } from '../i18n';
+import { resolveLanguagePreference } from '../i18n/resolveLanguage';
 import { languagePreference } from '../redux/preferences';
 import { useAppSelector } from './useAppStore';
 import { useServices } from './useServices';
@@ -9,8 +10,7 @@ import { useServices } from './useServices';
 export function useLanguagePreference(): Language {
   const { localization } = useServices();
   const preference = useAppSelector(languagePreference.selectValue);
-  const language =
-    preference === 'system' ? resolveLanguage(localization.getLanguageCodes()) : preference;
+  const language = resolveLanguagePreference(preference, localization.getLanguageCodes());
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);

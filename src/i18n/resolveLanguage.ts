@@ -13,3 +13,11 @@ export function resolveLanguage(languageCodes: readonly string[]): Language {
   }
   return 'en';
 }
+
+/** Returns the chosen language or, for `system`, the best match of `systemLanguageCodes`. */
+export function resolveLanguagePreference(
+  preference: Language | 'system',
+  systemLanguageCodes: readonly string[],
+): Language {
+  return preference === 'system' ? resolveLanguage(systemLanguageCodes) : preference;
+}

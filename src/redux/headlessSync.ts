@@ -1,5 +1,5 @@
 import { i18n } from '../i18n/i18n';
-import { resolveLanguage } from '../i18n/resolveLanguage';
+import { resolveLanguagePreference } from '../i18n/resolveLanguage';
 import type { Services } from '../services';
 import { languagePreference } from './preferences';
 import { createAppStore } from './store';
@@ -47,9 +47,7 @@ async function syncTemporaryStore(services: Services, interruption: Promise<void
 
   const preference = languagePreference.selectValue(getState());
   await i18n.changeLanguage(
-    resolveLanguage(
-      preference === 'system' ? services.localization.getLanguageCodes() : [preference],
-    ),
+    resolveLanguagePreference(preference, services.localization.getLanguageCodes()),
   );
   await dispatch(updateSystemNotifications());
   await dispatch(reconcileReminders());

@@ -1,5 +1,5 @@
 import type { Language } from '../../domain/languages';
-import { resolveLanguage } from '../../i18n';
+import { resolveLanguagePreference } from '../../i18n/resolveLanguage';
 import { buildUpdateUserMutation } from '../mutations/user';
 import { languagePreference } from '../preferences';
 import { selectUser } from '../selectors/session';
@@ -11,10 +11,7 @@ export function chooseLanguage(preference: Language | 'system'): AppThunk<Promis
   return async (dispatch, getState, { services }) => {
     await dispatch(languagePreference.saveValue(preference));
     const user = selectUser(getState());
-    const locale =
-      preference === 'system'
-        ? resolveLanguage(services.localization.getLanguageCodes())
-        : preference;
+    const locale = resolveLanguagePreference(preference, services.localization.getLanguageCodes());
     if (user && user.locale !== locale) {
       await dispatch(enqueueMutations([buildUpdateUserMutation(user, { locale })]));
     }
