@@ -3,12 +3,17 @@ import Config from 'react-native-config';
 import { name as appName } from '../app.json';
 import { App } from '../src/App';
 import { createNativeServices } from '../src/services/native';
+import { PURCHASE_SCENARIOS, createFakeBilling } from './fakeBilling';
 import { createFakePushGateway } from './fakePushGateway';
 import { PUSH_SCRIPTS, playPushScript } from './pushScripts';
 import { signInWithMailedCode } from './signInWithMailedCode';
 import { TEST_LOGINS } from './testLogins';
 
-const services = { ...createNativeServices(), pushGateway: createFakePushGateway() };
+const services = {
+  ...createNativeServices(),
+  billing: createFakeBilling(),
+  pushGateway: createFakePushGateway(),
+};
 
 const apiUrl = services.server.baseUrl;
 const mailUrl = `http://${new URL(apiUrl).hostname}:${Config.MAIL_WEB_PORT ?? 1080}`;
@@ -33,6 +38,11 @@ for (const script of PUSH_SCRIPTS) {
     ),
   );
 }
+
+for (const scenario of PURCHASE_SCENARIOS) {
+  DevSettings.addMenuItem(`Store: ${scenario}`, () => services.billing.setScenario(scenario));
+}
+DevSettings.addMenuItem('Store: approve the purchase', services.billing.approvePendingPurchase);
 
 function Root() {
   return <App services={services} />;

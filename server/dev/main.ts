@@ -7,6 +7,7 @@ import { AdjustableClock } from './adjustable-clock.js';
 import { DEVELOPMENT_DATABASE_URL } from './databases.js';
 import { prepareDatabase, seedOnce, SetupError } from './prepare-database.js';
 import { RELAXED_LIMITS } from './relaxed-limits.js';
+import { SANDBOX_PURCHASE_PROVIDER } from './sandbox-purchase-verifier.js';
 import { seedAddresses } from './seed/addresses.js';
 import { seedDatabase, TEST_LOGINS } from './seed/seed-database.js';
 
@@ -38,7 +39,7 @@ await new MailDev({
 
 const clock = new AdjustableClock();
 const app = await createApp(config, {
-  providers: [{ provide: Clock, useValue: clock }],
+  providers: [{ provide: Clock, useValue: clock }, SANDBOX_PURCHASE_PROVIDER],
   corsOrigins: [LOOPBACK_ORIGIN_PATTERN, ...config.CORS_ORIGINS],
   logger: new ConsoleLogger({ logLevels: [config.LOG_LEVEL] }),
 });

@@ -26,6 +26,8 @@ import { MembersModule } from './members/members.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PlacesModule } from './places/places.module.js';
 import { ProvidersModule } from './providers.module.js';
+import { ReportsModule } from './reports/reports.module.js';
+import { SubscriptionsModule } from './subscriptions/subscriptions.module.js';
 import { SuggestionsModule } from './suggestions/suggestions.module.js';
 import { SyncModule } from './sync/sync.module.js';
 import { TasksModule } from './tasks/tasks.module.js';
@@ -52,6 +54,8 @@ import { UsersModule } from './users/users.module.js';
     MembersModule,
     SuggestionsModule,
     NotificationsModule,
+    SubscriptionsModule,
+    ReportsModule,
     EventsModule,
     CleanupModule,
   ],

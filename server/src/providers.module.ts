@@ -1,9 +1,17 @@
 import { Module, type DynamicModule, type Provider } from '@nestjs/common';
 import { Clock } from './common/clock.js';
 import { CONFIG, type Config } from './config/config.js';
+import { AppleStore } from './subscriptions/apple-store.js';
+import { GoogleStore } from './subscriptions/google-store.js';
+import { PurchaseVerifier, StorePurchaseVerifier } from './subscriptions/purchase-verifier.js';
 
 /** The providers that the dev entry and tests may replace. */
-const PRODUCTION_PROVIDERS: Provider[] = [Clock];
+const PRODUCTION_PROVIDERS: Provider[] = [
+  Clock,
+  AppleStore,
+  GoogleStore,
+  { provide: PurchaseVerifier, useClass: StorePurchaseVerifier },
+];
 
 @Module({})
 export class ProvidersModule {

@@ -1,12 +1,13 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createTemporaryDatabaseUrl, dropDatabase } from '../dev/databases.js';
 import { prepareDatabase, seedOnce } from '../dev/prepare-database.js';
+import { SANDBOX_PURCHASE_PROVIDER } from '../dev/sandbox-purchase-verifier.js';
 import { seedDatabase } from '../dev/seed/seed-database.js';
 import { DAY_MS } from '../src/common/clock.js';
 import { useTestServer } from './support/test-server.js';
 import type { TestUser } from './support/test-user.js';
 
-const server = useTestServer();
+const server = useTestServer({ providers: [SANDBOX_PURCHASE_PROVIDER] });
 
 describe('seed data', () => {
   let maya: TestUser;

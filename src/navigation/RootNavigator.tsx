@@ -10,6 +10,10 @@ import { LaterScreen } from '../screens/Later/LaterScreen';
 import { PermissionsScreen } from '../screens/Permissions/PermissionsScreen';
 import { PlacesScreen } from '../screens/Places/PlacesScreen';
 import { RecentlyClarifiedScreen } from '../screens/RecentlyClarified/RecentlyClarifiedScreen';
+import { NewReportScreen } from '../screens/NewReport/NewReportScreen';
+import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
+import { ReportScreen } from '../screens/Report/ReportScreen';
+import { ReportsScreen } from '../screens/Reports/ReportsScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
@@ -44,11 +48,15 @@ export function RootNavigator() {
       <Stack.Screen name="ContextEditor" component={ContextEditorScreen} />
       <Stack.Screen name="Places" component={PlacesScreen} />
       <Stack.Screen name="Permissions" component={PermissionsScreen} />
+      <Stack.Screen name="Reports" component={ReportsScreen} />
+      <Stack.Screen name="NewReport" component={NewReportScreen} />
+      <Stack.Screen name="Report" component={ReportScreen} />
       {/* A native modal presentation would cover sheets and toasts, which render at the root. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Clarify" component={ClarifyScreen} />
         <Stack.Screen name="GoalReview" component={GoalReviewScreen} />
         <Stack.Screen name="ShareReview" component={ShareReviewScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="SignInAgain" component={SignInAgainScreen} />
       </Stack.Group>
     </Stack.Navigator>

@@ -5,6 +5,7 @@ import { SyncSheet } from '../components/Sync/SyncSheet';
 import { useSyncToasts } from '../components/Sync/useSyncToasts';
 import { useReminders } from '../hooks/useReminders';
 import { useSharedText } from '../hooks/useSharedText';
+import { useStorePurchases } from '../hooks/useStorePurchases';
 import { useSystemNotifications } from '../hooks/useSystemNotifications';
 import { RootNavigator } from './RootNavigator';
 import { useDeepLinks } from './useDeepLinks';
@@ -28,6 +29,7 @@ function SignedInEffects() {
   useReminders();
   useSharedText();
   useSharingToasts();
+  useStorePurchases();
   useSyncToasts();
   useSystemNotifications();
   return null;

@@ -15,6 +15,7 @@ const PATHS: LinkingOptions<RootRoutes>['config'] = {
     Tabs: { screens: { Garden: 'garden', Inbox: 'inbox', Next: 'next', Feed: 'feed' } },
     GoalDetail: 'goals/:goalId',
     TaskDetail: 'tasks/:taskId',
+    Reports: 'reports',
   },
 };
 

@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { NextParameters } from '../domain/next/nextLink';
+import type { Report } from '../domain/records';
 
 export type TabRoutes = {
   Garden: undefined;
@@ -38,7 +39,10 @@ export type RootRoutes = {
   Permissions: undefined;
 
   Reports: undefined;
-  Paywall: undefined;
+  NewReport: undefined;
+  Report: { report: Report };
+  /** With `opensNewReport`, a subscriber continues to the picker instead of going back. */
+  Paywall: { opensNewReport: boolean } | undefined;
 
   Settings: undefined;
 };

@@ -1,3 +1,4 @@
+import type { BillingService } from './billing';
 import type { CalendarService } from './calendar';
 import type { ClipboardService } from './clipboard';
 import type { ContactService } from './contacts';
@@ -19,6 +20,7 @@ import type { StorageService } from './storage';
 
 /** Every device capability that the app uses. The entry point passes them to `<App>`. */
 export interface Services {
+  billing: BillingService;
   calendar: CalendarService;
   clipboard: ClipboardService;
   contacts: ContactService;

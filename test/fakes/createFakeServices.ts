@@ -1,3 +1,4 @@
+import { createFakeBilling } from '../../dev/fakeBilling';
 import { createFakePushGateway } from '../../dev/fakePushGateway';
 import type { Services } from '../../src/services';
 import type { HapticEffect } from '../../src/services/haptics';
@@ -16,6 +17,7 @@ import { FakeStorage } from './FakeStorage';
 /** In-memory services, each with the extra members that a test needs to drive or inspect it. */
 export function createFakeServices() {
   const services = {
+    billing: createFakeBilling(),
     calendar: new FakeCalendar(),
     clipboard: createFakeClipboard(),
     contacts: new FakeContacts(),

@@ -1,6 +1,7 @@
 import type { Services } from '../../../src/services';
 import { createPlaceSearch } from '../../../src/services/createPlaceSearch';
 import { PreviewMapView } from '../map/PreviewMapView';
+import { createFakeBilling } from '../../fakeBilling';
 import { createFakePushGateway } from '../../fakePushGateway';
 import { createPreviewCalendar } from './calendar';
 import { createPreviewClipboard } from './clipboard';
@@ -23,6 +24,7 @@ export function createPreviewServices() {
   const keychain = createPreviewKeychain();
   const server = createPreviewServerConnection(network);
   return {
+    billing: createFakeBilling(),
     calendar: createPreviewCalendar(),
     clipboard: createPreviewClipboard(),
     contacts: createPreviewContacts(),

@@ -1,4 +1,5 @@
 import type { INestApplicationContext } from '@nestjs/common';
+import { SubscriptionsService } from '../../src/subscriptions/subscriptions.service.js';
 import { UsersService } from '../../src/users/users.service.js';
 import type { AdjustableClock } from '../adjustable-clock.js';
 import { AccountSeeder } from './account-seeder.js';
@@ -9,7 +10,10 @@ import { Timeline } from './timeline.js';
 
 export const TEST_LOGINS = [EMPTY_ACCOUNT, MAYA, NOA, KENJI, LUCIA];
 
-/** Writes six weeks of history up to now, through the real services. `app` must use `clock`. */
+/**
+ * Writes six weeks of history up to now, through the real services. `app` must use `clock`
+ * and the sandbox purchase verifier.
+ */
 export async function seedDatabase(
   app: INestApplicationContext,
   clock: AdjustableClock,
@@ -33,4 +37,8 @@ export async function seedDatabase(
   };
   addSharingSteps(app, timeline, teammates);
   await timeline.runSteps(clock);
+  await app.get(SubscriptionsService).createPurchase(teammates.kenji.actor, {
+    store: 'apple',
+    proof: `sandbox:app.tendril.yearly:${teammates.kenji.actor.userId}`,
+  });
 }

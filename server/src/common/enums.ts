@@ -8,6 +8,8 @@ export const MEMBER_ROLES = ['delegate', 'reader'] as const;
 export const VISIBILITIES = ['private', 'shared'] as const;
 export const CONTEXT_TYPES = ['place', 'calendar', 'person', 'manual'] as const;
 export const SUGGESTION_STATES = ['pending', 'accepted', 'rejected', 'withdrawn'] as const;
+export const PLANS = ['monthly', 'yearly'] as const;
+export const STORES = ['apple', 'google'] as const;
 export const NOTIFICATION_KINDS = [
   'delegated',
   'shared',
@@ -17,6 +19,8 @@ export const NOTIFICATION_KINDS = [
 ] as const;
 
 export type Locale = (typeof LOCALES)[number];
+export type Plan = (typeof PLANS)[number];
+export type Store = (typeof STORES)[number];
 export type TaskStatus = (typeof TASK_STATUSES)[number];
 export type MemberRole = (typeof MEMBER_ROLES)[number];
 export type SuggestionState = (typeof SUGGESTION_STATES)[number];

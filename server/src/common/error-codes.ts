@@ -3,6 +3,7 @@ export const ERROR_STATUSES = {
   invalid_request: 400,
   unauthorized: 401,
   forbidden: 403,
+  subscription_required: 403,
   not_found: 404,
   version_conflict: 409,
   cursor_expired: 410,
@@ -18,6 +19,8 @@ export const ERROR_STATUSES = {
   multiple_delegates: 422,
   no_recipients: 422,
   nudged_recently: 422,
+  purchase_in_use: 422,
+  purchase_invalid: 422,
   result_changed: 422,
   suggestion_not_pending: 422,
   task_not_open: 422,
@@ -26,6 +29,8 @@ export const ERROR_STATUSES = {
   internal_error: 500,
   database_unavailable: 503,
   mail_unavailable: 503,
+  store_unavailable: 503,
+  summary_unavailable: 503,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

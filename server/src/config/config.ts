@@ -15,6 +15,12 @@ const ListSetting = v.optional(
   '',
 );
 
+const BaseUrlSetting = v.pipe(
+  v.string(),
+  v.regex(/^https?:\/\/[^/]/, 'must be an http:// or https:// URL'),
+  v.transform((url) => url.replace(/\/+$/, '')),
+);
+
 const ConfigSchema = v.object(
   {
     DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL')),
@@ -30,6 +36,16 @@ const ConfigSchema = v.object(
     SIGN_IN_CODES_PER_EMAIL_PER_HOUR: createIntegerSetting(10),
     SIGN_IN_CODES_PER_IP_PER_HOUR: createIntegerSetting(300),
     INVITATIONS_PER_USER_PER_DAY: createIntegerSetting(200),
+    REPORTS_PER_USER_PER_HOUR: createIntegerSetting(60),
+    LANGUAGE_MODEL_URL: v.optional(BaseUrlSetting),
+    LANGUAGE_MODEL_NAME: v.optional(v.string()),
+    LANGUAGE_MODEL_API_KEY: v.optional(v.string()),
+    // The app stops waiting for a report after 120 seconds.
+    LANGUAGE_MODEL_TIMEOUT_MS: createIntegerSetting(60_000, 1, 110_000),
+    STORE_APP_ID: v.optional(v.pipe(v.string(), v.regex(/^[\w.-]+$/)), 'app.tendril'),
+    APPLE_ROOT_CERTIFICATE_FILES: ListSetting,
+    GOOGLE_SERVICE_ACCOUNT_FILE: v.optional(v.string()),
+    GOOGLE_PLAY_API_URL: v.optional(BaseUrlSetting, 'https://androidpublisher.googleapis.com'),
   },
   'is required',
 );

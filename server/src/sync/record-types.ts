@@ -19,6 +19,8 @@ import { loadNotifications } from '../notifications/notifications.records.js';
 import { NotificationSchema } from '../notifications/notifications.schemas.js';
 import { loadPlaces } from '../places/places.records.js';
 import { PlaceSchema } from '../places/places.schemas.js';
+import { loadEntitlements } from '../subscriptions/subscriptions.records.js';
+import { EntitlementSchema } from '../subscriptions/subscriptions.schemas.js';
 import { loadSuggestions } from '../suggestions/suggestions.records.js';
 import { SuggestionSchema } from '../suggestions/suggestions.schemas.js';
 import { loadTasks } from '../tasks/tasks.records.js';
@@ -50,6 +52,7 @@ export const RECORD_TYPES = {
   suggestion: defineRecordType(SuggestionSchema, loadSuggestions),
   notification: defineRecordType(NotificationSchema, loadNotifications),
   block: defineRecordType(BlockSchema, loadBlocks),
+  entitlement: defineRecordType(EntitlementSchema, loadEntitlements),
 };
 
 export type RecordType = keyof typeof RECORD_TYPES;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
 import { ContextSuggestionBanner } from '../../components/ContextSuggestion/ContextSuggestionBanner';
 import { IconButton } from '../../components/IconButton/IconButton';
+import { ReportsButton } from '../../components/ReportsButton/ReportsButton';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
@@ -105,6 +106,7 @@ export function NextScreen() {
               label={t('common:actions.search')}
               onPress={() => navigation.navigate('Search')}
             />
+            <ReportsButton />
           </>
         }
       />

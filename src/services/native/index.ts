@@ -1,5 +1,6 @@
 import type { Services } from '..';
 import { createPlaceSearch } from '../createPlaceSearch';
+import { createBillingService } from './billing';
 import { createCalendarService } from './calendar';
 import { createClipboardService } from './clipboard';
 import { createContactService } from './contacts';
@@ -23,6 +24,7 @@ export function createNativeServices(): Services {
   const keychain = createKeychainService();
   const server = createConfiguredServerConnection();
   return {
+    billing: createBillingService(),
     calendar: createCalendarService(),
     clipboard: createClipboardService(),
     contacts: createContactService(),

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { SectionProps } from '../PanelSection';
 import { CalendarSection } from './CalendarSection';
+import { BillingSection } from './BillingSection';
 import { DeepLinkSection } from './DeepLinkSection';
 import { DeviceSection } from './DeviceSection';
 import { NotificationSection } from './NotificationSection';
@@ -17,6 +18,7 @@ export const PANEL_SECTIONS: ComponentType<SectionProps>[] = [
   PermissionSection,
   PositionSection,
   CalendarSection,
+  BillingSection,
   PushSection,
   NotificationSection,
   DeepLinkSection,

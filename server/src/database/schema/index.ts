@@ -3,6 +3,7 @@ export * from './contexts.js';
 export * from './goals.js';
 export * from './inbox.js';
 export * from './places.js';
+export * from './purchases.js';
 export * from './sharing.js';
 export * from './sync.js';
 export * from './tasks.js';

@@ -1,0 +1,88 @@
+import type { Locale } from '../common/enums.js';
+
+const ENGLISH_PHRASES = {
+  noGoal: 'No goal',
+  sharedWithYou: 'Shared with you',
+  critical: 'Critical',
+  high: 'High urgency',
+  openTask: 'Still open',
+  openCheckbox: 'Not ticked yet',
+  updateDue: 'Your update is due',
+  updateLate: 'Update is late',
+  overdue: (date: string) => `Overdue since ${date}`,
+  due: (date: string) => `Due ${date}`,
+  delegatedBy: (name: string) => `From ${name}`,
+  requestedBy: (name: string) => `${name} asked you`,
+  awaitsAnswer: (name: string) => `${name} is waiting for an answer`,
+  answer: (name: string, question: string) => `Answer ${name}: ${question}`,
+  suggested: (name: string) => `${name} says this is done`,
+  inProgress: (name: string) => `With ${name}`,
+  toDo: (text: string) => `To do: ${text}`,
+};
+
+export type ReportPhrases = typeof ENGLISH_PHRASES;
+
+/** Wraps a user's text in bidi isolates, so that it cannot reorder a Hebrew sentence. */
+const isolateText = (text: string) => (/[A-Za-z]/.test(text) ? `\u2068${text}\u2069` : text);
+
+// Dates are absolute, because a saved report is read on later days.
+export const REPORT_PHRASES: Record<Locale, ReportPhrases> = {
+  en: ENGLISH_PHRASES,
+  he: {
+    noGoal: 'ללא מטרה',
+    sharedWithYou: 'שותף איתך',
+    critical: 'קריטית',
+    high: 'דחיפות גבוהה',
+    openTask: 'עדיין פתוחה',
+    openCheckbox: 'עוד לא סומן',
+    updateDue: 'הגיע הזמן לעדכון ממך',
+    updateLate: 'העדכון מתעכב',
+    overdue: (date) => `באיחור מאז ${date}`,
+    due: (date) => `עד ${date}`,
+    delegatedBy: (name) => `מאת ${isolateText(name)}`,
+    requestedBy: (name) => `בקשה מאת ${isolateText(name)}`,
+    awaitsAnswer: (name) => `שאלה פתוחה מאת ${isolateText(name)}`,
+    answer: (name, question) => `לענות ל${isolateText(name)}: ${isolateText(question)}`,
+    suggested: (name) => `לדברי ${isolateText(name)} זה בוצע`,
+    inProgress: (name) => `בטיפול של ${isolateText(name)}`,
+    toDo: (text) => `לעשות: ${isolateText(text)}`,
+  },
+  es: {
+    noGoal: 'Sin meta',
+    sharedWithYou: 'Compartido contigo',
+    critical: 'Crítica',
+    high: 'Urgencia alta',
+    openTask: 'Sigue abierta',
+    openCheckbox: 'Aún sin marcar',
+    updateDue: 'Te toca dar novedades',
+    updateLate: 'Faltan novedades',
+    overdue: (date) => `Venció el ${date}`,
+    due: (date) => `Vence el ${date}`,
+    delegatedBy: (name) => `De ${name}`,
+    requestedBy: (name) => `Te lo pidió ${name}`,
+    awaitsAnswer: (name) => `${name} espera respuesta`,
+    answer: (name, question) => `Responder a ${name}: ${question}`,
+    suggested: (name) => `${name} dice que ya está`,
+    inProgress: (name) => `En manos de ${name}`,
+    toDo: (text) => `Pendiente: ${text}`,
+  },
+  ja: {
+    noGoal: '目標なし',
+    sharedWithYou: '共有されたタスク',
+    critical: '緊急',
+    high: '緊急度：高',
+    openTask: '未完了',
+    openCheckbox: '未チェック',
+    updateDue: '進捗報告の時期です',
+    updateLate: '進捗報告が遅れています',
+    overdue: (date) => `期限切れ（${date}）`,
+    due: (date) => `${date}まで`,
+    delegatedBy: (name) => `${name}さんから`,
+    requestedBy: (name) => `${name}さんからの依頼`,
+    awaitsAnswer: (name) => `${name}さんが返事を待っています`,
+    answer: (name, question) => `${name}さんに返信：${question}`,
+    suggested: (name) => `${name}さんが完了を報告しました`,
+    inProgress: (name) => `${name}さんが対応中`,
+    toDo: (text) => `やること：${text}`,
+  },
+};

@@ -1,0 +1,158 @@
+import { describe, expect, test } from 'vitest';
+import type { Locale } from '../src/common/enums.js';
+import { BuiltInSummarizer } from '../src/reports/built-in/built-in-summarizer.js';
+import { parseRequests } from '../src/reports/built-in/parse-requests.js';
+import type { TaskThread } from '../src/reports/summarizer.js';
+import { buildThread, type CommentInput } from './support/task-threads.js';
+
+const CHECKBOX = { actionable: true, visibility: 'private' } as const;
+
+function summarizeThreads(threads: TaskThread[], locale: Locale = 'en') {
+  const user = { id: 'Maya', name: 'Maya' };
+  return new BuiltInSummarizer().summarize({ user, locale, today: '2027-03-10', threads });
+}
+
+async function getActionTexts(threads: TaskThread[], locale?: Locale) {
+  const { nextActions } = await summarizeThreads(threads, locale);
+  return nextActions.map(({ text }) => text.replace(/[\u2068\u2069]/g, ''));
+}
+
+describe.each([
+  {
+    locale: 'en',
+    titles: ['Order the tiles', 'Review the budget', 'Book venue', 'Print the posters'],
+    request: 'Catering came in lower. Can you look at row 14?',
+    question: 'The hall is free. Which date works for you?',
+    checkbox: 'Confirm the deposit',
+    duplicate: 'order tiles!',
+    expectedActions: ['Order the tiles', 'Look at row 14', 'Answer Lucía: Which date works for you?', 'Book venue', 'Confirm the deposit'],
+    expectedReason: 'Overdue since Mar 9 · Not ticked yet',
+    expectedStatus: 'Noa says this is done',
+  },
+  {
+    locale: 'es',
+    titles: ['Pedir los azulejos', 'Revisar el presupuesto', 'Reservar la sala', 'Imprimir carteles'],
+    request: 'El catering salió más barato. ¿Puedes mirar la fila 14, por favor?',
+    question: 'La sala está libre. ¿Qué fecha prefieres?',
+    checkbox: 'Confirmar la señal',
+    duplicate: 'pedir azulejos',
+    expectedActions: ['Pedir los azulejos', 'Mirar la fila 14', 'Responder a Lucía: ¿Qué fecha prefieres?', 'Reservar la sala', 'Confirmar la señal'],
+    expectedReason: 'Venció el 9 mar · Aún sin marcar',
+    expectedStatus: 'Noa dice que ya está',
+  },
+  {
+    locale: 'he',
+    titles: ['להזמין את האריחים', 'לעבור על התקציב', 'להזמין אולם', 'להדפיס פוסטרים'],
+    request: 'הקייטרינג יצא זול יותר. תוכלי בבקשה לבדוק את שורה 14?',
+    question: 'האולם פנוי. איזה תאריך מתאים לך?',
+    checkbox: 'לאשר את המקדמה',
+    duplicate: 'להזמין את האריחים.',
+    expectedActions: ['להזמין את האריחים', 'לבדוק את שורה 14', 'לענות לLucía: איזה תאריך מתאים לך?', 'להזמין אולם', 'לאשר את המקדמה'],
+    expectedReason: 'באיחור מאז 9 במרץ · עוד לא סומן',
+    expectedStatus: 'לדברי \u2068Noa\u2069 זה בוצע',
+  },
+  {
+    locale: 'ja',
+    titles: ['タイルを注文する', '予算を見直す', '会場を予約する', 'ポスターを印刷する'],
+    request: 'ケータリングが安くなりました。14行目を確認してもらえますか？よろしくお願いします。',
+    question: 'ホールは空いています。どの日がいいですか。',
+    checkbox: '手付金を確認',
+    duplicate: 'タイルの注文',
+    expectedActions: ['タイルを注文する', '14行目を確認する', 'Lucíaさんに返信：どの日がいいですか。', '会場を予約する', '手付金を確認'],
+    expectedReason: '期限切れ（3月9日） · 未チェック',
+    expectedStatus: 'Noaさんが完了を報告しました',
+  },
+] as const)('a selection in $locale', ({ locale, titles: [tiles, budget, venue, posters], ...texts }) => {
+  const delegatedThread = buildThread(
+    posters,
+    { delegateId: 'Noa', status: 'suggested', urgency: 'critical', dueAt: '2027-03-01' },
+  );
+  const threads = [
+    delegatedThread,
+    buildThread(budget, { creatorId: 'Kenji', delegateId: 'Maya' }, [['Kenji', texts.request]]),
+    buildThread(venue, { dueAt: '2027-03-11' }, [
+      ['Maya', texts.checkbox, CHECKBOX],
+      ['Lucía', texts.question],
+    ]),
+    buildThread(tiles, { dueAt: '2027-03-09' }, [['Maya', texts.duplicate, CHECKBOX]]),
+  ];
+
+  test('gives the expected five actions', async () => {
+    expect((await getActionTexts(threads, locale)).toSorted()).toEqual(texts.expectedActions.toSorted());
+  });
+
+  test('ranks the overdue task first, merged with its duplicate', async () => {
+    expect((await summarizeThreads(threads, locale)).nextActions[0]).toEqual({
+      text: tiles,
+      reason: texts.expectedReason,
+      sourceIds: [tiles, threads[3]?.allComments[0]?.id],
+    });
+  });
+
+  test('lists the delegated task apart, however urgent it is', async () => {
+    const { nextActions, delegated } = await summarizeThreads(threads, locale);
+    expect(nextActions.flatMap(({ sourceIds }) => sourceIds)).not.toContain(posters);
+    expect(delegated).toMatchObject([{ taskId: posters, text: texts.expectedStatus }]);
+  });
+
+  test('gives every action a reason and a source in the selection', async () => {
+    const ids = threads.flatMap(({ task, allComments }) => [task, ...allComments].map(({ id }) => id));
+    for (const { reason, sourceIds } of (await summarizeThreads(threads, locale)).nextActions) {
+      expect(reason).not.toBe('');
+      expect(ids).toContain(sourceIds[0]);
+    }
+  });
+});
+
+test.each<[string, CommentInput[], string[]]>([
+  ['the user has replied', [['Kenji', 'Which date?'], ['Maya', 'The 27th']], []],
+  ['a teammate has answered', [['Kenji', 'Which date?'], ['Lucía', 'The 27th']], []],
+  ['its author has withdrawn it', [['Kenji', 'Can you send the plan?'], ['Kenji', 'Never mind']], []],
+  ['it is for a teammate', [['Kenji', 'Lucia, could you ask the hall?']], []],
+  ['it is the user’s own', [['Maya', 'Which date?']], []],
+  ['it is ticked', [['Kenji', 'Please call the hall', { actionable: true, checked: true }]], []],
+  ['the reply was private', [['Kenji', 'Please call the hall'], ['Maya', 'Later', { visibility: 'private' }]], ['Call the hall']],
+  ['it only mentions a teammate', [['Kenji', 'Can you send Lucía the plan?']], ['Send Lucía the plan']],
+])('a comment’s actions when %s', async (_name, comments, expectedTexts) => {
+  const thread = { ...buildThread('Book venue', {}, comments), isTaskSelected: false };
+  expect(await getActionTexts([thread])).toEqual(expectedTexts);
+});
+
+test('a reader gets only what is addressed to them', async () => {
+  const thread = buildThread('Plan', { creatorId: 'Kenji' }, [
+    ['Kenji', 'Can you book a room?'],
+    ['Kenji', 'Maya, can you send the logo?'],
+  ]);
+  expect(await getActionTexts([thread])).toEqual(['Send the logo']);
+});
+
+test('what waits for the user on a delegated task stays under Delegated', async () => {
+  const thread = buildThread('Posters', { delegateId: 'Noa', nextUpdateAt: '2027-03-09' }, [['Noa', 'Matte or glossy?']]);
+  expect(await summarizeThreads([thread])).toMatchObject({
+    nextActions: [],
+    delegated: [{ text: 'With Noa · Noa is waiting for an answer · Update is late' }],
+  });
+});
+
+test('finished work gives no action', async () => {
+  const thread = buildThread('Plan', { status: 'done', dueAt: '2027-03-01' }, [['Kenji', 'When?']]);
+  expect(await getActionTexts([thread])).toEqual([]);
+});
+
+test('texts that differ in a number or a label are not merged', async () => {
+  const titles = ['Check row 14', 'Check row 15', 'Check plan A', 'Check plan'];
+  expect(await getActionTexts(titles.map((title) => buildThread(title)))).toEqual(titles);
+});
+
+test.each([
+  'See https://example.com/plan?page=2',
+  'How are you?',
+  'Yes please!',
+  'Please note that the hall is closed.',
+  '> Can you call them?',
+  '¿Qué tal?',
+  'מה נשמע?',
+  'よろしくお願いします。',
+])('"%s" asks for nothing', (body) => {
+  expect(parseRequests(body)).toEqual([]);
+});

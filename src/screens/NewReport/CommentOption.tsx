@@ -1,0 +1,70 @@
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { Card } from '../../components/Card/Card';
+import { Checkbox } from '../../components/Checkbox/Checkbox';
+import { UserText } from '../../components/UserText/UserText';
+import type { Comment } from '../../domain/records';
+import { buildExcerpt } from '../../domain/search/buildExcerpt';
+import { useRecord } from '../../hooks/useRecord';
+import { styles } from './NewReport.styles';
+import type { SourceSelection } from './useSourceSelection';
+
+interface CommentOptionProps {
+  comment: Comment;
+  text: string;
+  caption: string;
+  selection: SourceSelection;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The comment of a selected task is included with it, and cannot be left out. */
+export function CommentOption({ comment, text, caption, selection, style }: CommentOptionProps) {
+  const isIncluded = selection.selectedIds.includes(comment.taskId);
+  const isSelected = selection.selectedIds.includes(comment.id);
+  return (
+    <Checkbox
+      shape="square"
+      size={20}
+      label={text}
+      isChecked={isIncluded || isSelected}
+      isDisabled={isIncluded && !isSelected}
+      onChange={(isChecked) => selection.setSelected([comment.id], isChecked)}
+      style={[styles.option, style]}
+    >
+      <View style={styles.fill}>
+        <UserText variant="bodySmall" numberOfLines={3}>
+          {text}
+        </UserText>
+        <UserText variant="caption" color="textMuted" numberOfLines={1}>
+          {caption}
+        </UserText>
+      </View>
+    </Checkbox>
+  );
+}
+
+interface CommentHitProps {
+  commentId: string;
+  query: string;
+  selection: SourceSelection;
+}
+
+/** A comment among search results. */
+export function CommentHit({ commentId, query, selection }: CommentHitProps) {
+  const comment = useRecord('comment', commentId);
+  const task = useRecord('task', comment?.taskId);
+  if (!comment) {
+    return null;
+  }
+  const { before, match, after } = buildExcerpt(comment.body, query);
+  const caption = [comment.authorName, task?.title].filter(Boolean).join(' · ');
+  return (
+    <Card isSelected={selection.selectedIds.includes(commentId)} style={styles.card}>
+      <CommentOption
+        comment={comment}
+        text={before + match + after}
+        caption={caption}
+        selection={selection}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { Button } from '../../components/Button/Button';
+import { Icon } from '../../components/Icon/Icon';
+import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
+import { PlantRow } from '../../components/PlantRow/PlantRow';
+import { Screen } from '../../components/Screen/Screen';
+import { Text } from '../../components/Text/Text';
+import { useAppSelector } from '../../hooks/useAppStore';
+import type { RootScreenProps } from '../../navigation/routes';
+import { selectActiveEntitlement } from '../../redux/selectors/entitlement';
+import { useStyles } from '../../theme';
+import { LegalLinks } from './LegalLinks';
+import { createStyles } from './Paywall.styles';
+import { PlanPicker } from './PlanPicker';
+import { SubscriptionStatus } from './SubscriptionStatus';
+import { usePurchase } from './usePurchase';
+
+const BENEFITS = ['actions', 'delegated', 'sources'] as const;
+const ARTWORK_HEIGHT_RATIO = 0.165;
+
+export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>) {
+  const { t } = useTranslation('paywall');
+  const styles = useStyles(createStyles);
+  const { height } = useWindowDimensions();
+  const entitlement = useAppSelector(selectActiveEntitlement);
+  const purchase = usePurchase();
+
+  function leavePaywall() {
+    if (route.params?.opensNewReport) {
+      navigation.replace('NewReport');
+    } else {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Screen edges={['top', 'bottom']}>
+      <NavigationHeader
+        onClose={navigation.goBack}
+        actions={
+          !entitlement && (
+            <Button
+              variant="text"
+              size="medium"
+              label={t('restore')}
+              isDisabled={purchase.isPending}
+              onPress={purchase.startRestore}
+            />
+          )
+        }
+      />
+      <ScrollView contentContainerStyle={styles.content}>
+        {/* A notice takes the artwork's space, so that the button stays on screen. */}
+        <View style={styles.artwork}>
+          <PlantRow
+            size={height * ARTWORK_HEIGHT_RATIO * (purchase.notice && !entitlement ? 0.6 : 1)}
+          />
+        </View>
+        <Text role="heading" variant="title">
+          {t(entitlement ? 'subscribed.title' : 'title')}
+        </Text>
+        <View style={styles.benefits}>
+          {BENEFITS.map((benefit) => (
+            <View key={benefit} style={styles.row}>
+              <Icon name="check" size={20} color="primary" />
+              <Text style={styles.fill}>{t(`benefits.${benefit}`)}</Text>
+            </View>
+          ))}
+        </View>
+        {entitlement ? (
+          <SubscriptionStatus entitlement={entitlement} onContinue={leavePaywall} />
+        ) : (
+          <PlanPicker purchase={purchase} />
+        )}
+        <LegalLinks />
+      </ScrollView>
+    </Screen>
+  );
+}
