@@ -148,6 +148,7 @@ test('a place found by address search syncs with its radius and a context', asyn
   await getButton(page, /12 Baker Street/).tap();
   await page.getByRole('textbox', { name: 'Place name' }).fill('Studio');
   await getButton(page, 'Larger radius').tap();
+  await expect(page.getByText('200 m')).toBeVisible();
   await getButton(page, 'Save').tap();
   await expect(getButton(page, 'Studio')).toBeVisible();
   await device.waitUntilSynced();

@@ -41,6 +41,10 @@ function getStoredRows() {
 
 test.each([
   ['a byte order mark', `\uFEFF${HEADER}\n${MAIN_STREET}\n`],
+  [
+    'a typographic minus and full-width digits',
+    `${HEADER}\n${MAIN_STREET.replace('-89', '−８９')}`,
+  ],
   ['CRLF', `${HEADER}\r\n${MAIN_STREET}\r\n`],
   ['blank rows', `\n${HEADER}\n\n,,,,,,,,,,\n  \n${MAIN_STREET}\n\n`],
   ['a lower-case header', `${HEADER.toLowerCase()}\n${MAIN_STREET}`],

@@ -44,8 +44,9 @@ function parseRow(fields: string[], columns: string[]): NewAddress | string {
     return `has ${fields.length} fields, but the header has ${columns.length}`;
   }
   const getField = (column: string) => fields[columns.indexOf(column)] ?? '';
+  const getDecimal = (column: string) => getField(column).normalize('NFKC').replace('−', '-');
   for (const [column, limit] of Object.entries({ LON: 180, LAT: 90 })) {
-    const value = getField(column);
+    const value = getDecimal(column);
     if (!DECIMAL_PATTERN.test(value) || Math.abs(Number(value)) > limit) {
       return `${column} "${value}" is not a number from -${limit} to ${limit} with a decimal point`;
     }
@@ -54,8 +55,8 @@ function parseRow(fields: string[], columns: string[]): NewAddress | string {
   const longColumn = TEXT_COLUMNS.find((column) => getField(column).length > MAX_FIELD_LENGTH);
   if (longColumn) return `${longColumn} is longer than ${MAX_FIELD_LENGTH} characters`;
   return buildStreetAddress({
-    lat: Number(getField('LAT')),
-    lng: Number(getField('LON')),
+    lat: Number(getDecimal('LAT')),
+    lng: Number(getDecimal('LON')),
     number: getField('NUMBER'),
     street: getField('STREET'),
     city: getField('CITY'),

@@ -19,7 +19,6 @@ export function ContextSuggestionBanner({ onApply }: { onApply: (contextId: stri
   const { suggestions, missingPermissions } = useContextSuggestions(timestamp);
   const appliedContextId = useAppSelector(currentContextId.selectValue);
   const dismissalEnds = useAppSelector(bannerDismissalEnds.selectEntries);
-  const taskCounts = useAppSelector(selectContextTaskCounts);
 
   const isOffered = (key: string) =>
     key !== appliedContextId && (dismissalEnds[key] ?? 0) <= timestamp;
@@ -27,13 +26,17 @@ export function ContextSuggestionBanner({ onApply }: { onApply: (contextId: stri
     void dispatch(bannerDismissalEnds.getEntry(key).saveValue(endTimestamp));
 
   const offers = suggestions.filter(({ context }) => isOffered(context.id));
-  const suggestion = offers.find(({ context }) => taskCounts.has(context.id)) ?? offers[0];
+  // Without an offer, a change to a task neither recounts nor renders.
+  const taskCounts = useAppSelector((state) =>
+    offers.length > 0 ? selectContextTaskCounts(state) : null,
+  );
+  const suggestion = offers.find(({ context }) => taskCounts?.has(context.id)) ?? offers[0];
   if (suggestion) {
     const { id } = suggestion.context;
     return (
       <SuggestionCard
         suggestion={suggestion}
-        taskCount={taskCounts.get(id) ?? 0}
+        taskCount={taskCounts?.get(id) ?? 0}
         onApply={() => onApply(id)}
         onDismiss={() => dismissBanner(id, getDismissalEnd(suggestion, Date.now()))}
       />

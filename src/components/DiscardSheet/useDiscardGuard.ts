@@ -7,6 +7,8 @@ export interface DiscardGuard {
   confirmDiscard(discard: () => void): void;
   /** Lets the next navigation leave without a question. Call it after saving. */
   allowLeaving(): void;
+  /** Goes back without a question. */
+  closeWithoutAsking(): void;
   /** Spread these on a `DiscardSheet`. */
   sheetProps: DiscardSheetProps;
 }
@@ -25,14 +27,20 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): DiscardGuard {
     }
   }
 
+  function allowLeaving() {
+    canLeaveRef.current = true;
+  }
+
   usePreventRemove(hasUnsavedChanges, ({ data }) =>
     confirmDiscard(() => navigation.dispatch(data.action)),
   );
 
   return {
     confirmDiscard,
-    allowLeaving() {
-      canLeaveRef.current = true;
+    allowLeaving,
+    closeWithoutAsking() {
+      allowLeaving();
+      navigation.goBack();
     },
     sheetProps: {
       isOpen: pending !== null,

@@ -39,7 +39,7 @@ export function ContextEditor({ initialContext, newPlaceId, onDeleteStart }: Con
     initialContext,
     newPlaceId,
   );
-  const { allowLeaving, sheetProps } = useDiscardGuard(hasChanges);
+  const { closeWithoutAsking, sheetProps } = useDiscardGuard(hasChanges);
   const [isSaving, setIsSaving] = useState(false);
 
   /** Leaves the editor once `write` is stored. */
@@ -49,8 +49,7 @@ export function ContextEditor({ initialContext, newPlaceId, onDeleteStart }: Con
     }
     setIsSaving(true);
     if (await write()) {
-      allowLeaving();
-      navigation.goBack();
+      closeWithoutAsking();
     } else {
       setIsSaving(false);
     }

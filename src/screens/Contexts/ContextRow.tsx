@@ -17,7 +17,12 @@ export function ContextRow({ context, onPress }: { context: Context; onPress: ()
 
   // Falsy for a context that lacks its place, keyword or contacts.
   const trigger = {
-    place: place && t('row.place', { radius: formatDistance(place.radiusM), label: place.label }),
+    place:
+      place &&
+      t(place.label === context.name ? 'row.radius' : 'row.place', {
+        radius: formatDistance(place.radiusM),
+        label: place.label,
+      }),
     calendar: context.calendarKeyword && t('row.keyword', { keyword: context.calendarKeyword }),
     person: contactIds.length > 0 && t('row.people', { count: contactIds.length }),
   };

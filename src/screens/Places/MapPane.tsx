@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +20,8 @@ interface MapPaneProps {
   visibleArea: Area;
   onPlacePress: (place: Place) => void;
   onPinDrop: (coordinates: Coordinates, address?: string) => void;
-  onSearchingChange: (isSearching: boolean) => void;
+  query: string;
+  onChangeQuery: (query: string) => void;
 }
 
 /** The map with the three ways to drop a pin: an address, the position and a long press. */
@@ -31,23 +31,18 @@ export function MapPane({
   visibleArea,
   onPlacePress,
   onPinDrop,
-  onSearchingChange,
+  query,
+  onChangeQuery,
 }: MapPaneProps) {
   const { t } = useTranslation('places');
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { map, haptics } = useServices();
-  const [query, setQuery] = useState('');
-
-  function changeQuery(text: string) {
-    setQuery(text);
-    onSearchingChange(text !== '');
-  }
 
   function dropPin(coordinates: Coordinates, address?: string) {
     haptics.playEffect('impact');
     Keyboard.dismiss();
-    changeQuery('');
+    onChangeQuery('');
     onPinDrop(coordinates, address);
   }
 
@@ -58,10 +53,7 @@ export function MapPane({
           pins={places.filter(({ id }) => id !== draft?.initialPlace?.id)}
           selectedArea={draft?.fields ?? null}
           visibleArea={visibleArea}
-          onPinPress={(id) => {
-            changeQuery('');
-            places.filter((place) => place.id === id).forEach(onPlacePress);
-          }}
+          onPinPress={(id) => places.filter((place) => place.id === id).forEach(onPlacePress)}
           onLongPress={dropPin}
         />
       ) : (
@@ -75,7 +67,7 @@ export function MapPane({
       <View style={styles.overlay}>
         <AddressSearch
           query={query}
-          onChangeQuery={changeQuery}
+          onChangeQuery={onChangeQuery}
           onSelect={(address) => dropPin(address, formatAddress(address))}
           accessory={<LocateButton onPosition={dropPin} />}
         />

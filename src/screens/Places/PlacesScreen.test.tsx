@@ -90,6 +90,16 @@ test('searches saved places on the device, ignoring accents', async () => {
   expect(services.placeSearch.searchedTexts).toEqual([]);
 });
 
+test('a place opened from the list shows its form after an unfinished address search', async () => {
+  await openPlaces({ place: [createTestPlace({ label: 'Gym' })] });
+  typeInto('Search for an address', 'bak');
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'List' })));
+
+  await pressButton(/^Gym/);
+
+  expect(screen.getByDisplayValue('Gym')).toBeOnTheScreen();
+});
+
 test('Undo restores a deleted place to its context', async () => {
   const place = createTestPlace();
   const context = createTestContext({ type: 'place', placeId: place.id });

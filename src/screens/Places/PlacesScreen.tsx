@@ -31,13 +31,18 @@ export function PlacesScreen({ navigation, route }: RootScreenProps<'Places'>) {
   const [view, setView] = useState<(typeof VIEWS)[number]>(
     hasMap || isForContextEditor ? 'map' : 'list',
   );
-  const [isSearching, setIsSearching] = useState(false);
+  const [addressQuery, setAddressQuery] = useState('');
   const editor = usePlaceDraft(places);
   const { draft } = editor;
   const { saveDraft, removePlace } = usePlaceWrites(isForContextEditor);
   const { confirmDiscard, allowLeaving, sheetProps } = useDiscardGuard(editor.hasChanges);
   const cancelDraft = () => confirmDiscard(editor.closeDraft);
   useBackButton(draft ? cancelDraft : undefined);
+
+  function openPlace(place: Place) {
+    setAddressQuery('');
+    editor.openPlace(place);
+  }
 
   async function submitDraft(submittedDraft: PlaceDraft) {
     const placeId = await saveDraft(submittedDraft);
@@ -85,18 +90,20 @@ export function PlacesScreen({ navigation, route }: RootScreenProps<'Places'>) {
         </>
       )}
       {view === 'list' && !draft ? (
-        <PlaceList places={places} onOpen={editor.openPlace} onAdd={() => setView('map')} />
+        <PlaceList places={places} onOpen={openPlace} onAdd={() => setView('map')} />
       ) : (
         <MapPane
           places={places}
           draft={draft}
           visibleArea={editor.visibleArea}
-          onPlacePress={(place) => confirmDiscard(() => editor.openPlace(place))}
+          onPlacePress={(place) => confirmDiscard(() => openPlace(place))}
           onPinDrop={editor.dropPin}
-          onSearchingChange={setIsSearching}
+          query={addressQuery}
+          onChangeQuery={setAddressQuery}
         />
       )}
-      {draft && !isSearching && (
+      {/* The form makes room for the search's results. */}
+      {draft && addressQuery === '' && (
         <PlaceForm
           key={initialPlace?.id}
           fields={draft.fields}

@@ -3,6 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { Button } from '../../components/Button/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet/ConfirmSheet';
+import { useDiscardGuard } from '../../components/DiscardSheet/useDiscardGuard';
 import { SearchField } from '../../components/SearchField/SearchField';
 import { SyncBanner } from '../../components/Sync/SyncBanner';
 import { showToast } from '../../components/Toast/showToast';
@@ -17,7 +18,6 @@ import { MemberChoices } from './MemberChoices';
 import { PeopleSuggestions } from './PeopleSuggestions';
 import { createStyles } from './ShareReview.styles';
 import { SummaryText } from './SummaryText';
-import { useDiscardGuard } from './useDiscardGuard';
 import { usePeopleInput } from './usePeopleInput';
 import { useShareChoices } from './useShareChoices';
 
