@@ -13,12 +13,15 @@ interface WebTextInput {
 /** The key code of a key press that an input method handles. */
 const IME_KEY_CODE = 229;
 
-/** Implements `submitBehavior="submit"`, which react-native-web ignores. */
+/** Implements `submitBehavior`, which react-native-web ignores. */
 export function emulateSubmitBehavior(): void {
   const component = TextInput as unknown as WebTextInput;
   const { render } = component;
   component.render = (props, ref) =>
-    render(props.submitBehavior === 'submit' ? withSubmitOnReturn(props) : props, ref);
+    render(
+      (props.submitBehavior ?? 'newline') === 'newline' ? props : withSubmitOnReturn(props),
+      ref,
+    );
 }
 
 function withSubmitOnReturn(props: WebTextInputProps): WebTextInputProps {
@@ -31,6 +34,7 @@ function withSubmitOnReturn(props: WebTextInputProps): WebTextInputProps {
       if (event.key === 'Enter' && !isComposing) {
         event.preventDefault();
         props.onSubmitEditing?.({ nativeEvent: { text: event.currentTarget.value } });
+        if (props.submitBehavior === 'blurAndSubmit') event.currentTarget.blur();
       }
     },
   };

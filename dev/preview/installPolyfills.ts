@@ -1,4 +1,5 @@
-import { AccessibilityInfo, BackHandler, TextInput } from 'react-native';
+import { AccessibilityInfo, TextInput } from 'react-native';
+import { emulateBackButton } from './emulateBackButton';
 import { emulateFontScale } from './emulateFontScale';
 import { emulateScrollLock } from './emulateScrollLock';
 import { emulateInitialCursor, emulateSubmitBehavior } from './emulateTextInput';
@@ -7,8 +8,7 @@ import { emulateInitialCursor, emulateSubmitBehavior } from './emulateTextInput'
 export function installPolyfills(): void {
   // @gorhom/bottom-sheet calls it whenever a text input loses focus.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
-  // A browser has no hardware back button, and react-native-web logs an error for each listener.
-  BackHandler.addEventListener = () => ({ remove: () => undefined });
+  emulateBackButton();
   emulateSubmitBehavior();
   emulateInitialCursor();
   emulateScrollLock();

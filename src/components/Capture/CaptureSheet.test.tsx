@@ -79,6 +79,32 @@ test('F4: Return saves the word that is still underlined and leaves none behind'
   expect(getTitleField()).toHaveDisplayValue('');
 });
 
+describe('after Return', () => {
+  beforeEach(() => void jest.spyOn(Date, 'now').mockReturnValue(0));
+  afterEach(() => jest.mocked(Date.now).mockRestore());
+
+  test('F4: keys that reach the field before it is cleared start the next item', async () => {
+    const { store } = await renderCaptureSheet();
+    await captureText('Buy stamps');
+
+    await typeText('Buy stampsG');
+    await typeText('Buy stampsGo');
+    await pressReturn(getTitleField(), 'Buy stampsGo');
+
+    expect(getInboxTexts(store)).toEqual(['Buy stamps', 'Go']);
+  });
+
+  test('a later paste that begins with the saved text stays whole', async () => {
+    await renderCaptureSheet();
+    await captureText('Chapter 1');
+
+    jest.mocked(Date.now).mockReturnValue(500);
+    await typeText('Chapter 12');
+
+    expect(getTitleField()).toHaveDisplayValue('Chapter 12');
+  });
+});
+
 test('F5: a two-line draft survives a language switch and a restart', async () => {
   const { store, services, unmount } = await renderCaptureSheet();
   await typeText('Book venue');

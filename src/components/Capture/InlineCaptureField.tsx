@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStyles } from '../../theme';
 import { Icon } from '../Icon/Icon';
+import { Text } from '../Text/Text';
 import { createStyles } from './Capture.styles';
 import { CapturePanel } from './CapturePanel';
 import { TitleInput } from './TitleInput';
@@ -46,6 +47,21 @@ export function InlineCaptureField({ editor, label, onFocus, style }: InlineCapt
         </View>
       </View>
       {isExpanded && <CapturePanel editor={editor} />}
+    </View>
+  );
+}
+
+/** Looks like an empty `InlineCaptureField`, and takes no input. */
+export function CaptureFieldPlaceholder({ label }: { label: string }) {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={[styles.field, styles.titleRow]}>
+      <View style={styles.fieldIcon}>
+        <Icon name="plus" size={20} color="textMuted" />
+      </View>
+      <Text variant="bodyLarge" color="textMuted" style={[styles.fill, styles.inlineTitle]}>
+        {label}
+      </Text>
     </View>
   );
 }

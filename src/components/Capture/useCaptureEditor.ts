@@ -22,6 +22,7 @@ import { useLanguage } from '../../i18n';
 import { getCaptureDraft } from '../../redux/captureDrafts';
 import { selectCaptureNames } from '../../redux/selectors/capture';
 import type { TextInputRef } from '../TextInput/TextInput';
+import { useStaleTextFilter } from './useStaleTextFilter';
 import { useSubmitCapture } from './useSubmitCapture';
 
 export type CaptureEditor = ReturnType<typeof useCaptureEditor>;
@@ -43,6 +44,7 @@ export function useCaptureEditor(
   const names = useAppSelector((state) => selectCaptureNames(state, goalId));
   const [draft, setDraft] = useLocalValue(getCaptureDraft(goalId));
   const { submitItem, submitList } = useSubmitCapture(goalId, onAdded);
+  const { recordSubmission, removeStaleText } = useStaleTextFilter();
   const titleRef = useRef<TextInputRef>(null);
   const [cursorIndex, setCursorIndex] = useState(draft.text.length);
   // The selection is controlled only from a programmatic edit until the field's next event.
@@ -91,7 +93,8 @@ export function useCaptureEditor(
     selection,
     isDetailsOpen,
     hasDetails: isDetailsOpen || draft.details !== '',
-    changeTitle(text: string) {
+    changeTitle(fieldText: string) {
+      const text = removeStaleText(fieldText);
       const { start, insertedText } = findTextEdit(draft.text, text);
       setDraft(editTitle(draft, text));
       setCursorIndex(start + insertedText.length);
@@ -118,8 +121,10 @@ export function useCaptureEditor(
       setDraft(mergeList(draft));
       titleRef.current?.focus();
     },
-    submitItem(title?: string) {
-      if (submitItem(title)) {
+    /** `fieldText` is the text of a submit event. */
+    submitItem(fieldText?: string) {
+      if (submitItem(fieldText && removeStaleText(fieldText))) {
+        recordSubmission(fieldText ?? draft.text);
         startNextItem();
       }
     },

@@ -18,7 +18,7 @@ import { GoalSearchSheet } from './GoalSearchSheet';
 import { NewGoalSheet } from './NewGoalSheet';
 
 export interface GoalPickerProps {
-  /** The line above the grid. Default: "Add to a goal". */
+  /** The line above the grid. Default, and while there is no goal: "Add to a goal". */
   label?: string;
   /** Highlighted, and announced as a suggestion. */
   proposedGoalId?: string | null;
@@ -78,7 +78,7 @@ export function GoalPicker({
             />
           ) : (
             <Text role="heading" variant="label" color="textMuted">
-              {label ?? t('picker.label')}
+              {label !== undefined && goals.length > 0 ? label : t('picker.label')}
             </Text>
           )}
         </View>
@@ -124,7 +124,7 @@ export function GoalPicker({
             </View>
           );
         })}
-        <View style={styles.cell}>
+        <View style={[styles.cell, goals.length === 0 && styles.onlyCell]}>
           <Touchable onPress={() => setOpenSheet('new')} style={[styles.tile, styles.newTile]}>
             <Icon name="plus" size={24} color="primary" />
             <Text

@@ -2,6 +2,7 @@ import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getItemCapture } from '../../domain/inbox/inboxItem';
+import { summarizeCapture } from '../../domain/inbox/summarizeCapture';
 import type { InboxItem } from '../../domain/records';
 import { useFormatters } from '../../i18n';
 import { Text } from '../Text/Text';
@@ -14,17 +15,18 @@ const AGE_REFRESH_INTERVAL_MS = 60_000;
 /** An inbox item's title, age, details and recognised parts. It fills the row that holds it. */
 export function InboxItemSummary({ item }: { item: InboxItem }) {
   const capture = getItemCapture(item);
+  const { title, details } = summarizeCapture(capture);
   return (
     <View style={styles.summary}>
       <View style={styles.titleRow}>
         <UserText variant="row" numberOfLines={3} style={styles.title}>
-          {capture.title}
+          {title}
         </UserText>
         <ItemAge capturedAt={item.capturedAt} />
       </View>
-      {capture.details !== '' && (
+      {details !== '' && (
         <UserText variant="bodySmall" color="textMuted" numberOfLines={2}>
-          {capture.details}
+          {details}
         </UserText>
       )}
       <CaptureTags capture={capture} />

@@ -24,6 +24,9 @@ export interface PlantProps {
 
 const VIEW_BOX_WIDTH = 120;
 const VIEW_BOX_HEIGHT = 140;
+const MAX_THUMBNAIL_SIZE = 64;
+/** The empty height above each stage's drawings, which a thumbnail crops to stay legible. */
+const THUMBNAIL_CROPS: Record<PlantStage, number> = { 0: 58, 1: 44, 2: 28, 3: 12, 4: 0 };
 
 /** A potted plant, hidden from screen readers. */
 export const Plant = memo(function Plant({
@@ -47,16 +50,22 @@ export const Plant = memo(function Plant({
           <Layer paths={pot} />
         </>
       ) : (
-        <Layer paths={[...ground, ...foliage, ...pot]} />
+        <Layer
+          paths={[...ground, ...foliage, ...pot]}
+          cropHeight={size <= MAX_THUMBNAIL_SIZE ? THUMBNAIL_CROPS[stage] : 0}
+        />
       )}
     </View>
   );
 });
 
-function Layer({ paths }: { paths: PathProps[] }) {
+function Layer({ paths, cropHeight = 0 }: { paths: PathProps[]; cropHeight?: number }) {
+  const height = VIEW_BOX_HEIGHT - cropHeight;
+  const width = (height * VIEW_BOX_WIDTH) / VIEW_BOX_HEIGHT;
+  const viewBox = `${(VIEW_BOX_WIDTH - width) / 2} ${cropHeight} ${width} ${height}`;
   return (
     <View style={styles.layer}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${VIEW_BOX_WIDTH} ${VIEW_BOX_HEIGHT}`}>
+      <Svg width="100%" height="100%" viewBox={viewBox}>
         {paths.map((path, index) => (
           <Path key={index} {...path} />
         ))}

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, View } from 'react-native';
 import { renderComponent } from '../../../test/renderComponent';
-import { showToast } from './showToast';
+import { reportScreenChange, showToast } from './showToast';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -30,4 +30,16 @@ test('a replacing toast has its own timeout', () => {
   expect(screen.getByText('Second')).toBeOnTheScreen();
   act(() => jest.advanceTimersByTime(500));
   expect(screen.queryByText('Second')).toBeNull();
+});
+
+test.each([
+  ['keeps the toast of the action that caused it', 0, undefined, 1],
+  ['hides an earlier toast', 1000, undefined, 0],
+  ['hides a toast that was placed for the previous screen', 0, { bottom: 300 }, 0],
+])('a screen change %s', (_name, elapsedMs, position, toastCount) => {
+  renderComponent(<View />);
+  act(() => showToast({ message: 'Deleted', position }));
+  act(() => jest.advanceTimersByTime(elapsedMs));
+  act(reportScreenChange);
+  expect(screen.queryAllByText('Deleted')).toHaveLength(toastCount);
 });

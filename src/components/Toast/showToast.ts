@@ -11,13 +11,21 @@ export interface Toast {
   durationMs?: number;
 }
 
-type ToastListener = (toast: Toast) => void;
+interface ToastListener {
+  onShow(toast: Toast): void;
+  onScreenChange(): void;
+}
 
 const listeners = new Set<ToastListener>();
 
 /** Shows `toast` in place of the current one. Callable outside React. */
 export function showToast(toast: Toast): void {
-  listeners.forEach((listener) => listener(toast));
+  listeners.forEach((listener) => listener.onShow(toast));
+}
+
+/** Hides the toast of the previous screen, unless it reports the action that left that screen. */
+export function reportScreenChange(): void {
+  listeners.forEach((listener) => listener.onScreenChange());
 }
 
 export function subscribeToToasts(listener: ToastListener): () => void {

@@ -36,25 +36,36 @@ export function readItemFields(item: CapturedText): ItemFields {
   };
 }
 
-/** The inverse of `readItemFields`: returns the text and tokens of `item` after an edit. */
+export interface WriteOptions extends CaptureNames {
+  /** The text for a due date and an urgency that were chosen in the form instead of typed. */
+  formatDate: (date: CalendarDate) => string;
+  formatUrgency: (urgency: Urgency) => string;
+}
+
+/**
+ * The inverse of `readItemFields`: returns the text and tokens of `item` after an edit. A token
+ * whose value is unchanged keeps its typed text, and follows the title.
+ */
 export function writeItemFields(
   item: CapturedText,
   fields: ItemFields,
-  { goals, contexts }: CaptureNames,
+  { goals, contexts, formatDate, formatUrgency }: WriteOptions,
 ): CapturedText {
-  const { goalId, links } = getItemCapture(item);
+  const { goalId, links, tokens: storedTokens } = getItemCapture(item);
+  const { dueAt, urgency } = fields;
   const tokens: CaptureToken[] = [];
   let titleLine = fields.title.split(LINE_BREAK).join(' ').trim();
 
-  function appendToken(kind: CaptureTokenKind, value: string, tokenText: string) {
+  function appendToken(kind: CaptureTokenKind, value: string, defaultText: string) {
+    const stored = storedTokens.find((token) => token.kind === kind && token.value === value);
     const start = titleLine.length + 1;
-    titleLine += ` ${tokenText}`;
+    titleLine += ` ${stored ? item.text.slice(stored.start, stored.end) : defaultText}`;
     tokens.push({ kind, value, start, end: titleLine.length });
   }
 
   const goal = goals.find(({ id }) => id === goalId);
-  if (fields.dueAt !== null) appendToken('date', fields.dueAt, fields.dueAt);
-  if (fields.urgency !== 'normal') appendToken('urgency', fields.urgency, `!${fields.urgency}`);
+  if (dueAt !== null) appendToken('date', dueAt, formatDate(dueAt));
+  if (urgency !== 'normal') appendToken('urgency', urgency, `!${formatUrgency(urgency)}`);
   if (goal) appendToken('goal', goal.id, `#${goal.title}`);
   for (const { id, name } of contexts) {
     if (fields.contextIds.includes(id)) appendToken('context', id, `@${name}`);

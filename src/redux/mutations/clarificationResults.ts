@@ -4,8 +4,8 @@ import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { getReturnDate } from '../../domain/inbox/inboxItem';
 import { TEXT_LIMITS } from '../../domain/limits';
 import type { Clarification, InboxItem, NewClarification, Task } from '../../domain/records';
-import { getCurrentLanguage, i18n } from '../../i18n/i18n';
-import { getDateTimeFormat } from '../../i18n/intlFormats';
+import { formatAbsoluteDate } from '../../i18n/formatAbsoluteDate';
+import { i18n } from '../../i18n/i18n';
 import { buildCreatePatch, buildUpdatePatch, type Patch } from '../../sync/patches';
 import { selectRecord } from '../selectors/records';
 import type { RootState } from '../store';
@@ -35,9 +35,8 @@ function buildPrivateComment(state: RootState, item: InboxItem, taskId: string, 
 
 /** Returns the attributes that a goal has no field for, as lines of its note. */
 function describeAttributes(state: RootState, { dueAt, urgency, contextIds }: ItemFields) {
-  const dateFormat = getDateTimeFormat(getCurrentLanguage(), 'shortWithYear');
   return joinLines([
-    dueAt ? i18n.t('dates.dueLabel', { date: dateFormat.format(new Date(dueAt)) }) : '',
+    dueAt ? i18n.t('dates.dueLabel', { date: formatAbsoluteDate(dueAt) }) : '',
     urgency === 'normal' ? '' : i18n.t('urgency.label', { urgency: i18n.t(`urgency.${urgency}`) }),
     contextIds.map((id) => `@${selectRecord(state, 'context', id)?.name}`).join(' '),
   ]);

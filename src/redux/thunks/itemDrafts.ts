@@ -1,9 +1,16 @@
 import * as v from 'valibot';
 import { isBlank } from '../../domain/capture/textRanges';
-import { readItemFields, writeItemFields, type ItemFields } from '../../domain/clarify/itemFields';
+import {
+  readItemFields,
+  writeItemFields,
+  type ItemFields,
+  type WriteOptions,
+} from '../../domain/clarify/itemFields';
 import { TEXT_LIMITS } from '../../domain/limits';
 import type { InboxItem } from '../../domain/records';
 import { countCodePoints } from '../../domain/text/countCodePoints';
+import { formatAbsoluteDate } from '../../i18n/formatAbsoluteDate';
+import { i18n } from '../../i18n/i18n';
 import { buildEnqueueChange } from '../../sync/outboxChanges';
 import { defineLocalCollection } from '../localValue';
 import { buildUpdateInboxItemMutation } from '../mutations/inboxItems';
@@ -42,11 +49,16 @@ export function selectDraftedText(
   if (!draft) {
     return item;
   }
-  const names = { goals: selectActiveGoals(state), contexts: selectContexts(state) };
+  const options: WriteOptions = {
+    goals: selectActiveGoals(state),
+    contexts: selectContexts(state),
+    formatDate: formatAbsoluteDate,
+    formatUrgency: (urgency) => i18n.t(`urgency.${urgency}`),
+  };
   const storedFields = readItemFields(item);
   const title = isBlank(draft.title) ? storedFields.title : draft.title;
-  const drafted = writeItemFields(item, { ...draft, title }, names);
-  return drafted.text === writeItemFields(item, storedFields, names).text ? item : drafted;
+  const drafted = writeItemFields(item, { ...draft, title }, options);
+  return drafted.text === writeItemFields(item, storedFields, options).text ? item : drafted;
 }
 
 /**

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet/ConfirmSheet';
+import { FormSheet } from '../../components/FormSheet/FormSheet';
 import { CaptureTags } from '../../components/InboxItemSummary/CaptureTags';
-import { Sheet } from '../../components/Sheet/Sheet';
 import { TextField } from '../../components/TextField/TextField';
 import { reparseCapture } from '../../domain/capture/reparseCapture';
 import { isBlank } from '../../domain/capture/textRanges';
@@ -26,29 +25,13 @@ interface EditItemSheetProps {
 
 /** Edits the item's text as it was typed, and recognises new parts in it. */
 export function EditItemSheet({ item, onClose }: EditItemSheetProps) {
-  const { t } = useTranslation(['inbox', 'common']);
-  const [isDirty, setIsDirty] = useState(false);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const { t } = useTranslation('inbox');
   return (
-    <>
-      <Sheet
-        isOpen
-        title={t('edit.title')}
-        canSwipeToClose={!isDirty}
-        onClose={isDirty ? () => setIsConfirming(true) : onClose}
-      >
-        <EditItemForm item={item} onDirtyChange={setIsDirty} onClose={onClose} />
-      </Sheet>
-      <ConfirmSheet
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={t('edit.discardTitle')}
-        confirmLabel={t('common:actions.discard')}
-        cancelLabel={t('edit.keepEditing')}
-        isDestructive
-        onConfirm={onClose}
-      />
-    </>
+    <FormSheet isOpen title={t('edit.title')} onClose={onClose}>
+      {(onDirtyChange) => (
+        <EditItemForm item={item} onDirtyChange={onDirtyChange} onClose={onClose} />
+      )}
+    </FormSheet>
   );
 }
 

@@ -81,7 +81,8 @@ export function InboxScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Inb
     navigation.setOptions({ tabBarStyle: { display: isSelecting ? 'none' : 'flex' } });
   }, [isSelecting, navigation]);
 
-  const { clearSelection } = actions;
+  const { clearSelection, closeRow } = actions;
+  useEffect(() => navigation.addListener('blur', closeRow), [closeRow, navigation]);
   const closeSearch = useCallback(() => setQuery(null), []);
   const leaveMode = isSelecting ? clearSelection : query !== null ? closeSearch : undefined;
   useBackButton(isFocused ? leaveMode : undefined);
@@ -114,7 +115,7 @@ export function InboxScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Inb
       <SyncBanner />
       {query === null ? (
         <View style={styles.field}>
-          <QuickAddField />
+          <QuickAddField onAdded={() => listRef.current?.scrollToOffset({ offset: 0 })} />
         </View>
       ) : (
         <View style={[styles.field, styles.searchBar]}>
@@ -141,7 +142,7 @@ export function InboxScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Inb
         maintainVisibleContentPosition={CONTENT_POSITION}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        onScrollBeginDrag={actions.closeRow}
+        onScrollBeginDrag={closeRow}
         contentContainerStyle={{ paddingBottom }}
         renderItem={({ item: entry }) =>
           entry.kind === 'header' ? (

@@ -6,6 +6,7 @@ import { GoalPickerSheet } from '../../components/GoalPicker/GoalPickerSheet';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { SnoozeSheet } from '../../components/SnoozeSheet/SnoozeSheet';
 import { getItemCapture } from '../../domain/inbox/inboxItem';
+import { summarizeCapture } from '../../domain/inbox/summarizeCapture';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectProposedGoalId } from '../../redux/selectors/inbox';
 import { selectRecord } from '../../redux/selectors/records';
@@ -35,7 +36,11 @@ export function InboxSheets({ openSheet: { name, itemIds }, actions }: InboxShee
       <GoalPickerSheet
         isOpen={name === 'goal'}
         onClose={closeSheet}
-        title={item ? getItemCapture(item).title : t('selection.count', { count: items.length })}
+        title={
+          item
+            ? summarizeCapture(getItemCapture(item)).title
+            : t('selection.count', { count: items.length })
+        }
         headerAccessory={
           item && (
             <IconButton
