@@ -7,7 +7,7 @@ import {
   setPosition,
   setUpcomingEvent,
 } from './contextFixtures';
-import { createAccount, expect, longPress, test, type Account } from './harness';
+import { createAccount, drag, expect, longPress, test, type Account } from './harness';
 
 const OFFICE = { label: 'Office', lat: 51.5226, lng: -0.0853, radiusM: 100 };
 /** 63 m from the office. */
@@ -147,8 +147,9 @@ test('a place found by address search syncs with its radius and a context', asyn
   await page.getByRole('searchbox', { name: 'Search for an address' }).fill('12 bakr street');
   await getButton(page, /12 Baker Street/).tap();
   await page.getByRole('textbox', { name: 'Place name' }).fill('Studio');
-  await getButton(page, 'Larger radius').tap();
-  await expect(page.getByText('200 m')).toBeVisible();
+  await drag(page.getByRole('slider').last(), { x: 150, y: 0 });
+  await expect(page.getByText('2 km')).toBeVisible();
+  await getButton(page, 'Smaller radius').tap();
   await getButton(page, 'Save').tap();
   await expect(getButton(page, 'Studio')).toBeVisible();
   await device.waitUntilSynced();
@@ -157,7 +158,7 @@ test('a place found by address search syncs with its radius and a context', asyn
   const getRecord = (type: string) => changes.find((change) => change.type === type)?.record;
   expect(getRecord('place')).toMatchObject({
     label: 'Studio',
-    radiusM: 200,
+    radiusM: 1950,
     address: '12 Baker Street, London',
   });
   expect(getRecord('context')).toMatchObject({ name: 'Studio', placeId: getRecord('place')?.id });

@@ -83,6 +83,7 @@ export function AddressSearch({ query, onChangeQuery, onSelect, accessory }: Add
       <View style={styles.searchRow}>
         <SearchField
           label={t('search.label')}
+          placeholder={t('search.placeholder')}
           value={query}
           onChangeText={onChangeQuery}
           style={styles.searchField}
