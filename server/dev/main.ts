@@ -18,6 +18,9 @@ const mailWebPort = Number(process.env.MAIL_WEB_PORT ?? 1080);
 const config = parseConfig({
   ...RELAXED_LIMITS,
   LOG_LEVEL: 'warn',
+  FEEDBACK_EMAIL: 'feedback@example.com',
+  // The origin of the preview's passkeys.
+  CORS_ORIGINS: `http://localhost:${process.env.PREVIEW_PORT ?? 5173}`,
   ...process.env,
   DATABASE_URL: DEVELOPMENT_DATABASE_URL,
   SMTP_URL: `smtp://127.0.0.1:${smtpPort}?ignoreTLS=true`,

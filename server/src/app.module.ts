@@ -6,6 +6,7 @@ import {
 } from '@nestjs/common';
 import { APP_FILTER, APP_INTERCEPTOR, APP_PIPE } from '@nestjs/core';
 import { ScheduleModule } from '@nestjs/schedule';
+import { AccountModule } from './account/account.module.js';
 import { AddressesModule } from './addresses/addresses.module.js';
 import { AuthModule } from './auth/auth.module.js';
 import { ClarificationsModule } from './clarifications/clarifications.module.js';
@@ -17,6 +18,7 @@ import type { Config } from './config/config.js';
 import { ContextsModule } from './contexts/contexts.module.js';
 import { DatabaseModule } from './database/database.module.js';
 import { EventsModule } from './events/events.module.js';
+import { FeedbackModule } from './feedback/feedback.module.js';
 import { FollowUpsModule } from './follow-ups/follow-ups.module.js';
 import { GoalsModule } from './goals/goals.module.js';
 import { HealthModule } from './health/health.module.js';
@@ -24,6 +26,7 @@ import { InboxItemsModule } from './inbox-items/inbox-items.module.js';
 import { MailModule } from './mail/mail.module.js';
 import { MembersModule } from './members/members.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
+import { PasskeysModule } from './passkeys/passkeys.module.js';
 import { PlacesModule } from './places/places.module.js';
 import { ProvidersModule } from './providers.module.js';
 import { ReportsModule } from './reports/reports.module.js';
@@ -42,6 +45,9 @@ import { UsersModule } from './users/users.module.js';
     HealthModule,
     AuthModule,
     UsersModule,
+    PasskeysModule,
+    AccountModule,
+    FeedbackModule,
     InboxItemsModule,
     GoalsModule,
     ClarificationsModule,

@@ -8,6 +8,7 @@ import { DatabaseService } from '../database/database.service.js';
 import {
   clarifications,
   inboxItems,
+  passkeyChallenges,
   quotas,
   sessions,
   signInCodes,
@@ -63,7 +64,7 @@ export class CleanupService {
   async deleteExpiredData(): Promise<void> {
     const { db } = this.database;
     const now = this.clock.getNow();
-    for (const table of [signInCodes, sessions, quotas]) {
+    for (const table of [signInCodes, passkeyChallenges, sessions, quotas]) {
       await db.delete(table).where(lte(table.expiresAt, now));
     }
 

@@ -21,12 +21,30 @@ const BaseUrlSetting = v.pipe(
   v.transform((url) => url.replace(/\/+$/, '')),
 );
 
+const FingerprintSetting = v.pipe(
+  v.string(),
+  v.toUpperCase(),
+  v.regex(/^([\dA-F]{2}:){31}[\dA-F]{2}$/, 'must be a colon-separated SHA-256 fingerprint'),
+);
+
 const ConfigSchema = v.object(
   {
     DATABASE_URL: v.pipe(v.string(), v.regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL')),
     DATABASE_POOL_SIZE: createIntegerSetting(10),
     SMTP_URL: v.pipe(v.string(), v.regex(/^smtps?:\/\//, 'must be an smtp:// or smtps:// URL')),
     MAIL_FROM: v.optional(v.pipe(v.string(), v.includes('@')), 'Tendril <tendril@localhost>'),
+    FEEDBACK_EMAIL: v.optional(v.pipe(v.string(), v.rfcEmail('must be an e-mail address'))),
+    PASSKEY_DOMAIN: v.optional(
+      v.pipe(
+        v.string(),
+        v.regex(/^[a-z\d.-]+$/, 'must be a lower-case domain without a scheme or port'),
+      ),
+      'localhost',
+    ),
+    APPLE_TEAM_ID: v.optional(
+      v.pipe(v.string(), v.regex(/^[A-Z\d]{10}$/, 'must be 10 capitals or digits')),
+    ),
+    ANDROID_CERTIFICATE_FINGERPRINTS: v.pipe(ListSetting, v.array(FingerprintSetting)),
     HOST: v.optional(v.pipe(v.string(), v.nonEmpty()), '127.0.0.1'),
     PORT: createIntegerSetting(3000, 0, 65_535),
     LOG_LEVEL: v.optional(v.picklist(['fatal', 'error', 'warn', 'log']), 'log'),

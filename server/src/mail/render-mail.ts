@@ -13,7 +13,7 @@ function renderHtml({ locale, introduction, highlight, closing }: Mail): string 
 <p style="margin:0;color:#047857;font-size:22px;font-weight:800">Tendril</p>
 <p>${escapeHtml(introduction)}</p>
 <p dir="auto" style="padding:20px;border-radius:16px;background:#d1fae5;color:#064e3b;font-size:26px;font-weight:700;text-align:center;overflow-wrap:anywhere">${escapeHtml(highlight)}</p>
-<p style="margin:0;color:#4b5563;font-size:14px">${escapeHtml(closing)}</p>
+<p style="margin:0;color:#4b5563;font-size:14px;white-space:pre-wrap">${escapeHtml(closing)}</p>
 </div>
 </body>
 </html>`;
@@ -22,6 +22,7 @@ function renderHtml({ locale, introduction, highlight, closing }: Mail): string 
 export function renderMail(mail: Mail) {
   return {
     to: { name: '', address: mail.to },
+    replyTo: mail.replyTo && { name: '', address: mail.replyTo },
     subject: mail.subject.replace(/[\s\p{Cc}]+/gu, ' '),
     text: `${mail.introduction}\n\n${mail.highlight}\n\n${mail.closing}\n`,
     html: renderHtml(mail),

@@ -1,0 +1,188 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { sql } from 'drizzle-orm';
+import { describe, expect, test } from 'vitest';
+import type { AccountExport } from '../src/account/account.schemas.js';
+import { requireSuccess } from './support/api-client.js';
+import {
+  createComment,
+  createContext,
+  createFollowUp,
+  createGoal,
+  createInboxItem,
+  createSharedTask,
+  createSuggestion,
+  createTask,
+  setMembers,
+  updateTask,
+} from './support/fixtures.js';
+import { useTestServer } from './support/test-server.js';
+import type { TestUser } from './support/test-user.js';
+
+const server = useTestServer();
+
+const getExport = (user: TestUser) => requireSuccess(user.get<AccountExport>('/me/export'));
+
+/** Searches the text of every row of every table in the live schema. */
+async function findTablesContaining(texts: string[]): Promise<string[]> {
+  const { rows: tables } = await server.db.execute<{ name: string }>(
+    sql`select tablename as name from pg_tables where schemaname = 'public' order by name`,
+  );
+  const tableNames = [];
+  for (const { name } of tables) {
+    const { rows } = await server.db.execute(sql`select * from ${sql.identifier(name)}`);
+    if (texts.some((text) => JSON.stringify(rows).includes(text))) tableNames.push(name);
+  }
+  return tableNames;
+}
+
+async function getSyncedRecords(user: TestUser) {
+  const records = [];
+  for (const type of [
+    'task',
+    'comment',
+    'suggestion',
+    'notification',
+    'followUp',
+    'block',
+  ] as const) {
+    records.push(...(await user.getRecords(type)));
+  }
+  return new Set(records);
+}
+
+describe('the export', () => {
+  test('holds the user’s own records', async () => {
+    const user = await server.createUser();
+    const task = await createTask(user, { goalId: (await createGoal(user)).id });
+    await createComment(user, task, { visibility: 'private' });
+    await Promise.all([createInboxItem(user), createContext(user), createFollowUp(user, task)]);
+
+    expect((await getExport(user)).records).toMatchObject({
+      user: [{ email: user.email }],
+      goal: [{ title: 'Launch' }],
+      task: [{ title: 'Book venue' }],
+      comment: [{ body: 'The hall is free.' }],
+      inboxItem: [{ text: 'Book venue' }],
+      context: [{ name: 'Home' }],
+      followUp: [{ taskId: task.id }],
+    });
+  });
+
+  test('F23: omits a task that the user was removed from, but not their own comment', async () => {
+    const { creator, delegate, task } = await createSharedTask(server);
+    await createComment(delegate, task, { body: 'My note' });
+    await setMembers(creator, task, []);
+    await createComment(creator, task);
+    await updateTask(creator, task, { title: 'Renamed' });
+
+    const accountExport = await getExport(delegate);
+
+    expect(JSON.stringify(accountExport)).not.toMatch(
+      new RegExp(`${task.id}|Book venue|Renamed|The hall`),
+    );
+    expect(accountExport.commentsOnFormerTasks).toMatchObject([{ text: 'My note' }]);
+  });
+
+  test('F24: holds nothing of the creator’s goal, context, other tasks or private notes', async () => {
+    const [creator, member] = await Promise.all([server.createUser(), server.createUser('Noa')]);
+    const goal = await createGoal(creator, { title: 'Job search' });
+    const context = await createContext(creator);
+    const otherTask = await createTask(creator, { title: 'Update CV', goalId: goal.id });
+    const task = await createTask(creator, { goalId: goal.id, contextIds: [context.id] });
+    await createComment(creator, task, { body: 'Secret', visibility: 'private' });
+    await setMembers(creator, task, [[member, 'delegate']]);
+
+    const json = JSON.stringify(await getExport(member));
+
+    expect(json).toContain('Book venue');
+    expect(json).not.toMatch(
+      new RegExp(`${goal.id}|${context.id}|${otherTask.id}|Job search|Home|Update CV|Secret`),
+    );
+  });
+});
+
+describe('deleting an account', () => {
+  test('leaves no row that names the user or holds their private text', async () => {
+    const name = randomUUID();
+    const privateText = randomUUID();
+    const user = await server.createUser(name);
+    const { creator, reader, task } = await createSharedTask(server);
+    await setMembers(creator, task, [[user, 'delegate']]);
+    await createComment(user, task);
+    await createComment(user, task, { body: privateText, visibility: 'private' });
+    await createSuggestion(user, task);
+    const goal = await createGoal(user, { title: privateText });
+    const ownTask = await createTask(user, { title: privateText, goalId: goal.id });
+    await setMembers(user, ownTask, [[reader, 'reader']]);
+    await requireSuccess(reader.post(`/tasks/${ownTask.id}/departures`, { blockId: randomUUID() }));
+    await createInboxItem(user, { text: privateText });
+    await createContext(user, { name: privateText });
+    await requireSuccess(
+      user.post('/feedback', { id: randomUUID(), text: privateText }, { 'Idempotency-Key': 'key' }),
+    );
+    await requireSuccess(user.post('/passkeys/options'));
+    await requireSuccess(server.client.post('/auth/codes', { email: user.email }));
+    const texts = [user.id, user.email, name, privateText];
+    expect(await findTablesContaining(texts)).toContain('sign_in_codes');
+
+    await requireSuccess(user.delete('/me'));
+
+    expect(await findTablesContaining(texts)).toEqual([]);
+  });
+
+  test('ends every session and closes its socket', async () => {
+    const user = await server.createUser();
+    const otherDevice = await server.createDevice(user);
+    const socketClosure = once((await otherDevice.openSocket()).socket, 'close');
+
+    await requireSuccess(user.delete('/me'));
+
+    await socketClosure;
+    expect((await user.get('/me')).code).toBe('unauthorized');
+    expect((await otherDevice.get('/me')).code).toBe('unauthorized');
+  });
+
+  test('of a delegate reopens the task and keeps their shared comment anonymously', async () => {
+    const { creator, delegate, reader, task } = await createSharedTask(server);
+    await createComment(delegate, task);
+    await createSuggestion(delegate, task);
+    await creator.pullChanges();
+
+    await requireSuccess(delegate.delete('/me'));
+
+    expect(await creator.getRecord('task', task.id)).toMatchObject({
+      status: 'open',
+      delegateId: null,
+      members: [{ userId: reader.id }],
+    });
+    expect(await creator.getRecords('comment')).toMatchObject([{ authorId: null, authorName: '' }]);
+    expect(await getSyncedRecords(creator)).toEqual(
+      await getSyncedRecords(await server.createDevice(creator)),
+    );
+  });
+
+  test('of a former delegate removes their old suggestion from the creator’s device', async () => {
+    const { creator, delegate, task } = await createSharedTask(server);
+    await createSuggestion(delegate, task);
+    await setMembers(creator, task, []);
+    await creator.pullChanges();
+
+    await requireSuccess(delegate.delete('/me'));
+
+    expect(await creator.getRecords('suggestion')).toEqual([]);
+  });
+
+  test('of a creator removes the task and its records from members’ devices', async () => {
+    const { creator, delegate, task } = await createSharedTask(server);
+    await createComment(creator, task);
+    await createComment(delegate, task, { visibility: 'private' });
+    await createFollowUp(delegate, task);
+    await createSuggestion(delegate, task);
+    await delegate.pullChanges();
+
+    await requireSuccess(creator.delete('/me'));
+
+    expect(await getSyncedRecords(delegate)).toEqual(new Set());
+  });
+});
