@@ -19,6 +19,7 @@ test('a new user signs in with a mailed code and chooses a name', async ({ openD
   await getCodeField(page).pressSequentially(await requestCode(page, email));
   await page.getByRole('textbox', { name: 'Your name' }).pressSequentially('Ada');
   await page.getByRole('button', { name: 'Continue' }).tap();
+  await page.getByRole('button', { name: 'Not now' }).tap();
 
   await expect(getGardenHeading(page)).toBeVisible();
   await device.waitUntilSynced();

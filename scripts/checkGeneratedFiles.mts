@@ -1,4 +1,4 @@
-/** Regenerates the OpenAPI file and the API client, and fails if that changes any file. */
+/** Regenerates the OpenAPI file, the API client and the licences, and fails if a file changes. */
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -7,12 +7,17 @@ function readGeneratedFiles(): Map<string, string> {
   const clientPaths = readdirSync('src/api/generated', { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile())
     .map((entry) => path.join(entry.parentPath, entry.name));
-  const filePaths = ['server/openapi.json', ...clientPaths];
+  const filePaths = [
+    'server/openapi.json',
+    'src/screens/Licences/licences.generated.json',
+    ...clientPaths,
+  ];
   return new Map(filePaths.map((filePath) => [filePath, readFileSync(filePath, 'utf8')]));
 }
 
 const previousFiles = readGeneratedFiles();
 execFileSync('npm', ['run', '--silent', 'generate:api'], { stdio: 'inherit' });
+execFileSync('npm', ['run', '--silent', 'generate:licences'], { stdio: 'inherit' });
 const currentFiles = readGeneratedFiles();
 
 for (const filePath of new Set([...previousFiles.keys(), ...currentFiles.keys()])) {

@@ -10,4 +10,5 @@ export const TEXT_LIMITS = {
   placeLabel: 60,
   addressQuery: 200,
   displayName: 60,
+  feedbackText: 5000,
 } as const;

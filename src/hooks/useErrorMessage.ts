@@ -1,6 +1,7 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RequestError } from '../api/RequestError';
+import { PasskeyError } from '../services/passkeys';
 import { StorageError } from '../sync/DeviceStorage';
 
 /** Returns a function that explains an error in the user's language, by its code if it has one. */
@@ -10,6 +11,9 @@ export function useErrorMessage(): (error: unknown) => string {
     (error) => {
       if (error instanceof RequestError) {
         return t(`codes.${error.code}`, { defaultValue: t(`kinds.${error.kind}`) });
+      }
+      if (error instanceof PasskeyError) {
+        return t(`passkey.${error.reason}`);
       }
       return error instanceof StorageError ? t('storageFull') : t('kinds.server');
     },

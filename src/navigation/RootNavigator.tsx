@@ -16,6 +16,11 @@ import { ReportScreen } from '../screens/Report/ReportScreen';
 import { ReportsScreen } from '../screens/Reports/ReportsScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
+import { FeedbackScreen } from '../screens/Feedback/FeedbackScreen';
+import { LicencesScreen } from '../screens/Licences/LicencesScreen';
+import { PasskeysScreen } from '../screens/Passkeys/PasskeysScreen';
+import { WidgetSettingsScreen } from '../screens/WidgetSettings/WidgetSettingsScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { ShareReviewScreen } from '../screens/ShareReview/ShareReviewScreen';
 import { SignInAgainScreen } from '../screens/SignIn/SignInAgainScreen';
@@ -51,6 +56,11 @@ export function RootNavigator() {
       <Stack.Screen name="Reports" component={ReportsScreen} />
       <Stack.Screen name="NewReport" component={NewReportScreen} />
       <Stack.Screen name="Report" component={ReportScreen} />
+      <Stack.Screen name="WidgetSettings" component={WidgetSettingsScreen} />
+      <Stack.Screen name="Passkeys" component={PasskeysScreen} />
+      <Stack.Screen name="Feedback" component={FeedbackScreen} />
+      <Stack.Screen name="Licences" component={LicencesScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       {/* A native modal presentation would cover sheets and toasts, which render at the root. */}
       <Stack.Group screenOptions={{ animation: 'slide_from_bottom' }}>
         <Stack.Screen name="Clarify" component={ClarifyScreen} />

@@ -1,16 +1,21 @@
 import { LoadFailedScreen } from '../components/ErrorScreen/LoadFailedScreen';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useNotificationCleanup } from '../hooks/useReminders';
+import { useWidgetUpdates } from '../hooks/useWidgetUpdates';
+import { passkeyOffer } from '../redux/accountValues';
 import { selectUser } from '../redux/selectors/session';
 import { DisplayNameScreen } from '../screens/DisplayName/DisplayNameScreen';
+import { PasskeyOfferScreen } from '../screens/Passkeys/PasskeyOfferScreen';
 import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { SignedInApp } from './SignedInApp';
 
 /** Shows what the session allows. While it loads, the empty background continues the launch screen. */
 export function SessionGate() {
   useNotificationCleanup();
+  useWidgetUpdates();
   const status = useAppSelector((state) => state.session.status);
   const user = useAppSelector(selectUser);
+  const isPasskeyOffered = useAppSelector(passkeyOffer.selectValue);
   switch (status) {
     case 'loading':
       return null;
@@ -19,6 +24,9 @@ export function SessionGate() {
     case 'signedOut':
       return <SignInScreen />;
     case 'signedIn':
-      return user?.displayName === null ? <DisplayNameScreen user={user} /> : <SignedInApp />;
+      if (user?.displayName === null) {
+        return <DisplayNameScreen user={user} />;
+      }
+      return isPasskeyOffered ? <PasskeyOfferScreen /> : <SignedInApp />;
   }
 }

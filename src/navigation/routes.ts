@@ -45,6 +45,11 @@ export type RootRoutes = {
   Paywall: { opensNewReport: boolean } | undefined;
 
   Settings: undefined;
+  WidgetSettings: undefined;
+  Passkeys: undefined;
+  Feedback: undefined;
+  Licences: undefined;
+  DeleteAccount: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<

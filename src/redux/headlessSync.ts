@@ -8,6 +8,7 @@ import { commitChange } from './thunks/outbox';
 import { reconcileReminders } from './thunks/reminders';
 import { restoreSession } from './thunks/session';
 import { stopSync, syncNow } from './thunks/sync';
+import { WidgetPublisher } from './WidgetPublisher';
 
 // Android runs a headless task in the app's own JavaScript runtime, and the user may open the app
 // while it runs. Two stores must never write to the storage at once, and the app takes priority.
@@ -51,4 +52,5 @@ async function syncTemporaryStore(services: Services, interruption: Promise<void
   );
   await dispatch(updateSystemNotifications());
   await dispatch(reconcileReminders());
+  await new WidgetPublisher(services).publishState(getState(), { isForeground: false });
 }

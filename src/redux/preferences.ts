@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { LANGUAGES } from '../domain/languages';
+import { TASK_WINDOWS } from '../domain/next/nextFilter';
 import { defineLocalValue } from './localValue';
 
 /** `system` follows the device's preferred languages. */
@@ -15,4 +16,11 @@ export const appearancePreference = defineLocalValue({
   scope: 'device',
   schema: v.picklist(['system', 'light', 'dark']),
   defaultValue: 'system',
+});
+
+export const widgetWindowPreference = defineLocalValue({
+  name: 'widgetWindow',
+  scope: 'device',
+  schema: v.picklist(TASK_WINDOWS),
+  defaultValue: '7',
 });

@@ -6,13 +6,16 @@ import type { Credentials } from '../../src/services/keychain';
 import { FakeCalendar, FakeContacts, FakeLocation } from './deviceData';
 import { Emitter } from './Emitter';
 import { FakeMap } from './FakeMap';
+import { FakeFileSharing } from './FakeFileSharing';
 import { FakeNetwork } from './FakeNetwork';
 import { FakeNotifications } from './FakeNotifications';
+import { FakePasskeys } from './FakePasskeys';
 import { FakePermissions } from './FakePermissions';
 import { FakePlaceSearch } from './FakePlaceSearch';
 import { FakeServer } from './FakeServer';
 import { FakeSharedText } from './FakeSharedText';
 import { FakeStorage } from './FakeStorage';
+import { FakeWidgets } from './FakeWidgets';
 
 /** In-memory services, each with the extra members that a test needs to drive or inspect it. */
 export function createFakeServices() {
@@ -22,6 +25,7 @@ export function createFakeServices() {
     clipboard: createFakeClipboard(),
     contacts: new FakeContacts(),
     deepLinks: createFakeDeepLinks(),
+    fileSharing: new FakeFileSharing(),
     haptics: createFakeHaptics(),
     keychain: createFakeKeychain(),
     keyCommands: createFakeKeyCommands(),
@@ -30,12 +34,14 @@ export function createFakeServices() {
     map: new FakeMap(),
     network: new FakeNetwork(),
     notifications: new FakeNotifications(),
+    passkeys: new FakePasskeys(),
     permissions: new FakePermissions(),
     placeSearch: new FakePlaceSearch(),
     pushGateway: createFakePushGateway(),
     server: new FakeServer(),
     sharedText: new FakeSharedText(),
     storage: new FakeStorage(),
+    widgets: new FakeWidgets(),
   };
   return services satisfies Services;
 }

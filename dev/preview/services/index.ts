@@ -7,6 +7,7 @@ import { createPreviewCalendar } from './calendar';
 import { createPreviewClipboard } from './clipboard';
 import { createPreviewContacts } from './contacts';
 import { createPreviewDeepLinks } from './deepLinks';
+import { createPreviewFileSharing } from './fileSharing';
 import { createPreviewHaptics } from './haptics';
 import { createPreviewKeychain } from './keychain';
 import { createPreviewKeyCommands } from './keyCommands';
@@ -14,10 +15,12 @@ import { createPreviewLocalization } from './localization';
 import { createPreviewLocation } from './location';
 import { createPreviewNetwork } from './network';
 import { createPreviewNotifications } from './notifications';
+import { createPreviewPasskeys } from './passkeys';
 import { createPreviewPermissions } from './permissions';
 import { createPreviewServerConnection } from './server';
 import { createPreviewSharedText } from './sharedText';
 import { createPreviewStorage } from './storage';
+import { createPreviewWidgets } from './widgets';
 
 export function createPreviewServices() {
   const network = createPreviewNetwork();
@@ -29,6 +32,7 @@ export function createPreviewServices() {
     clipboard: createPreviewClipboard(),
     contacts: createPreviewContacts(),
     deepLinks: createPreviewDeepLinks(),
+    fileSharing: createPreviewFileSharing(),
     haptics: createPreviewHaptics(),
     keychain,
     keyCommands: createPreviewKeyCommands(),
@@ -37,12 +41,14 @@ export function createPreviewServices() {
     map: { MapView: PreviewMapView },
     network,
     notifications: createPreviewNotifications(),
+    passkeys: createPreviewPasskeys(),
     permissions: createPreviewPermissions(),
     placeSearch: createPlaceSearch(server, keychain),
     pushGateway: createFakePushGateway(),
     server,
     sharedText: createPreviewSharedText(),
     storage: createPreviewStorage(),
+    widgets: createPreviewWidgets(),
   } satisfies Services;
 }
 

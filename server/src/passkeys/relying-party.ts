@@ -1,8 +1,5 @@
 import type { Config } from '../config/config.js';
 
-/** The iOS bundle identifier and the Android application id. */
-const APP_IDENTIFIER = 'app.tendril';
-
 /** Returns the `origin` values that a WebAuthn response may carry: iOS, Android, then browsers. */
 export function getPasskeyOrigins(config: Config): string[] {
   const androidOrigins = config.ANDROID_CERTIFICATE_FINGERPRINTS.map((fingerprint) => {
@@ -12,11 +9,12 @@ export function getPasskeyOrigins(config: Config): string[] {
   return [`https://${config.PASSKEY_DOMAIN}`, ...androidOrigins, ...config.CORS_ORIGINS];
 }
 
-export function buildAppleAssociation({ APPLE_TEAM_ID: teamId }: Config) {
-  return { webcredentials: { apps: teamId ? [`${teamId}.${APP_IDENTIFIER}`] : [] } };
+export function buildAppleAssociation({ APPLE_TEAM_ID: teamId, STORE_APP_ID: appId }: Config) {
+  return { webcredentials: { apps: teamId ? [`${teamId}.${appId}`] : [] } };
 }
 
-export function buildAndroidAssetLinks({ ANDROID_CERTIFICATE_FINGERPRINTS: fingerprints }: Config) {
+export function buildAndroidAssetLinks(config: Config) {
+  const fingerprints = config.ANDROID_CERTIFICATE_FINGERPRINTS;
   const statement = {
     relation: [
       'delegate_permission/common.handle_all_urls',
@@ -24,7 +22,7 @@ export function buildAndroidAssetLinks({ ANDROID_CERTIFICATE_FINGERPRINTS: finge
     ],
     target: {
       namespace: 'android_app',
-      package_name: APP_IDENTIFIER,
+      package_name: config.STORE_APP_ID,
       sha256_cert_fingerprints: fingerprints,
     },
   };

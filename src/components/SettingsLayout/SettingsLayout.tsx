@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
-import { Screen } from '../../components/Screen/Screen';
+import { NavigationHeader } from '../NavigationHeader/NavigationHeader';
+import { Screen } from '../Screen/Screen';
 import { SIZES, SPACING } from '../../theme';
-import { styles } from './Settings.styles';
+import { styles } from './SettingsLayout.styles';
 
 /** The distance between a focused field and the keyboard, which fits an error and a button. */
 const KEYBOARD_CLEARANCE = SIZES.button * 2 + SPACING.md;

@@ -89,6 +89,7 @@ export function signOut(): AppThunk<Promise<void>> {
     await services.keychain.removeCredentials();
     dispatch(signedOut());
     await dispatch(removeUserData());
+    await services.fileSharing.removeSharedFiles();
   };
 }
 

@@ -7,6 +7,8 @@ import { TEXT_LIMITS } from '../../domain/limits';
 import type { User } from '../../domain/records';
 import { countCodePoints } from '../../domain/text/countCodePoints';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useServices } from '../../hooks/useServices';
+import { passkeyOffer } from '../../redux/accountValues';
 import { buildUpdateUserMutation } from '../../redux/mutations/user';
 import { enqueueMutations } from '../../redux/thunks/outbox';
 
@@ -14,6 +16,7 @@ import { enqueueMutations } from '../../redux/thunks/outbox';
 export function DisplayNameScreen({ user }: { user: User }) {
   const { t } = useTranslation(['signIn', 'common', 'errors']);
   const dispatch = useAppDispatch();
+  const { passkeys } = useServices();
   const [text, setText] = useState('');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -23,6 +26,7 @@ export function DisplayNameScreen({ user }: { user: User }) {
       setErrorMessage(t('missingName'));
     } else if (countCodePoints(displayName) <= TEXT_LIMITS.displayName) {
       const mutation = buildUpdateUserMutation(user, { displayName });
+      void dispatch(passkeyOffer.saveValue(passkeys.isSupported()));
       const isStored = await dispatch(enqueueMutations([mutation]));
       setErrorMessage(isStored ? null : t('errors:storageFull'));
     }

@@ -8,15 +8,23 @@ import { useAppDispatch } from '../../hooks/useAppStore';
 import { useRequest } from '../../hooks/useRequest';
 import { useLanguage } from '../../i18n';
 import { requestSignInCode } from '../../redux/thunks/session';
+import { PasskeyButton } from './PasskeyButton';
 
 export interface EmailStepProps {
   initialEmail: string;
   isSessionExpired: boolean;
   onBack?: () => void;
   onCodeSent: (email: string) => void;
+  onSignedIn?: () => void;
 }
 
-export function EmailStep({ initialEmail, isSessionExpired, onBack, onCodeSent }: EmailStepProps) {
+export function EmailStep({
+  initialEmail,
+  isSessionExpired,
+  onBack,
+  onCodeSent,
+  onSignedIn,
+}: EmailStepProps) {
   const { t } = useTranslation(['signIn', 'common']);
   const dispatch = useAppDispatch();
   const language = useLanguage();
@@ -61,6 +69,10 @@ export function EmailStep({ initialEmail, isSessionExpired, onBack, onCodeSent }
         onSubmitEditing={({ nativeEvent }) => submitEmail(nativeEvent.text)}
       />
       <Button label={t('sendCode')} isLoading={isPending} onPress={() => submitEmail(text)} />
+      <PasskeyButton
+        requiredEmail={isSessionExpired ? initialEmail : undefined}
+        onSignedIn={onSignedIn}
+      />
     </WelcomeLayout>
   );
 }

@@ -21,6 +21,7 @@ export function SignInScreen({ expiredEmail, onBack, onSignedIn }: SignInScreenP
       initialEmail={email}
       isSessionExpired={expiredEmail !== undefined}
       onBack={onBack}
+      onSignedIn={onSignedIn}
       onCodeSent={(recipientEmail) => {
         setEmail(recipientEmail);
         setIsCodeSent(true);

@@ -5,6 +5,7 @@ import { createCalendarService } from './calendar';
 import { createClipboardService } from './clipboard';
 import { createContactService } from './contacts';
 import { createDeepLinkService } from './deepLinks';
+import { createFileSharingService } from './fileSharing';
 import { createHapticsService } from './haptics';
 import { createKeychainService } from './keychain';
 import { createKeyCommandService } from './keyCommands';
@@ -13,11 +14,13 @@ import { createLocationService } from './location';
 import { createMapService } from './map';
 import { createNetworkService } from './network';
 import { createNotificationService } from './notifications';
+import { createPasskeyService } from './passkeys';
 import { createPermissionService } from './permissions';
 import { createPushServices } from './pushGateway';
 import { createConfiguredServerConnection } from './server';
 import { createSharedTextService } from './sharedText';
 import { createStorageService } from './storage';
+import { createWidgetService } from './widgets';
 
 /** Creates the services that run on a phone. */
 export function createNativeServices(): Services {
@@ -29,6 +32,7 @@ export function createNativeServices(): Services {
     clipboard: createClipboardService(),
     contacts: createContactService(),
     deepLinks: createDeepLinkService(),
+    fileSharing: createFileSharingService(),
     haptics: createHapticsService(),
     keychain,
     keyCommands: createKeyCommandService(),
@@ -37,10 +41,12 @@ export function createNativeServices(): Services {
     map: createMapService(),
     network: createNetworkService(),
     notifications: createNotificationService(),
+    passkeys: createPasskeyService(),
     permissions: createPermissionService(),
     placeSearch: createPlaceSearch(server, keychain),
     ...createPushServices(server),
     sharedText: createSharedTextService(),
     storage: createStorageService(),
+    widgets: createWidgetService(),
   };
 }

@@ -10,6 +10,7 @@ import { PositionSection } from './PositionSection';
 import { PushSection } from './PushSection';
 import { ShareSheetSection } from './ShareSheetSection';
 import { TestLoginSection } from './TestLoginSection';
+import { WidgetSection } from './WidgetSection';
 
 export const PANEL_SECTIONS: ComponentType<SectionProps>[] = [
   // In display order.
@@ -21,6 +22,7 @@ export const PANEL_SECTIONS: ComponentType<SectionProps>[] = [
   BillingSection,
   PushSection,
   NotificationSection,
+  WidgetSection,
   DeepLinkSection,
   ShareSheetSection,
 ];

@@ -1,0 +1,58 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ListGroup } from '../../components/ListGroup/ListGroup';
+import { ListRow } from '../../components/ListRow/ListRow';
+import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
+import { Screen } from '../../components/Screen/Screen';
+import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
+import { Sheet } from '../../components/Sheet/Sheet';
+import { UserText } from '../../components/UserText/UserText';
+import type { RootScreenProps } from '../../navigation/routes';
+import licences from './licences.generated.json';
+import { styles } from './Licences.styles';
+
+type Notice = (typeof licences.packages)[number];
+
+export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>) {
+  const { t } = useTranslation('settings');
+  // `notice` outlives `isSheetOpen`, so that the sheet keeps its text while it closes.
+  const [notice, setNotice] = useState<Notice>();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function renderRow(item: Notice) {
+    function openNotice() {
+      setNotice(item);
+      setIsSheetOpen(true);
+    }
+    return (
+      <ListRow key={item.name} title={item.name} subtitle={item.licence} onPress={openNotice} />
+    );
+  }
+
+  return (
+    <Screen edges={['top', 'bottom']}>
+      <NavigationHeader title={t('licences.title')} onBack={navigation.goBack} />
+      <FlashList
+        data={licences.packages}
+        keyExtractor={({ name }) => name}
+        renderItem={({ item }) => renderRow(item)}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ListGroup title={t('licences.credits')}>{licences.credits.map(renderRow)}</ListGroup>
+            <SectionHeader title={t('licences.packages')} />
+          </View>
+        }
+      />
+      <Sheet isOpen={isSheetOpen} title={notice?.name} onClose={() => setIsSheetOpen(false)}>
+        {notice && (
+          <UserText variant="bodySmall" color="textMuted">
+            {`${notice.copyright}\n\n${licences.texts[notice.textIndex]}`.trim()}
+          </UserText>
+        )}
+      </Sheet>
+    </Screen>
+  );
+}
