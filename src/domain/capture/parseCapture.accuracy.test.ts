@@ -1,10 +1,11 @@
 import { parseDueDate } from '../../../test/captureOptions';
+import heldOutSet from '../../../test/cases/capture-dates-held-out.json';
 import tuningSet from '../../../test/cases/capture-dates-tuning.json';
 import validationSet from '../../../test/cases/capture-dates-validation.json';
 import sampleSet from '../../../test/cases/capture-dates.json';
 import { LANGUAGES } from '../languages';
 
-type DateCase = (typeof sampleSet.cases)[number];
+type DateCase = (typeof heldOutSet.cases)[number];
 
 function measureAccuracy(cases: DateCase[]): number {
   const correctCases = cases.filter(
@@ -20,6 +21,7 @@ test.each(sampleSet.cases)('$id: $text', ({ text, regionCode, expectedDueAt, exp
 describe.each([
   ['tuning', tuningSet.cases],
   ['validation', validationSet.cases],
+  ['held-out', heldOutSet.cases],
 ])('the %s set', (_name, cases) => {
   test('has the expected date in at least 92% of phrases', () => {
     expect(measureAccuracy(cases)).toBeGreaterThanOrEqual(0.92);

@@ -39,6 +39,10 @@ export function describePhrase(line: NormalizedText, match: DateMatch): DatePhra
     date,
     before,
     after,
+    sourceBefore: line.sourceText.slice(
+      Math.max(0, sourceRange.start - CONTEXT_LENGTH),
+      sourceRange.start,
+    ),
     sourceText: line.sourceText.slice(sourceRange.start, sourceRange.end),
     sourceAfter: line.sourceText.slice(sourceRange.end, sourceRange.end + CONTEXT_LENGTH),
     hasAffix: prefix !== '' || suffix !== '',

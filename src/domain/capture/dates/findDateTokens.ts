@@ -34,10 +34,10 @@ function isRejected(phrase: DatePhrase): boolean {
   const beforePrefix = before.slice(0, before.length - (match.start - phrase.start));
   const afterSuffix = after.slice(phrase.end - match.end);
   return match.grammars.some(
-    ({ rejectedBefore, rejectedAfter, pastBefore, pastAfter }) =>
+    ({ rejectedBefore, rejectedAfter, isPast }) =>
       (!(isDeadline && beforePrefix !== before) && rejectedBefore.test(beforePrefix)) ||
       (afterSuffix === after && rejectedAfter.test(after)) ||
-      (!isAboutFuture(phrase) && (pastBefore?.test(before) || pastAfter?.test(after))),
+      (!isAboutFuture(phrase) && isPast(context)),
   );
 }
 

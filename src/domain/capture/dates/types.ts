@@ -41,6 +41,7 @@ export interface PhraseContext {
   /** The text before the phrase, including its preposition. */
   before: string;
   after: string;
+  sourceBefore: string;
   sourceText: string;
   sourceAfter: string;
   /** Whether a preposition or particle introduces the phrase as a date. */
@@ -71,9 +72,8 @@ export interface DateGrammar {
   /** Contexts in which a phrase is no due date: repetitions, possessives, names, quantities. */
   rejectedBefore: RegExp;
   rejectedAfter: RegExp;
-  /** Contexts that put a date in the past, unless the phrase itself is about the future. */
-  pastBefore?: RegExp;
-  pastAfter?: RegExp;
+  /** Whether a verb puts the date in the past. Not called for a phrase about the future. */
+  isPast: (context: PhraseContext) => boolean;
   /** A context in which the date belongs to the task's subject, so any other date is preferred. */
   subjectBefore?: RegExp;
 }

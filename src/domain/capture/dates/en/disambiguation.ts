@@ -1,4 +1,5 @@
 import {
+  isAtClauseEnd,
   isAtClauseStart,
   isBeforeCapitalizedWord,
   isBeforeTime,
@@ -17,12 +18,34 @@ const NOUN_OR_VERB_CUE =
 const RANKED_NOUN =
   /^ (?:floor|street|st|avenue|ave|page|line|hole|tee|green|grade|anniversary|birthday|edition|century|try|attempt|day|week|item|slide|row|chapter|episode|amendment)/;
 
+/** A verb that is still waiting for its object, so a day after it starts a noun phrase. */
+const TRANSITIVE_VERB =
+  /(?:^|\bto )(?:add|book|buy|cancel|edit|find|fix|get|make|order|plan|prep|read|record|renew|review|update|watch|write) $/;
+
+/** A kind of work or product, whose name the phrase before it is part of. */
+const PRODUCT_NOUN =
+  /^(?: \w+)? (?:season \d|(?:episodes?|recipes?|template|podcast|playlist|lyrics|subscription)\b)/;
+
 export function endsPhrase(context: PhraseContext): boolean {
   return isComplete(context) || FUNCTION_WORD.test(context.after);
 }
 
-/** Rejects names and titles: "Sunday Times", "The Today Show". */
-export function isNotName(context: PhraseContext): boolean {
+/** Whether the phrase describes the noun after it: "the Today tab", "buy Sunday lunch". */
+function isAttributive(context: PhraseContext): boolean {
+  const { before, after, fields, hasAffix } = context;
+  if (isAtClauseEnd(context) || FUNCTION_WORD.test(after) || !/^ [a-z]/.test(after)) return false;
+  if (/\bthe $/.test(before)) {
+    // A weekday in the task's own object still dates it: "print the Friday menu".
+    const isTopic = /\b(?:on|about|of|from|in) the $/.test(before);
+    return fields.weekday === undefined || isTopic || PRODUCT_NOUN.test(after);
+  }
+  if (hasAffix || isBeforeTime(context) || isAtClauseStart(context)) return false;
+  return TRANSITIVE_VERB.test(before) || PRODUCT_NOUN.test(after);
+}
+
+/** Rejects names, titles and attributes: "Sunday Times", "The Today Show", "the Today tab". */
+export function isAdverbial(context: PhraseContext): boolean {
+  if (isAttributive(context)) return false;
   const isCapitalized = /^[A-Z]/.test(context.sourceText);
   const isIntroduced = context.hasAffix && !/\bthe $/.test(context.before);
   return (
@@ -32,15 +55,15 @@ export function isNotName(context: PhraseContext): boolean {
 
 export function isWeekday(context: PhraseContext): boolean {
   const { text, sourceText, before, hasAffix } = context;
-  if (!/^(?:sun|mon|wed|sat)\.?$/.test(text)) return isNotName(context);
+  if (!/^(?:sun|mon|wed|sat)\.?$/.test(text)) return isAdverbial(context);
   if (isBeforeTime(context)) return true;
   if (sourceText === 'SAT' || NOUN_OR_VERB_CUE.test(before)) return false;
   if (isComplete(context)) return true;
   // "Sun" starts too many compound nouns to list, and "sat" only a few.
   if (text === 'sun') return hasAffix && endsPhrase(context);
-  const isCompound = /^ (?:nav|phone|prep|test|exam|scores?|practice|tutor|photos)/.test(
-    context.after,
-  );
+  if (!hasAffix && isBeforeCapitalizedWord(context)) return false;
+  const isCompound =
+    /^ (?:nav|phone|prep|test|exam|scores?|practice|tutor|photos|down|planner)/.test(context.after);
   return (hasAffix || isAtClauseStart(context)) && !isCompound;
 }
 
@@ -79,7 +102,9 @@ export function isDayAlone(context: PhraseContext): boolean {
   return ((fields.day ?? 0) > 5 || before === 'on ') && !RANKED_NOUN.test(after);
 }
 
-/** Rejects titles such as "Around the World in 80 Days". */
+/** Rejects titles such as "Around the World in 80 Days" and "fit in 9 weeks plan". */
 export function isNotTitle(context: PhraseContext): boolean {
-  return isAtClauseStart(context) || !/\bDays?\b/.test(context.sourceText);
+  if (isAtClauseStart(context)) return true;
+  const isBeforeProduct = /^ (?:book|plan|course|challenge|program(?:me)?)$/.test(context.after);
+  return !isBeforeProduct && !/\bDays?\b/.test(context.sourceText);
 }

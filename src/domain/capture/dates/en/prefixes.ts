@@ -1,5 +1,5 @@
 const DEADLINE =
-  '(?:is )?due(?: date)?(?: by| on| before| for)?:?|deadline(?: is)?:?|(?:on or )?before|by|' +
+  '(?<!was |were )(?:is )?due(?: date)?(?: by| on| before| for)?:?|deadline(?: is)?:?|(?:on or )?before|by|' +
   'until|till?|not? later than|through|thru';
 
 export const PREFIX = new RegExp(`\\b(?:${DEADLINE}|(?:some ?time )?(?:on|at)|for|to|sometime) $`);

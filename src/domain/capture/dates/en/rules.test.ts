@@ -127,3 +127,29 @@ test.each([
 test.each(['pay feb 30'])('gives no date for a day that does not exist: %s', (text) => {
   expect(parseDueDate(text, 'US')).toEqual([null, text]);
 });
+
+test.each([
+  'invoice sent march 3 still unpaid',
+  'met Sam on tuesday, send intro',
+  'chase parcel that was due monday',
+])('gives no date for a completed action: %s', (text) => {
+  expect(parseDueDate(text, 'US')).toEqual([null, text]);
+});
+
+test.each([
+  'rename the Today tab',
+  'notes on the friday meeting',
+  'get Sunday brunch recipes',
+  'Mon Cheri chocolates',
+  'couch to 5k in 9 weeks plan',
+])('gives no date for a day that describes a noun: %s', (text) => {
+  expect(parseDueDate(text, 'US')).toEqual([null, text]);
+});
+
+test.each([
+  ['get the form signed friday', '2027-03-12'],
+  ['book friday for the call', '2027-03-12'],
+  ['buy tomorrow morning', '2027-03-11'],
+])('resolves a date that resembles a rejected one: %s', (text, expectedDueAt) => {
+  expect(parseDueDate(text, 'US')[0]).toBe(expectedDueAt);
+});

@@ -23,7 +23,7 @@ import {
   isDayAlone,
   isDayAndMonth,
   isMonthAndDay,
-  isNotName,
+  isAdverbial,
   isNotTitle,
   isWeekday,
 } from './disambiguation';
@@ -43,7 +43,7 @@ const TIME_SUFFIX = "('s? time|' time| time| from now)?";
 const NAMES = [
   '(black|good|casual|freaky) friday|friday the 13th|(cyber|blue|manic|meatless|easter) monday',
   '(palm|easter|bloody|mothering) sunday|(shrove|super|giving|taco|ruby|patch|fat) tuesday',
-  'ash wednesday|wednesday addams|(maundy|holy|throwback) thursday|monday (motivation|blues)',
+  '(ash|sheffield) wednesday|wednesday addams|(maundy|holy|throwback) thursday|monday (motivation|blues)',
   'sunday (school|(news)?papers?|times|roast|league|crossword|best|scaries|funday|edition)',
   '{weekday} night (live|lights|fever|football)|(?<!to |the )(usa|psychology|india) today',
   'the (today|tonight) show|tomorrow never',
@@ -63,7 +63,7 @@ export const ENGLISH_RULES = defineRules(ENGLISH_TERMS, BOUNDARIES, [
     template: '(?<!day after )(later )?{relativeDay}',
     resolve: resolveRelativeDay,
     prefix: RELATIVE_DAY_PREFIX,
-    accept: isNotName,
+    accept: isAdverbial,
   },
   {
     template:
@@ -112,6 +112,7 @@ export const ENGLISH_RULES = defineRules(ENGLISH_TERMS, BOUNDARIES, [
   {
     template: `(later |(the )?{part} )?${WEEK}|(the )?{part}[ -]?(the )?week`,
     resolve: resolveWeek,
+    accept: isAdverbial,
   },
   { template: 'eow', resolve: resolveWeek },
   { template: '(the )?week after next', resolve: resolveWeek, defaults: { weekOffset: 2 } },

@@ -10,6 +10,18 @@ import type { PhraseContext } from '../types';
 const FUNCTION_WORD =
   /^ (?:a|al|con|en|para|por|y|o|sin|antes|que|hay|tengo|[a-z]+[aei]r(?:l[eoa]s?|me|se)?)\b/;
 
+/** A noun that a title follows. */
+const PUBLICATION_NOUN =
+  /\b(?:diario|periodico|revista|programa|libro|novela|pelicula|peli|serie|cancion|obra|musical) $/;
+
+/** A kind of place that is often named after a date. */
+const PLACE_NOUN =
+  /\b(?:calle|avenida|avda?|av|plaza|paseo|hospital|metro|colonia|barrio|estadio|estacion|parada)\.? $/;
+
+/** A pronoun or a verb whose subject is a person. */
+const PERSONAL_PREDICATE =
+  /^ (?:(?:me|nos|le) (?!toca|voy|vamos)|quiere|dice|dijo|necesita|debe|pregunta\b)/;
+
 export function endsPhrase(context: PhraseContext): boolean {
   return isComplete(context) || FUNCTION_WORD.test(context.after);
 }
@@ -17,16 +29,15 @@ export function endsPhrase(context: PhraseContext): boolean {
 /** After an article or an adjective "mañana" is the morning, and capitalised it starts a title. */
 export function isRelativeDay(context: PhraseContext): boolean {
   const { text, sourceText, before } = context;
-  if (/^[A-Z][^A-Z]/.test(sourceText) && !isAtClauseStart(context) && !endsPhrase(context))
-    return false;
+  const isCapitalized = /^[A-Z][^A-Z]/.test(sourceText) && !isAtClauseStart(context);
+  if (isCapitalized && (PUBLICATION_NOUN.test(before) || !endsPhrase(context))) return false;
   return text !== 'manana' || !/\b(?:la|una|media|cada|toda|esa|otra|misma|el) $/.test(before);
 }
 
 /** Streets and institutions are named after dates, "set" and "ago" are English, "mar" is the sea. */
 export function isDayAndMonth({ text, before, hasAffix }: PhraseContext): boolean {
   if (hasAffix) return true;
-  if (/\b(?:calle|avenida|avda?|av|plaza|paseo|hospital|metro|colonia)\.? $/.test(before))
-    return false;
+  if (PLACE_NOUN.test(before)) return false;
   return !/^\w+ (?:set|ago)$|^[a-z]+ (?:de )?mar$|may$/.test(text);
 }
 
@@ -37,11 +48,22 @@ export function isWeekday(context: PhraseContext): boolean {
   if (text.length <= 4) return hasAffix || isComplete(context) || isAtClauseStart(context);
   if (/\bel (?:dia )?$/.test(before)) return true;
   // Domingo is also a given name, and weekdays are not capitalised within a sentence.
-  if (text === 'domingo' && /\b(?:a|con) $/.test(before)) return false;
+  if (
+    text === 'domingo' &&
+    (/\b(?:a|con|don) $/.test(before) || PERSONAL_PREDICATE.test(context.after))
+  )
+    return false;
   const isName = /^[A-Z][^A-Z]/.test(sourceText) && !isAtClauseStart(context);
   return (
     !isName || (text !== 'domingo' && !isBeforeCapitalizedWord(context)) || isBeforeTime(context)
   );
+}
+
+/** Abril and Julio are given names, and four month abbreviations are also words. */
+export function isMonthAndDay(context: PhraseContext): boolean {
+  const { text, before } = context;
+  if (/^(?:en )?(?:mar|may|set|ago) /.test(text) || /\b(?:a|con) $/.test(before)) return false;
+  return endsPhrase(context) || (/^[a-z]{3} \d/.test(text) && isAtClauseStart(context));
 }
 
 /** "El 15" is a date only if no noun follows and no noun such as "autobús" precedes. */

@@ -1,12 +1,11 @@
 import type { DateGrammar } from '../types';
+import { isPast } from './pastTense';
 import { SPANISH_RULES } from './rules';
 
 const DEADLINE =
   'antes del?|(?:para antes del?)|hasta|a mas tardar|como (?:muy tarde|maximo|tarde)|no mas tarde del?|vence|(?:fecha )?limite:?|plazo:?|para';
 const NOT_DUE =
   'cada|todos los|los|las|del?|desde|sobre|entre|hace|un|una|ese|aquel|mi|su|nuestro|menos|excepto|salvo|no';
-const PAST_VERB =
-  '[a-z]{2,}(?:aron|ieron)|fue|fui|hice|hizo|dijo|dije|tuve|tuvo|hubo|vino|llego|compre|pedi|recibi|hable|mande|mando|envio|presto|preste';
 
 export const SPANISH_GRAMMAR: DateGrammar = {
   script: /[a-z]/,
@@ -20,6 +19,6 @@ export const SPANISH_GRAMMAR: DateGrammar = {
   rejectedAfter: new RegExp(
     `^(?: ?%| (?:de cada|de todos los|por ciento|pasado|veces|euros|pesos)\\b)`,
   ),
-  pastBefore: new RegExp(`\\b(?:que (?:\\w{2,3} )?(?:${PAST_VERB})|fue|hubo)(?: \\w+){0,3} $`),
+  isPast,
   subjectBefore: /\b(?:para(?: el)?|sobre(?: \w+){1,4}) $/,
 };

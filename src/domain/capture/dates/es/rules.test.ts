@@ -96,3 +96,26 @@ test.each(['subir el 10% el precio', 'comprar 2 set de sábanas', 'reservar mesa
     expect(parseDueDate(text, 'ES')).toEqual([null, text]);
   },
 );
+
+test.each(['factura emitida el 15/2', 'me llamó el lunes, devolver llamada'])(
+  'gives no date for a completed action: %s',
+  (text) => {
+    expect(parseDueDate(text, 'ES')).toEqual([null, text]);
+  },
+);
+
+test.each(['leer el periódico Hoy', 'parada 9 de Julio', 'Domingo me debe 20'])(
+  'gives no date for a title, a place or a person: %s',
+  (text) => {
+    expect(parseDueDate(text, 'ES')).toEqual([null, text]);
+  },
+);
+
+test.each([
+  ['dejar pagado el viernes', '2027-03-12'],
+  ['lo llamaré el lunes', '2027-03-15'],
+  ['vie 19 entrega final', '2027-03-19'],
+  ['posada dic 16', '2027-12-16'],
+])('resolves a date that resembles a rejected one: %s', (text, expectedDueAt) => {
+  expect(parseDueDate(text, 'ES')[0]).toBe(expectedDueAt);
+});

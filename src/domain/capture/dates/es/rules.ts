@@ -1,7 +1,9 @@
 import { defineRules } from '../defineRules';
+import { isAtClauseStart } from '../phraseContext';
 import {
   resolveDay,
   resolveMonthPart,
+  resolveNextDayOnWeekday,
   resolveNthWeekday,
   resolveQuarterEnd,
 } from '../resolveCalendarDates';
@@ -17,7 +19,14 @@ import {
   resolveWorkingDays,
 } from '../resolveRelativeDates';
 import { PERIOD_PART } from '../types';
-import { endsPhrase, isDayAlone, isDayAndMonth, isRelativeDay, isWeekday } from './disambiguation';
+import {
+  endsPhrase,
+  isDayAlone,
+  isDayAndMonth,
+  isMonthAndDay,
+  isRelativeDay,
+  isWeekday,
+} from './disambiguation';
 import { SPANISH_TERMS } from './terms';
 
 const BOUNDARIES = ['\\b(?<!\\d[/.:])', '(?![a-z\\d]|[/:.]\\d)'] as const;
@@ -38,7 +47,7 @@ export const SPANISH_RULES = defineRules(SPANISH_TERMS, BOUNDARIES, [
   },
   {
     template:
-      'santo domingo|{weekday} (santo|negro|addams|de (ramos|ceniza|pascua|resurreccion))|manana y (tarde|noche)',
+      'santo domingo|{weekday} (santo|negro|addams|de (ramos|ceniza|pascua|resurreccion))|manana [yo] (tarde|noche)',
     resolve: resolveNoDate,
   },
   {
@@ -66,6 +75,11 @@ export const SPANISH_RULES = defineRules(SPANISH_TERMS, BOUNDARIES, [
     template: `(este |${NEXT} )?{weekday},? (dia )?{day}(?! (de )?{month}\\b)`,
     resolve: resolveDay,
     accept: endsPhrase,
+  },
+  {
+    template: '{weekday} {day}(?! (de )?{month}\\b)',
+    resolve: resolveNextDayOnWeekday,
+    accept: (context) => context.date !== null && isAtClauseStart(context),
   },
 
   {
@@ -105,11 +119,7 @@ export const SPANISH_RULES = defineRules(SPANISH_TERMS, BOUNDARIES, [
   {
     template: `(en )?{month} {day}${YEAR}`,
     resolve: resolveDay,
-    // Abril and Julio are given names.
-    accept: (context) =>
-      /^(?:en )?[a-z]{4,} /.test(context.text) &&
-      endsPhrase(context) &&
-      !/\b(?:a|con) $/.test(context.before),
+    accept: isMonthAndDay,
   },
   { template: `(dia )?{day} del? (${MONTH}|mes)|${MONTH},? el (dia )?{day}`, resolve: resolveDay },
   {

@@ -2,8 +2,16 @@ import { isAtClauseEnd, isAtClauseStart, isBeforeTime, isComplete } from '../phr
 import type { PhraseContext } from '../types';
 
 /** Nouns that "היום", "הערב" or "השבוע" completes: "agenda", "dish of the day", a newspaper. */
-const CONSTRUCT_NOUN =
-  /(?:^| )[ובלהמ]{0,2}(?:סדר|מנת|ישראל|במשך|אמצע|ארוחת|שמלת|פרשת|סיכום|עובד|מנורת|שאר|המשך|תחילת|סוף|לאורך|את) $/;
+const CONSTRUCT_NOUN = new RegExp(
+  '(?:^| )[ובלהמ]{0,2}(?:' +
+    'סדר|מנת|ישראל|במשך|אמצע|ארוחת|שמלת|פרשת|סיכום|עובד|מנורת|שאר|המשך|תחילת|סוף|לאורך|את|' +
+    'שגרת|לו"?ז|תפריט|מבצע|מבצעי|חדשות|נושא|קרם|שער|תקציב|הוצאות|הכנסות|משימות|תכנון|תחזית|' +
+    'מילת|שאלת|תמונת|טיפ|שעות|אירועי|כותרות|מהדורת|תפילת|יעדי' +
+    ') $',
+);
+
+/** Words after which ראשון is short for the city of Rishon LeZion. */
+const LOCATION_CUE = /(?:לגור|גרה?|דיר(?:ה|ות)|חני?יה|סניף|קניון|מלון|מסעדה) ב$/;
 
 /** Verbs and nouns after which a bare ordinal counts: "chapter three", "second round". */
 const COUNTED_NOUN =
@@ -24,6 +32,7 @@ export function isWeekday(context: PhraseContext): boolean {
   const { text, before, after, isDeadline } = context;
   if (text.startsWith('יום')) return !/^ (?:של|ללימודים|בעבודה|בגן)/.test(after);
   if (text.endsWith("'")) return isDeadline && !/[א-ת]' עד $/.test(before);
+  if (text === 'ראשון' && LOCATION_CUE.test(before)) return isBeforeTime(context);
   if (isDeadline) return text !== 'שני' || endsPhrase(context);
   if (/(?:^| )ו?ב$/.test(before)) return text !== 'שני' || endsPhrase(context);
   if (/(?:^| )ו?ל$/.test(before)) return !/^(?:ראשון|שני|שבת)$/.test(text) && isComplete(context);

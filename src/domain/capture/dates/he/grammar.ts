@@ -1,10 +1,10 @@
 import type { DateGrammar } from '../types';
+import { isPast } from './pastTense';
 import { HEBREW_RULES } from './rules';
 
 const DEADLINE = 'עד|לפני|לא יאוחר מ-?|לכל המאוחר|דדליין:?|תאריך יעד:?';
 const PREFIX_LETTER = '(?:[בלה]-? ?)';
 const NOT_DUE = 'כל|בכל|לכל|מדי|ימי|בימי|של|על|מאז|החל|בין|אחרי|לגבי|לא|חוץ';
-const PAST_VERB = 'ש(?:[א-ת]{2,}(?:תי|נו)|היה|הייתה|היתה|היו|הגיעה?|שלחה?|קרה|נשלחה?)';
 
 export const HEBREW_GRAMMAR: DateGrammar = {
   script: /[א-ת]/,
@@ -17,6 +17,6 @@ export const HEBREW_GRAMMAR: DateGrammar = {
   // The prefix מ is "from", and ה before a word is the article of "the second".
   rejectedBefore: new RegExp(`(?:^|[ (])(?:(?:${NOT_DUE}) |ו?מה?-?|ו?ה)$`),
   rejectedAfter: /^(?: ?%| (?:בכל|לכל|כל) (?:שבוע|חודש|שנה)| שעבר)/,
-  pastBefore: new RegExp(`(?:^| )${PAST_VERB}(?: [^ ]+){0,2} [בל]?-?$`),
+  isPast,
   subjectBefore: /(?:^| )(?:ל-?|(?:על|לגבי)(?: [^ ]+){1,3} ב?-?)$/,
 };

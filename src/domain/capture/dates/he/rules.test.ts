@@ -95,3 +95,24 @@ test.each([
 ])('gives no date for numbers: %s', (text) => {
   expect(parseDueDate(text, 'IL')).toEqual([null, text]);
 });
+
+test.each(['הזמנתי ביום שני ולא הגיע', 'החבילה נשלחה ב-3/3', 'מה קרה ביום חמישי'])(
+  'gives no date for a completed action: %s',
+  (text) => {
+    expect(parseDueDate(text, 'IL')).toEqual([null, text]);
+  },
+);
+
+test.each(['תפריט השבוע', 'חדשות הערב', 'דירה בראשון'])(
+  'gives no date for a construct or a place: %s',
+  (text) => {
+    expect(parseDueDate(text, 'IL')).toEqual([null, text]);
+  },
+);
+
+test.each([
+  ['קבעתי ביום שני', '2027-03-15'],
+  ['לחדש דרכון החודש', '2027-03-31'],
+])('resolves a date that resembles a rejected one: %s', (text, expectedDueAt) => {
+  expect(parseDueDate(text, 'IL')[0]).toBe(expectedDueAt);
+});

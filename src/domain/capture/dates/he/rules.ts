@@ -37,7 +37,7 @@ const WEEKEND = '(סוף[ -]ה?שבוע|ה?סופ"?ש)';
 
 export const HEBREW_RULES = defineRules(HEBREW_TERMS, BOUNDARIES, [
   {
-    template: `(${WEEKDAY}|${WEEKEND}) (שעברה?|האחרו(ן|נה)|הקודמ?[םת])|ראשון לציון|שישי השחור|שבת שלום`,
+    template: `(${WEEKDAY}|${WEEKEND}) (שעברה?|האחרו(ן|נה)|הקודמ?[םת])|ראשון לציון|(יום )?שישי השחור|שבת שלום`,
     resolve: resolveNoDate,
   },
   { template: '(עוד |סוף )?{relativeDay}', resolve: resolveRelativeDay, accept: isNotConstruct },
@@ -117,9 +117,11 @@ export const HEBREW_RULES = defineRules(HEBREW_TERMS, BOUNDARIES, [
     accept: endsPhrase,
   },
   { template: `${WEEKDAY} ה{ordinal} (של |[בל])${ANY_MONTH}`, resolve: resolveNthWeekday },
+  { template: `{part} ${ANY_MONTH}`, resolve: resolveMonthPart, accept: isNotConstruct },
   {
-    template: `{part} ${ANY_MONTH}|(במהלך )?${MONTH}`,
+    template: `(במהלך )?${MONTH}`,
     resolve: resolveMonthPart,
+    defaults: { monthOffset: 0 },
     accept: isNotConstruct,
   },
   { template: 'סוף ה?רבעון', resolve: resolveQuarterEnd },

@@ -3,7 +3,7 @@ import type { PhraseContext } from '../types';
 
 /** Words and names that start with a relative day. */
 const RELATIVE_DAY_WORD =
-  /^(?:明日(?:葉|香|花|美|菜|奈)|今日(?:子|日)|きょう(?:だい|み|と(?!り|ど)|し(?:つ|ゅ)|か[いし]|りょく|よう|そう|つう)|あす(?:か(?!ら)|なろ|み|ぱら)|あしたば)/;
+  /^(?:明日(?:葉|香|花|美|菜|奈)|今日(?:子|日)|きょう(?:だい|み|と(?!り|ど)|し(?:つ|ゅ)|か[いし]|りょく|よう|そう|つう)|あす(?!から|まで|じゅう|あさ|[にはのもやで])[ぁ-ん]|あした(?:ば|か(?![らいうえ]))|本日(?:休業|限[定り]))/;
 
 export function isRelativeDay(context: PhraseContext): boolean {
   const { text, before, after } = context;
@@ -14,11 +14,16 @@ export function isRelativeDay(context: PhraseContext): boolean {
   return !/^(?:きょう|あす)/.test(text) || !/[ぁ-ん]$/.test(before) || /[をはにへで]$/.test(before);
 }
 
-/** Programmes, and weekdays that describe a kind of thing: 金曜ロードショー, 日曜大工. */
-export function isWeekday({ after }: PhraseContext): boolean {
-  return !/^(?:会(?![議社場計食])|ロードショー|ドラマ|劇場|大工|学校|市(?![役民場])|版|サスペンス|どうでしょう|美術館|討論|ダイヤ|限定|定休|休み|営業|診療|から夜ふかし|のダウンタウン|のたわわ)/.test(
-    after,
-  );
+/** Programmes, and nouns that a weekday classifies: 金曜ロードショー, 日曜大工. */
+const WEEKDAY_COMPOUND =
+  /^(?:会(?![議社場計食])|ロードショー|ドラマ|劇場|大工|学校|市(?![役民場])|版|サスペンス|どうでしょう|美術館|討論|ダイヤ|限定|定休|休み|営業|診療|始まり|から夜ふかし|のダウンタウン|のたわわ|[ァ-ー]+デー(?!ト|タ))/;
+
+/** A compound that describes another noun: 土曜保育の申込書. A time of day is no such compound. */
+const ATTRIBUTIVE_COMPOUND =
+  /^(?![朝昼夕夜晩午中]|締|〆|期限|必着|提出)(?:[一-龥]{2}|[ァ-ー]{2,})の/;
+
+export function isWeekday({ after, hasAffix }: PhraseContext): boolean {
+  return !WEEKDAY_COMPOUND.test(after) && (hasAffix || !ATTRIBUTIVE_COMPOUND.test(after));
 }
 
 /** Without a month, "3日" is also three days. */
@@ -32,6 +37,8 @@ export function isDayAlone(context: PhraseContext): boolean {
     )
   )
     return false;
+  // 一日中 is "all day".
+  if (/^[1一]日$/.test(text) && /^(?:中|じゅう)(?!に)/.test(after)) return false;
   if (isDeadline || text.includes('(') || isBeforeTime(context)) return true;
   if (/^(?:に|は)/.test(after)) return true;
   return (

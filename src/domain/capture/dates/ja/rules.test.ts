@@ -91,3 +91,22 @@ test.each(['毎週金曜までに週報', '毎月25日 積立', '第2水曜は�
     expect(parseDueDate(text, 'JP')).toEqual([null, text]);
   },
 );
+
+test.each([
+  '土曜保育の申込書',
+  '日曜始まりカレンダー',
+  '今日的な課題',
+  'あすけんを入れる',
+  '一日中寝る',
+  '四月一日さんに連絡',
+])('gives no date for a compound or a name: %s', (text) => {
+  expect(parseDueDate(text, 'JP')).toEqual([null, text]);
+});
+
+test.each([
+  ['金曜午後の便で送る', '2027-03-12'],
+  ['あすまでに返す', '2027-03-11'],
+  ['明日さんぽ', '2027-03-11'],
+])('resolves a date that resembles a rejected one: %s', (text, expectedDueAt) => {
+  expect(parseDueDate(text, 'JP')[0]).toBe(expectedDueAt);
+});
