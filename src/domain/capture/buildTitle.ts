@@ -5,7 +5,7 @@ const SEPARATOR = /[\s\u200b\u200e\u200f,;:|、，：・–—-]/;
 // A sign before a digit or a bracket belongs to a number or an emoticon.
 const LEADING_SEPARATORS = /^(?:[\s\u200b\u200e\u200f,、，：・]|[;:|–—-](?![\d()]))*/;
 const CLOSING_PUNCTUATION = /^[.!?)\]。！？）](?:[\s.!?。]|$)/;
-const BRACKET_PAIRS = ['()', '[]', '（）', '【】'];
+const BRACKET_PAIRS = ['()', '[]', '（）', '【】', '**'];
 const WORD_CHARACTER = /[\p{L}\p{N}]/u;
 const RANGE_START = /[\d０-９日][-–~〜～]$/;
 const LABEL_END = /(?::|\s[|–—-])\s+$/;

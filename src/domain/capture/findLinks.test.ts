@@ -36,3 +36,10 @@ test.each([
 ])('finds no link in %s', (text) => {
   expect(findLinks(text)).toEqual([]);
 });
+
+test('a comma separates two links', () => {
+  expect(findLinks('https://a.example,https://b.example').map(({ url }) => url)).toEqual([
+    'https://a.example',
+    'https://b.example',
+  ]);
+});

@@ -17,7 +17,7 @@ const BRACKET_PAIR = `\\([^${DELIMITERS}]*\\)|\\[[^${DELIMITERS}]*\\]`;
  */
 const JAPANESE_SEGMENT = `(?<=[/=#_+-]\\d{0,4})[${KANJI_AND_KATAKANA}][${KANJI_AND_KATAKANA}ぁ-ゑん\\d]*`;
 const LINK_PATTERN = new RegExp(
-  `\\bhttps?://(?![/?#.,:;!'*(])(?:${PLAIN_CHARACTER}|${BRACKET_PAIR}|${JAPANESE_SEGMENT})+`,
+  `\\bhttps?://(?![/?#.,:;!'*(])(?:(?![,;]https?://)${PLAIN_CHARACTER}|${BRACKET_PAIR}|${JAPANESE_SEGMENT})+`,
   'gi',
 );
 const TRAILING_PUNCTUATION = ".,;:!?'’*";

@@ -14,8 +14,9 @@ const HEBREW_PREFIX = /^ו?[בלמה]/;
 function isNameEnd(line: string, index: number, kind: MarkerKind): boolean {
   if (!WORD_CONTINUATION.test(line.slice(index, index + 3))) return true;
   const nextCharacter = line.charAt(index);
-  if (kind === 'urgency' || !JAPANESE_CHARACTER.test(nextCharacter)) return false;
   const lastCharacter = line.charAt(index - 1);
+  if (nextCharacter === '@') return JAPANESE_CHARACTER.test(lastCharacter);
+  if (kind === 'urgency' || !JAPANESE_CHARACTER.test(nextCharacter)) return false;
   return !JAPANESE_SCRIPTS.some(
     (script) => script.test(lastCharacter) && script.test(nextCharacter),
   );

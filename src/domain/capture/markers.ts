@@ -20,14 +20,20 @@ export interface NameEntry {
   normalizedName: string;
 }
 
+type NamedRecords = CaptureNames['goals' | 'contexts'];
+
 const MARKER_KINDS: Partial<Record<string, MarkerKind>> = {
   '#': 'goal',
   '@': 'context',
   '!': 'urgency',
 };
 
-// A sign starts a word, follows a Hebrew prefix, or follows Japanese text, which has no spaces.
-const MARKER_PATTERN = /(?<![^ ([,;\u3001-\u30ff\u4e00-\u9fff])(?:ו?[בלמה]-?(?=[#@]))?[#@!]/g;
+// A sign starts a word, or follows a Hebrew prefix, an emoji or Japanese text, which has no spaces.
+const MARKER_PATTERN =
+  /(?<![^ ([,;\u2600-\u27bf\udc00-\udfff\u3001-\u30ff\u4e00-\u9fff])(?:ו?[בלמה]-?(?=[#@]))?[#@!]/g;
+
+const EMOJI = /[\u2600-\u27bf\u2b00-\u2bff\u{1f000}-\u{1faff}]|\ufe0f/gu;
+const WORD_SEPARATORS = [' ', '', '-', '_'];
 
 export function findMarkers(normalizedLine: string): Marker[] {
   return Array.from(normalizedLine.matchAll(MARKER_PATTERN)).flatMap((match) => {
@@ -47,13 +53,37 @@ const URGENCY_ENTRIES = LANGUAGES.flatMap((language) =>
   ),
 );
 
+/** Lists the ways to type a name without its emoji, its apostrophes or its spaces. */
+function listAliases(entry: NameEntry): NameEntry[] {
+  const plainName = entry.normalizedName.replace(EMOJI, '').replace(/ +/g, ' ').trim();
+  const words = plainName.replace(/'/g, '').split(' ');
+  const aliases = new Set([
+    plainName,
+    ...WORD_SEPARATORS.map((separator) => words.join(separator)),
+  ]);
+  aliases.delete(entry.normalizedName);
+  return Array.from(aliases, (normalizedName) => ({ ...entry, normalizedName }));
+}
+
+/** Record lists are immutable, so an edited name arrives in a new array and misses the cache. */
+const entryCache = new WeakMap<NamedRecords, NameEntry[]>();
+
+function createRecordEntries(records: NamedRecords): NameEntry[] {
+  const entries = records.map((record) =>
+    createNameEntry(record.id, 'title' in record ? record.title : record.name),
+  );
+  // Exact names come first, so that another record's alias cannot hide one.
+  return [...entries, ...entries.flatMap(listAliases)].filter(({ normalizedName }) =>
+    isUsableName(normalizedName),
+  );
+}
+
 export function listNameEntries(kind: MarkerKind, { goals, contexts }: CaptureNames): NameEntry[] {
   if (kind === 'urgency') return URGENCY_ENTRIES;
-  const entries =
-    kind === 'goal'
-      ? goals.map(({ id, title }) => createNameEntry(id, title))
-      : contexts.map(({ id, name }) => createNameEntry(id, name));
-  return entries.filter(({ normalizedName }) => isUsableName(normalizedName));
+  const records = kind === 'goal' ? goals : contexts;
+  const entries = entryCache.get(records) ?? createRecordEntries(records);
+  entryCache.set(records, entries);
+  return entries;
 }
 
 /** A number after a sign is a ticket, a rank or a time, never a name. */

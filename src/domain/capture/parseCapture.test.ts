@@ -194,3 +194,38 @@ test.each([
   const { tokens } = parseCapture(text, { ...CAPTURE_OPTIONS, referenceDate });
   expect(readCapture(text, tokens).dueAt).toBe(expectedDueAt);
 });
+
+test.each(['#moms care', '#MomsCare', '#moms-care', '#moms_care', '#Mom’s care'])(
+  '%s names a goal without its emoji, apostrophe or spaces',
+  (tag) => {
+    const goals = [{ id: 'goal-care', title: "🌷 Mom's care" }];
+    expect(parseCapture(`Call Linda ${tag}`, { ...CAPTURE_OPTIONS, goals })).toMatchObject({
+      title: 'Call Linda',
+      goalId: 'goal-care',
+    });
+  },
+);
+
+test("an exact name wins over another goal's alias", () => {
+  const goals = [
+    { id: 'goal-emoji', title: '🌱 Garden' },
+    { id: 'goal-plain', title: 'Garden' },
+  ];
+  expect(parseCapture('Weed #garden', { ...CAPTURE_OPTIONS, goals }).goalId).toBe('goal-plain');
+});
+
+test('a context can follow a Japanese goal without a space', () => {
+  expect(parseCapture('資料作成＃仕事＠Home', CAPTURE_OPTIONS)).toMatchObject({
+    title: '資料作成',
+    goalId: 'goal-work',
+    contextIds: ['context-home'],
+  });
+});
+
+test('a goal can follow an emoji without a space', () => {
+  expect(parseCapture('Cake🎂#Launch', CAPTURE_OPTIONS).goalId).toBe('goal-launch');
+});
+
+test('a date in bold leaves the title with its asterisks', () => {
+  expect(parseCapture('**Friday** call Ann', CAPTURE_OPTIONS).title).toBe('call Ann');
+});

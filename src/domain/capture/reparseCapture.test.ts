@@ -74,3 +74,8 @@ test('a chip dismissed during the edit is dropped', () => {
       .dueAt,
   ).toBeNull();
 });
+
+test('editing on both sides of repeated tokens keeps the position of each', () => {
+  const { tokens } = editCapture('Call @Home or @Home now', 'Phone @Home or @Home later');
+  expect(tokens.map(({ start }) => start)).toEqual([6, 15]);
+});

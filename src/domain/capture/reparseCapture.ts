@@ -1,6 +1,6 @@
 import { findCandidateTokens } from './findCandidateTokens';
 import { readCapture, selectTokens, SINGLE_VALUE_KINDS } from './readCapture';
-import { findTextEdit, findUnchangedRange, mapDismissedRanges } from './textEdits';
+import { createRangeMapper, findTextEdit, mapDismissedRanges } from './textEdits';
 import { createOverlapTest } from './textRanges';
 import type { Capture, CaptureOptions, CaptureToken, CaptureTokenKind } from './types';
 
@@ -36,18 +36,17 @@ export function reparseCapture(
   ];
   const candidates = findCandidateTokens(newText, { ...options, dismissedRanges });
 
-  const edit = findTextEdit(previousText, newText);
+  const findUnchangedRange = createRangeMapper(findTextEdit(previousText, newText), previousText);
   const isDismissed = createOverlapTest(dismissedRanges);
   const isStillRecognized = createOverlapTest(previousCandidates);
   const overlapsCandidate = createOverlapTest(candidates);
+  const indexByStart = new Map(candidates.map(({ start }, index) => [start, index]));
   for (const token of previousTokens) {
-    const range = findUnchangedRange(token, edit, previousText);
+    const range = findUnchangedRange(token);
     if (!range || isDismissed(range)) continue;
     const keptToken = { ...token, ...range };
-    const index = candidates.findIndex(
-      ({ start, end }) => start === range.start && end === range.end,
-    );
-    if (index !== -1) candidates[index] = keptToken;
+    const index = indexByStart.get(range.start);
+    if (index !== undefined && candidates[index]?.end === range.end) candidates[index] = keptToken;
     // A renamed goal, or a date that has passed, no longer parses although the edit left it alone.
     else if (!isStillRecognized(token) && !overlapsCandidate(range)) candidates.push(keptToken);
   }

@@ -56,3 +56,18 @@ test.each([
 ])('finds no multi-line paste in %s', (_name, previousText, newText) => {
   expect(findMultilinePaste(previousText, newText)).toBeNull();
 });
+
+test.each([
+  ['headings and bold text', '## Milk\n- **Eggs**'],
+  ['a table column', '| Milk |\n|:---|\n| Eggs |'],
+  ['a code fence', '```text\nMilk\nEggs\n```'],
+  ['numbers with dashes', '1 - Milk\n2 - Eggs'],
+  ['Roman numerals', 'i. Milk\nii. Eggs'],
+  ['emoji bullets', '🔹 Milk\n👉 Eggs'],
+])('removes the markup of %s', (_description, text) => {
+  expect(splitPastedList(text)).toEqual(['Milk', 'Eggs']);
+});
+
+test('keeps leading numbers that do not count the items', () => {
+  expect(splitPastedList('9 - standup\n14 - dentist')).toEqual(['9 - standup', '14 - dentist']);
+});

@@ -17,9 +17,20 @@ const BULLET =
 const WORD_PROCESSOR_BULLET = /^\s*[o§]\t/;
 const NUMBER =
   /^(?:[\d０-９]{1,3}(?:[.)] |[.)．](?![\d０-９])|[）、])|(?:\d{1,2}\.){2,3} |[(（][\d０-９]{1,3}[)）]|[①-⑳]|\d\ufe0f?\u20e3)/;
-const LETTER = /^(?:[a-zA-Z]|[א-י]'?)[.)] /;
 const CHECKBOX = /^(?:\[[ xX✓]?\](?!\()|［ ?］|[☐☑☒✓✔✅⬜◻]\ufe0f?)/;
-const HORIZONTAL_RULE = /^[-*_=—─ ]*$/;
+const HEADING = /^#{1,6} /;
+const EMOJI_BULLET = /^[🔹🔸🔺👉]/u;
+/** Markdown that encloses a whole item: bold text, or the only cell of a table row. */
+const ENCLOSING_MARKUP = /^\*\*([^*]+)\*\*$|^\| ?([^|]*?) ?\|$/;
+/** A horizontal rule, a table's delimiter row or a code fence. */
+const MARKUP_LINE = /^(?:[-*_=—─|: ]*|```\w*)$/;
+
+/** Markers that are text on one line ("v. important"), and markers only if the list counts with them. */
+const SEQUENCES = [
+  { marker: /^(?:[a-zA-Z]|[א-י]'?)[.)] /, firstItems: [/^[aא]/i, /^[bב]/i] },
+  { marker: /^[ivx]{1,4}[.)] /i, firstItems: [/^i\W/i, /^ii\W/i] },
+  { marker: /^\d{1,3} ?[-–:] /, firstItems: [/^1\D/, /^2\D/] },
+];
 
 function unquoteCell(cell: string, content: string): string {
   const needsQuotes = /["\t\n\r]/.test(content);
@@ -33,10 +44,20 @@ function cleanLine(line: string): string {
     .replace(/\s{2,}|[^\S\u3000]/g, ' ')
     .replace(EDGE_JOINERS, '')
     .trim();
-  return [MAIL_QUOTE, BULLET, NUMBER, CHECKBOX].reduce(
+  const unmarkedLine = [MAIL_QUOTE, HEADING, BULLET, EMOJI_BULLET, NUMBER, CHECKBOX].reduce(
     (item, marker) => item.slice(marker.exec(item.replace(/\u3000/g, ' '))?.[0].length).trim(),
     spacedLine,
   );
+  return unmarkedLine.replace(ENCLOSING_MARKUP, '$1$2');
+}
+
+function removeSequenceMarkers(items: string[]): string[] {
+  const sequence = SEQUENCES.find(({ marker, firstItems }) =>
+    firstItems.every((firstItem) =>
+      items.some((item) => firstItem.test(item) && marker.test(item)),
+    ),
+  );
+  return sequence ? items.map((item) => item.replace(sequence.marker, '')) : items;
 }
 
 /** Splits pasted `text` into one item a line, without list markers and blank lines. */
@@ -46,12 +67,8 @@ export function splitPastedList(text: string): string[] {
     .replace(QUOTED_CELL, unquoteCell)
     .split(LINE_BREAK)
     .map(cleanLine)
-    .filter((item) => !isBlank(item) && !HORIZONTAL_RULE.test(item));
-  // One line that starts with a letter and a full stop is an abbreviation: "v. important".
-  const isLetteredList = [/^[aא]/i, /^[bב]/i].every((letter) =>
-    items.some((item) => letter.test(item) && LETTER.test(item)),
-  );
-  return isLetteredList ? items.map((item) => item.replace(LETTER, '')) : items;
+    .filter((item) => !isBlank(item) && !MARKUP_LINE.test(item));
+  return removeSequenceMarkers(items);
 }
 
 /** Returns the edit from `previousText` to `newText` if it inserts more than one item. */

@@ -31,28 +31,49 @@ export function findTextEdit(previousText: string, newText: string): TextEdit {
   };
 }
 
-/** Returns where the text of `range` is after `edit`, or null if the edit changed that text. */
-export function findUnchangedRange(
-  range: TextRange,
+function findOccurrences(text: string, searchText: string, start: number, end: number): number[] {
+  const offsets: number[] = [];
+  let offset = text.indexOf(searchText, start);
+  while (offset !== -1 && offset < end) {
+    offsets.push(offset);
+    offset = text.indexOf(searchText, offset + 1);
+  }
+  return offsets;
+}
+
+/** Returns a function that gives a range's position after `edit`, or null if its text changed. */
+export function createRangeMapper(
   edit: TextEdit,
   previousText: string,
-): TextRange | null {
-  const offset = edit.insertedText.length - (edit.end - edit.start);
-  if (range.end <= edit.start) return { start: range.start, end: range.end };
-  if (range.start >= edit.end) return { start: range.start + offset, end: range.end + offset };
+): (range: TextRange) => TextRange | null {
+  const newText =
+    previousText.slice(0, edit.start) + edit.insertedText + previousText.slice(edit.end);
+  const shift = newText.length - previousText.length;
+  const offsetMapsByText = new Map<string, Map<number, number | undefined>>();
 
-  // Changes on both sides of a range appear as one edit around it: find the same occurrence again.
-  const rangeText = previousText.slice(range.start, range.end);
-  const windowStart = Math.min(range.start, edit.start);
-  const occurrenceCount = previousText.slice(windowStart, range.start).split(rangeText).length;
-  const editedWindow =
-    previousText.slice(windowStart, edit.start) +
-    edit.insertedText +
-    previousText.slice(edit.end, Math.max(range.end, edit.end));
-  const segments = editedWindow.split(rangeText).slice(0, -1).slice(0, occurrenceCount);
-  if (segments.length === 0) return null;
-  const start = windowStart + segments.join(rangeText).length;
-  return { start, end: start + rangeText.length };
+  /** Pairs the occurrences of `text` that overlap the edit, before and after it, in order. */
+  function mapOccurrences(text: string): Map<number, number | undefined> {
+    const start = edit.start - text.length + 1;
+    const newOffsets = findOccurrences(newText, text, start, edit.end + shift);
+    return new Map(
+      findOccurrences(previousText, text, start, edit.end).map((offset, index) => [
+        offset,
+        newOffsets[index] ?? newOffsets.at(-1),
+      ]),
+    );
+  }
+
+  return ({ start, end }) => {
+    if (end <= edit.start) return { start, end };
+    if (start >= edit.end) return { start: start + shift, end: end + shift };
+
+    // Changes on both sides of a range appear as one edit around it: find the same occurrence again.
+    const text = previousText.slice(start, end);
+    const offsetMap = offsetMapsByText.get(text) ?? mapOccurrences(text);
+    offsetMapsByText.set(text, offsetMap);
+    const newStart = offsetMap.get(start);
+    return newStart === undefined ? null : { start: newStart, end: newStart + text.length };
+  };
 }
 
 /** Extends a replacement to whole words: "Monday" over "Friday" leaves no "day" of the old word. */
@@ -90,8 +111,8 @@ export function mapDismissedRanges(
 ): TextRange[] {
   const lowerCaseText = toAsciiLowerCase(previousText);
   const edit = extendToWords(findTextEdit(lowerCaseText, toAsciiLowerCase(newText)), lowerCaseText);
+  const findUnchangedRange = createRangeMapper(edit, lowerCaseText);
   return ranges.flatMap(
-    (range) =>
-      findUnchangedRange(range, edit, lowerCaseText) ?? findRemainingRange(range, edit) ?? [],
+    (range) => findUnchangedRange(range) ?? findRemainingRange(range, edit) ?? [],
   );
 }
