@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { RecordOf, RecordType } from '../src/domain/records';
 import { createAccount, drag, expect, swipe, swipeFromEdge, test, type Account } from './harness';
@@ -100,6 +101,30 @@ test('two offline devices give one result, which the other’s Undo does not rem
   await getButton(second.page, 'View').first().tap();
   await expect(second.page.getByText('You already clarified this on another device')).toBeVisible();
   expect(await listServerRecords(account, 'task')).toMatchObject([{ title: 'Book venue' }]);
+  expect(await listServerRecords(account, 'goal')).toEqual([]);
+});
+
+test('a new goal for an item that another device clarified is not left behind', async ({
+  openDevice,
+}) => {
+  const account = await createAccount();
+  const id = await seedItem(account, 'Book venue');
+  const device = await openDevice(account, OPEN_INBOX);
+  const { page } = device;
+  await device.goOffline();
+  await account.api.call('createClarification', {
+    path: { id },
+    body: { id: randomUUID(), outcome: 'deleted' },
+  });
+  await swipe(getRow(page, 'Book venue'), 'end');
+  await getButton(page, 'New goal').tap();
+  await page.getByRole('textbox', { name: 'Goal name' }).fill('Launch');
+  await getButton(page, 'Create goal').tap();
+  await expect(page.getByText('Inbox zero')).toBeVisible();
+
+  await device.goOnline();
+  await device.waitUntilSynced();
+
   expect(await listServerRecords(account, 'goal')).toEqual([]);
 });
 

@@ -242,13 +242,26 @@ test('only their owner can change a goal, a context or a follow-up', async () =>
   const responses = [
     await delegate.patch(`/goals/${goal.id}`, { version: 1, title: 'A' }),
     await delegate.post(`/goals/${goal.id}/check-ins`),
+    await delegate.delete(`/goals/${goal.id}`),
     await delegate.patch(`/contexts/${context.id}`, { name: 'A' }),
     await delegate.delete(`/contexts/${context.id}`),
     await delegate.patch(`/follow-ups/${followUp.id}`, { done: true }),
     await delegate.delete(`/follow-ups/${followUp.id}`),
   ];
 
-  expect(responses.map(({ status }) => status)).toEqual([404, 404, 404, 404, 404, 404]);
+  expect(responses.map(({ status }) => status)).toEqual([404, 404, 404, 404, 404, 404, 404]);
+});
+
+test.each([
+  [0, 0],
+  [1, 1],
+])('deleting a goal with %i tasks leaves %i goals', async (taskCount, expectedGoalCount) => {
+  const user = await server.createUser();
+  const { id: goalId } = await createGoal(user);
+  if (taskCount > 0) await createTask(user, { goalId });
+
+  expect((await user.delete(`/goals/${goalId}`)).status).toBe(204);
+  expect(await user.getRecords('goal')).toHaveLength(expectedGoalCount);
 });
 
 test('an edit with no fields leaves a user, a context and a follow-up as they are', async () => {

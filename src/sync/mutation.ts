@@ -35,6 +35,8 @@ export interface Mutation {
   requiresReviewOnConflict?: boolean;
   /** After a 409, these replace the mutation, so that each part succeeds or fails alone. */
   conflictFallbacks?: Mutation[];
+  /** Appended to the outbox if the mutation is dropped, to remove what was created only for it. */
+  cleanup?: Mutation;
 }
 
 export interface OutboxItem {

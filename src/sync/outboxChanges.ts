@@ -55,7 +55,9 @@ export function buildDropChange(
   code: string | null = null,
 ): ReplicaChange {
   const dependents = findDependents(state.outbox, item);
+  const { cleanup } = item.mutation;
   return {
+    ...(cleanup && buildEnqueueChange(state, [cleanup])),
     removedItemIds: [item, ...dependents].map(({ id }) => id),
     savedNotices: [
       { ...buildNotice(item, kind), code, dependents: dependents.map(({ mutation }) => mutation) },

@@ -1,16 +1,14 @@
 import { eq } from 'drizzle-orm';
-import { lockOwnedRow } from '../access/ownership.js';
 import { lockTask, lockTasks } from '../access/task-access.js';
 import { deleteCommentRow } from '../comments/comments.writes.js';
 import { ApiError } from '../common/api-error.js';
 import {
   comments,
   followUps,
-  goals,
   tasks,
   type clarifications,
 } from '../database/schema/index.js';
-import { recordGoalActivity } from '../goals/goals.writes.js';
+import { recordGoalActivity, removeGoalIfEmpty } from '../goals/goals.writes.js';
 import type { Write } from '../sync/write.js';
 
 type ClarificationRow = typeof clarifications.$inferSelect;
@@ -49,18 +47,6 @@ async function removeComment(write: Write, taskId: string, commentId: string): P
   if (!access || comment?.authorId !== write.userId) return;
   assertUnchanged(comment.version === 1, commentId);
   await deleteCommentRow(write, access, comment);
-}
-
-/** Deletes the goal if it was never edited and has no tasks, and returns whether it did. */
-async function removeGoalIfEmpty(write: Write, goalId: string): Promise<boolean> {
-  const goal = await lockOwnedRow(write, goals, goalId);
-  const isEmpty =
-    goal.version === 1 && (await write.db.$count(tasks, eq(tasks.goalId, goalId))) === 0;
-  if (isEmpty) {
-    await write.db.delete(goals).where(eq(goals.id, goalId));
-    write.markChanged('goal', goalId);
-  }
-  return isEmpty;
 }
 
 /** Deletes what a clarification created, or throws 422 if that would delete later work. */

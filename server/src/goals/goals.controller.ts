@@ -1,6 +1,6 @@
-import { Body, Controller, Patch, Post } from '@nestjs/common';
+import { Body, Controller, Delete, Patch, Post } from '@nestjs/common';
 import { CurrentActor, type Actor } from '../auth/actor.js';
-import { IdParam, Returns, ReturnsCreated } from '../common/route.decorators.js';
+import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../common/route.decorators.js';
 import {
   GoalSchema,
   GoalUpdateSchema,
@@ -28,6 +28,12 @@ export class GoalsController {
     @Body({ schema: GoalUpdateSchema }) body: GoalUpdate,
   ) {
     return this.goals.updateGoal(actor, id, body);
+  }
+
+  @Delete(':id')
+  @ReturnsNoContent()
+  deleteEmptyGoal(@CurrentActor() actor: Actor, @IdParam() id: string) {
+    return this.goals.deleteEmptyGoal(actor, id);
   }
 
   @Post(':id/check-ins')

@@ -8,7 +8,7 @@ import { goals, tasks } from '../database/schema/index.js';
 import { WriteService } from '../sync/write.service.js';
 import { setGoalTasksArchived } from '../tasks/task-status.js';
 import type { GoalUpdate, NewGoal } from './goals.schemas.js';
-import { insertGoal, recordGoalActivity } from './goals.writes.js';
+import { insertGoal, recordGoalActivity, removeGoalIfEmpty } from './goals.writes.js';
 
 @Injectable()
 export class GoalsService {
@@ -31,6 +31,13 @@ export class GoalsService {
       write.markChanged('goal', id);
       const { archived = goal.archived } = changes;
       if (archived !== goal.archived) await setGoalTasksArchived(write, id, archived);
+    });
+  }
+
+  /** Keeps a goal that was edited or has tasks, which is not an error. */
+  deleteEmptyGoal(actor: Actor, id: string) {
+    return this.writes.run(actor, async (write) => {
+      await removeGoalIfEmpty(write, id);
     });
   }
 

@@ -1,7 +1,8 @@
 import { and, eq, sql } from 'drizzle-orm';
+import { lockOwnedRow } from '../access/ownership.js';
 import { requireFound } from '../common/api-error.js';
 import { defineStatement } from '../database/database.js';
-import { goals } from '../database/schema/index.js';
+import { goals, tasks } from '../database/schema/index.js';
 import type { Write } from '../sync/write.js';
 import type { NewGoal } from './goals.schemas.js';
 
@@ -32,3 +33,16 @@ export async function recordGoalActivity(
   const [goal] = await getActivityStatement(write.db).execute({ goalId, ownerId, now: write.now });
   write.markChanged('goal', requireFound(goal, goalId).id, [ownerId]);
 }
+
+/** Deletes the goal if it was never edited and has no tasks, and returns whether it did. */
+export async function removeGoalIfEmpty(write: Write, goalId: string): Promise<boolean> {
+  const goal = await lockOwnedRow(write, goals, goalId);
+  const isEmpty =
+    goal.version === 1 && (await write.db.$count(tasks, eq(tasks.goalId, goalId))) === 0;
+  if (isEmpty) {
+    await write.db.delete(goals).where(eq(goals.id, goalId));
+    write.markChanged('goal', goalId);
+  }
+  return isEmpty;
+}
+

@@ -6,12 +6,13 @@ export const createStyles = ({ colors }: Theme) =>
     screen: { flex: 1, backgroundColor: colors.background },
     content: { flexGrow: 1 },
     hero: {
-      justifyContent: 'space-between',
+      justifyContent: 'flex-end',
       paddingBottom: SPACING.xl,
       borderBottomStartRadius: 48,
       borderBottomEndRadius: 48,
       backgroundColor: colors.tint,
     },
+    header: { position: 'absolute', start: 0, end: 0 },
     introduction: {
       flexGrow: 1,
       gap: SPACING.sm,

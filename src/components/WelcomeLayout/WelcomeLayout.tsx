@@ -18,12 +18,15 @@ export interface WelcomeLayoutProps {
 
 /** Room under the focused field for its error and its button. */
 const KEYBOARD_CLEARANCE = SIZES.button * 2 + SPACING.md;
+/** The window height, divided by the font scale, below which the plants yield space to the form. */
+const MIN_REGULAR_WINDOW_HEIGHT = 780;
 
 /** The frame of the screens before the Garden: plants, a title, a sentence and a form. */
 export function WelcomeLayout({ title, message, onBack, children }: WelcomeLayoutProps) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const heroHeight = height * (height / fontScale < MIN_REGULAR_WINDOW_HEIGHT ? 0.28 : 0.38);
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
@@ -32,9 +35,13 @@ export function WelcomeLayout({ title, message, onBack, children }: WelcomeLayou
       style={styles.screen}
       contentContainerStyle={styles.content}
     >
-      <View style={[styles.hero, { paddingTop: insets.top, minHeight: height * 0.38 }]}>
-        <View>{onBack && <NavigationHeader onBack={onBack} />}</View>
-        <PlantRow size={Math.min(width * 0.43, height * 0.22)} />
+      <View style={[styles.hero, { paddingTop: insets.top, minHeight: heroHeight }]}>
+        <PlantRow size={Math.min(width * 0.43, heroHeight * 0.58)} />
+        {onBack && (
+          <View style={[styles.header, { top: insets.top }]}>
+            <NavigationHeader onBack={onBack} />
+          </View>
+        )}
       </View>
       <View style={styles.introduction}>
         <Text role="heading" variant="display" maxFontSizeMultiplier={1.4}>

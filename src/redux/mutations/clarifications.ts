@@ -16,7 +16,7 @@ import {
   buildTaskResult,
   type OutcomeResult,
 } from './clarificationResults';
-import { buildCreateGoalMutation } from './goals';
+import { buildCreateGoalMutation, buildDeleteEmptyGoalMutation } from './goals';
 
 /** What the user chose for an item. `newGoal` is the record for `goalId` if it does not exist yet. */
 export type Decision =
@@ -44,9 +44,6 @@ export function buildFiling(
 ): Filing {
   const buildResult = createResultBuilder(state, decision);
   const filing: Filing = { items, clarifications: [], mutations: [] };
-  if ('newGoal' in decision && decision.newGoal) {
-    filing.mutations.push(buildCreateGoalMutation(decision.newGoal));
-  }
   for (const item of items) {
     const result = buildResult(item);
     const clarification: Clarification = {
@@ -64,7 +61,21 @@ export function buildFiling(
     filing.clarifications.push(clarification);
     filing.mutations.push(buildCreateClarificationMutation(item, clarification, result));
   }
-  return filing;
+  return 'newGoal' in decision && decision.newGoal
+    ? { ...filing, mutations: addNewGoal(filing.mutations, decision.newGoal) }
+    : filing;
+}
+
+/** Creates `goal` first, and removes it again if every one of `mutations` is refused. */
+function addNewGoal(mutations: readonly Mutation[], goal: Goal): Mutation[] {
+  const cleanup = buildDeleteEmptyGoalMutation(goal);
+  return [
+    buildCreateGoalMutation(goal),
+    // One cleanup suffices: it is sent after all of `mutations`.
+    ...mutations.map((mutation, index) =>
+      index === 0 ? { ...mutation, cleanup, typedText: goal.title } : mutation,
+    ),
+  ];
 }
 
 function createResultBuilder(

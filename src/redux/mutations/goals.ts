@@ -106,3 +106,8 @@ export function buildActivityPatches(goalId: string | null | undefined): Patch[]
 function joinTypedText({ title, note }: Partial<GoalFields>): string {
   return [title, note].filter(Boolean).join('\n');
 }
+
+/** It has no patch, because the server keeps a goal that has gained tasks. */
+export function buildDeleteEmptyGoalMutation({ id, title }: Goal): Mutation {
+  return { request: { operation: 'deleteEmptyGoal', path: { id } }, patches: [], subject: title };
+}
