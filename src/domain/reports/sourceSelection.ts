@@ -3,6 +3,8 @@ import { isTaskOpen } from '../tasks/taskStatus';
 
 export const MAX_REPORT_SOURCE_COUNT = 50;
 
+const LAST_DATE = '9999-12-31';
+
 export interface SourceGroup {
   /** A goal's id, `noGoal` or `shared`. */
   id: string;
@@ -31,8 +33,9 @@ export function groupOpenTasks(
 
 /** Earliest due date first, so that a group over the limit keeps its most pressing tasks. */
 function compareDueDates(first: Task, second: Task): number {
-  const firstKey = `${first.dueAt ?? '~'}${first.sortIndex}`;
-  const secondKey = `${second.dueAt ?? '~'}${second.sortIndex}`;
+  const hasSameDate = first.dueAt === second.dueAt;
+  const firstKey = hasSameDate ? first.sortIndex : (first.dueAt ?? LAST_DATE);
+  const secondKey = hasSameDate ? second.sortIndex : (second.dueAt ?? LAST_DATE);
   return Number(firstKey > secondKey) - Number(firstKey < secondKey);
 }
 
