@@ -73,6 +73,13 @@ test('a delegated task has its delegate, latest comment and next update', async 
   });
 });
 
+test('what is overdue follows the device’s date, and is written as in its region', async () => {
+  const user = await subscribeUser(await server.createUser());
+  const task = await createTask(user, { dueAt: '2100-03-09' });
+  const { body } = await postReport(user, [task], { today: '2100-03-10', regionCode: 'GB' });
+  expect(body.nextActions[0]?.reason).toBe('Overdue since 9 Mar');
+});
+
 test('reports beyond the hourly limit get 429', async () => {
   const { client } = await server.startApp({ environment: { REPORTS_PER_USER_PER_HOUR: '1' } });
   const user = await server.createDevice(await subscribeUser(await server.createUser()), client.baseUrl);

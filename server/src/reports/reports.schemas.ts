@@ -16,6 +16,8 @@ export const NewReportSchema = defineComponent(
     ),
     /** Default: the account's. */
     locale: v.optional(LocaleSchema),
+    /** An ISO 3166-1 or UN M49 code, which decides the order of day and month. May be empty. */
+    regionCode: v.optional(v.pipe(v.string(), v.regex(/^(?:[A-Za-z]{2}|\d{3})?$/))),
     /** The date on the device, which decides what is overdue. Default: the date in UTC. */
     today: v.optional(CalendarDateSchema),
   }),

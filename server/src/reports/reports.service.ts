@@ -27,7 +27,8 @@ export class ReportsService {
   ) {}
 
   /** The server keeps no report. */
-  async createReport(actor: Actor, { sourceIds, locale, today }: NewReport): Promise<Report> {
+  async createReport(actor: Actor, newReport: NewReport): Promise<Report> {
+    const { sourceIds, locale, regionCode, today } = newReport;
     const { db } = this.database;
     const createdAt = this.clock.getNow();
     await this.subscriptions.assertSubscriber(actor);
@@ -38,6 +39,7 @@ export class ReportsService {
     const request = {
       user: { id: actor.userId, name: profile.name },
       locale: locale ?? profile.locale,
+      regionCode,
       today: today ?? createdAt.slice(0, 10),
       threads,
     };

@@ -19,6 +19,7 @@ export interface TaskThread {
 export interface SummaryRequest {
   user: { id: string; name: string };
   locale: Locale;
+  regionCode?: string;
   today: string;
   threads: TaskThread[];
 }

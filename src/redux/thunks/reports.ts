@@ -17,7 +17,7 @@ export function generateReport(
   locale: Language,
   signal: AbortSignal,
 ): AppThunk<Promise<Report>> {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { services }) => {
     if (selectIsOnline(getState()) && selectPendingItems(getState()).length > 0) {
       await dispatch(syncNow());
     }
@@ -25,7 +25,8 @@ export function generateReport(
       throw new RequestError('network');
     }
     const sourceIds = selectExistingSourceIds(getState(), selectedIds);
-    const body = { sourceIds, locale, today: toCalendarDate(new Date()) };
+    const regionCode = services.localization.getRegionCode();
+    const body = { sourceIds, locale, regionCode, today: toCalendarDate(new Date()) };
     return dispatch(callApi('createReport', { body }, { timeoutMs: REPORT_TIMEOUT_MS, signal }));
   };
 }

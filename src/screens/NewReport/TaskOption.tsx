@@ -16,6 +16,7 @@ import { isTaskOpen } from '../../domain/tasks/taskStatus';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useRecord } from '../../hooks/useRecord';
 import { selectTaskComments } from '../../redux/selectors/comments';
+import { selectUserId } from '../../redux/selectors/session';
 import { CommentOption } from './CommentOption';
 import { styles } from './NewReport.styles';
 import type { SourceSelection } from './useSourceSelection';
@@ -27,6 +28,7 @@ export function TaskOption({ taskId, selection }: { taskId: string; selection: S
   const { t } = useTranslation('reports');
   const task = useRecord('task', taskId);
   const comments = useAppSelector((state) => selectTaskComments(state, taskId));
+  const userId = useAppSelector(selectUserId);
   const [shownCount, setShownCount] = useRecyclingState(0, [taskId]);
   if (!task) {
     return null;
@@ -37,7 +39,9 @@ export function TaskOption({ taskId, selection }: { taskId: string; selection: S
   const shownComments = [...(isExpanded ? comments : [])]
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
     .slice(0, shownCount);
-  const delegate = task.members.find(({ role }) => role === 'delegate');
+  const delegate = task.members.find(
+    (member) => member.role === 'delegate' && member.userId !== userId,
+  );
   const isUrgent = task.urgency === 'high' || task.urgency === 'critical';
   const hasTags = isTaskOpen(task) && (isUrgent || task.dueAt !== null || delegate !== undefined);
 

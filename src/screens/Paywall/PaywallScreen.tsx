@@ -17,12 +17,18 @@ import { SubscriptionStatus } from './SubscriptionStatus';
 import { usePurchase } from './usePurchase';
 
 const BENEFITS = ['actions', 'delegated', 'sources'] as const;
-const ARTWORK_HEIGHT_RATIO = 0.165;
+/** The artwork gets the window's height beyond this, within `ARTWORK_SIZES`. */
+const RESERVED_HEIGHT = 700;
+const ARTWORK_SIZES = { min: 56, max: 160 };
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>) {
   const { t } = useTranslation('paywall');
   const styles = useStyles(createStyles);
   const { height } = useWindowDimensions();
+  const artworkSize = Math.min(
+    Math.max(height - RESERVED_HEIGHT, ARTWORK_SIZES.min),
+    ARTWORK_SIZES.max,
+  );
   const entitlement = useAppSelector(selectActiveEntitlement);
   const purchase = usePurchase();
 
@@ -51,11 +57,8 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
         }
       />
       <ScrollView contentContainerStyle={styles.content}>
-        {/* A notice takes the artwork's space, so that the button stays on screen. */}
         <View style={styles.artwork}>
-          <PlantRow
-            size={height * ARTWORK_HEIGHT_RATIO * (purchase.notice && !entitlement ? 0.6 : 1)}
-          />
+          <PlantRow size={artworkSize} />
         </View>
         <Text role="heading" variant="title">
           {t(entitlement ? 'subscribed.title' : 'title')}

@@ -31,12 +31,12 @@ function getDueScore(dayCount: number): number {
 }
 
 /** Returns the signals of a task's due date and urgency. */
-export function getTaskSignals(task: Task, { locale, today }: SummaryRequest): Signal[] {
+export function getTaskSignals(task: Task, { locale, regionCode, today }: SummaryRequest): Signal[] {
   const phrases = REPORT_PHRASES[locale];
   const signals: Signal[] = [];
   if (task.dueAt !== null) {
     const dayCount = (Date.parse(task.dueAt) - Date.parse(today)) / DAY_MS;
-    const date = new Date(task.dueAt).toLocaleDateString(locale, {
+    const date = new Date(task.dueAt).toLocaleDateString(regionCode ? `${locale}-${regionCode}` : locale, {
       day: 'numeric',
       month: 'short',
       year: task.dueAt.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric',

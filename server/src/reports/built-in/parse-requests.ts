@@ -42,9 +42,12 @@ const COURTESY_PATTERN =
 const RETRACTION_PATTERN =
   /\bnever ?mind\b|\bignore (?:that|my)\b|\bno need\b|\bfound it\b|olvídalo|no hace falta|ya lo encontré|לא משנה|אין צורך|הסתדרתי|解決しました|不要です|見つかりました/iu;
 
+/** The lookbehind keeps the search linear in a long run of punctuation. */
+const TRAILING_PUNCTUATION = /(?<![\s.!?。！？\p{Extended_Pictographic}])[\s.!?。！？\p{Extended_Pictographic}]+$/u;
+
 function formatInstruction(text: string): string {
   return text
-    .replace(/[\s.!?。！？\p{Extended_Pictographic}]+$/u, '')
+    .replace(TRAILING_PUNCTUATION, '')
     .replace(/,? (?:please|por favor|בבקשה)$/iu, '')
     .replace(/^\p{Ll}/u, (letter) => letter.toUpperCase());
 }
