@@ -157,6 +157,9 @@ test('F23: a delegate removed while offline loses the task', async ({ openDevice
   const { page } = device;
   await postComment(creator, taskId, 'Matte, please');
   await expect.poll(() => getSystemNotifications(page)).toHaveLength(1);
+  await page.getByRole('tab', { name: 'Next' }).tap();
+  const taskCheckboxes = page.getByRole('checkbox', { name: /Print the/ });
+  await expect(taskCheckboxes).toHaveCount(1);
 
   await device.goOffline();
   const path = { id: taskId };
@@ -165,11 +168,21 @@ test('F23: a delegate removed while offline loses the task', async ({ openDevice
   await creator.api.call('updateTask', { path, body: { version: 3, title: 'Print the flyers' } });
   await device.goOnline();
 
-  await expect(page.getByText('No comments yet')).toBeVisible();
+  await expect(taskCheckboxes).toHaveCount(0);
   await expect.poll(() => getSystemNotifications(page)).toEqual([]);
-  // Next, search and the widgets are derived from the stored records.
-  const storedValues = await page.evaluate(() => window.tendrilPreview.storage.getAll());
-  expect(JSON.stringify(storedValues)).not.toMatch(/Print the|Matte|Someone else/);
+  await page.getByRole('tab', { name: 'Feed' }).tap();
+  await expect(page.getByText('No comments yet')).toBeVisible();
+  await page.getByRole('tab', { name: 'Next' }).tap();
+  await getButton(page, 'Search').tap();
+  // The text is part of both titles and of both comments.
+  await page.getByPlaceholder('Search tasks and comments').fill('e');
+  await expect(page.getByText('Nothing found')).toBeVisible();
+  // The widgets' counts are derived from the stored records.
+  const copies = [
+    await page.evaluate(() => window.tendrilPreview.storage.getAll()),
+    await delegate.api.call('getAccountExport', {}),
+  ];
+  expect(JSON.stringify(copies)).not.toMatch(/Print the|Matte|Someone else/);
 });
 
 test('F24: a member sees nothing of the goal, context or other tasks', async ({ openDevice }) => {

@@ -50,6 +50,7 @@ export function createTestTask(fields: Partial<Task> = {}): Task {
     id: createId(),
     creatorId: TEST_USER.id,
     creatorName: 'Owner',
+    creatorEmail: TEST_USER.email,
     goalId: null,
     title: 'Book venue',
     status: 'open',

@@ -23,6 +23,7 @@ export function createSharedTestTask(userRole: TaskRole, fields: Partial<Task> =
   return createTestTask({
     creatorId: getUserId('creator'),
     creatorName: getName('creator'),
+    creatorEmail: 'creator@example.com',
     delegateId: getUserId('delegate'),
     members,
     ...fields,

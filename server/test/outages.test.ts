@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { DAY_MS, MINUTE_MS } from '../src/common/clock.js';
 import { useDatabase } from '../src/database/database.js';
+import { MailQueue } from '../src/mail/mail-queue.js';
 import { DatabaseProxy } from './support/database-proxy.js';
 import { createTask, setMembers } from './support/fixtures.js';
 import { createEmail, useTestServer } from './support/test-server.js';
@@ -93,5 +95,41 @@ describe('while the SMTP server is down', () => {
 
     expect(await server.getMails(email)).toEqual([]);
     expect(task.members).toMatchObject([{ email }]);
+  });
+});
+
+describe('an invitation mail that failed', () => {
+  async function retryMailAt(offsetMs: number) {
+    server.clock.offsetMs = offsetMs;
+    server.app.get(MailQueue).startDelivery();
+    await server.app.get(MailQueue).waitUntilIdle();
+  }
+
+  /** Returns the invited address. The SMTP server is down for the first `failureCount` attempts. */
+  async function inviteDuringOutage(failureCount: number) {
+    const user = await server.createUser();
+    const email = createEmail();
+    await server.mailServer.stop();
+    await setMembers(user, await createTask(user), [[{ email }, 'reader']]);
+    for (let index = 0; index < failureCount; index++) await retryMailAt(index * 3 * DAY_MS);
+    await server.mailServer.start();
+    return email;
+  }
+
+  test('is sent once after the SMTP server is back', async () => {
+    const email = await inviteDuringOutage(1);
+
+    await retryMailAt(2 * MINUTE_MS);
+    await retryMailAt(DAY_MS);
+
+    expect(await server.getMails(email)).toHaveLength(1);
+  });
+
+  test('is dropped after 13 attempts', async () => {
+    const email = await inviteDuringOutage(13);
+
+    await retryMailAt(100 * DAY_MS);
+
+    expect(await server.getMails(email)).toEqual([]);
   });
 });

@@ -5,6 +5,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { createOpenApiDocument } from '../dev/openapi.js';
 import { describeError } from '../src/common/describe-error.js';
 import { parseConfig } from '../src/config/config.js';
+import { API_OPERATIONS } from './support/api-operations.js';
 import { createTask } from './support/fixtures.js';
 import { useTestServer } from './support/test-server.js';
 import type { TestUser } from './support/test-user.js';
@@ -16,20 +17,14 @@ beforeAll(async () => {
   user = await server.createUser();
 });
 
-const document = await createOpenApiDocument();
-const OPERATIONS = Object.entries(document.paths).flatMap(([path, methods]) =>
-  Object.entries(methods).map(([method, { operationId, requestBody, security }]) => ({
-    operationId,
-    method: method.toUpperCase(),
-    path: path.replace('{id}', randomUUID()),
-    requiresBody: requestBody?.required === true,
-    isPublic: security !== undefined,
-  })),
-);
+const OPERATIONS = API_OPERATIONS.map((operation) => ({
+  ...operation,
+  path: operation.path.replace('{id}', randomUUID()),
+}));
 
-test('openapi.json is up to date', () => {
+test('openapi.json is up to date', async () => {
   expect(JSON.parse(readFileSync('openapi.json', 'utf8'))).toEqual(
-    JSON.parse(JSON.stringify(document)),
+    JSON.parse(JSON.stringify(await createOpenApiDocument())),
   );
 });
 
@@ -68,6 +63,12 @@ describe('a bad request', () => {
     const body = `{"text":${'['.repeat(100_000)}${']'.repeat(100_000)}}`;
 
     expect((await user.post('/inbox-items', body)).code).toBe('invalid_request');
+  });
+
+  test('with 400,000 invalid list items is refused at the first', async () => {
+    const { body } = await user.post('/notifications/reads', { ids: Array(400_000).fill(0) });
+
+    expect(body.message).toBe('ids.0: Invalid type: Expected string but received 0');
   });
 
   test.each([

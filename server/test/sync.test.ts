@@ -170,6 +170,17 @@ describe('a repeated Idempotency-Key', () => {
     expect((await sendEdit()).body).toMatchObject({ title: 'Book hall and band', version: 3 });
   });
 
+  test('answers result_gone if its record has since been deleted', async () => {
+    const user = await server.createUser();
+    const context = { id: randomUUID(), name: 'Home' };
+    const sendContext = () => user.post('/contexts', context, { 'Idempotency-Key': 'create' });
+    await sendContext();
+    await user.delete(`/contexts/${context.id}`);
+
+    expect((await sendContext()).code).toBe('result_gone');
+    expect(await user.getRecords('context')).toEqual([]);
+  });
+
   test('is applied if its first request was refused', async () => {
     const user = await server.createUser();
     const task = { id: randomUUID(), title: 'Book venue', goalId: randomUUID() };

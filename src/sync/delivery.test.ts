@@ -5,7 +5,7 @@ import { scriptChanges } from '../../test/scriptChanges';
 import { buildCreateInboxItemMutation } from '../redux/mutations/inboxItems';
 import { buildUpdateTaskMutation } from '../redux/mutations/tasks';
 import { selectRecord, selectRecords } from '../redux/selectors/records';
-import { selectSentShare, selectSyncBlocker } from '../redux/selectors/sync';
+import { selectNotices, selectSentShare, selectSyncBlocker } from '../redux/selectors/sync';
 import { enqueueMutations } from '../redux/thunks/outbox';
 import { openSession } from '../redux/thunks/session';
 import { syncNow } from '../redux/thunks/sync';
@@ -52,6 +52,17 @@ test('reconnecting sends the outbox in order', async () => {
     { text: 'Call the plumber' },
   ]);
   expect(getOutboxRequests(store)).toEqual([]);
+});
+
+test('F10: a repeated request whose record has since gone leaves no notice', async () => {
+  const { store, server } = await launchDevice();
+  server.handleRoute(renameRoute, () => buildErrorResponse(404, 'result_gone'));
+
+  await store.dispatch(enqueueMutations([rename()]));
+  await waitUntilIdle();
+
+  expect(getOutboxRequests(store)).toEqual([]);
+  expect(selectNotices(store.getState())).toEqual([]);
 });
 
 test('F10: a request whose response was lost is repeated under the same idempotency key', async () => {

@@ -40,7 +40,8 @@ async function sendRequest(api: Api, item: OutboxItem): Promise<RequestError | n
     return null;
   } catch (error) {
     if (error instanceof RequestError && (error.kind === 'conflict' || error.kind === 'refusal')) {
-      return error;
+      // The server applied the request, and the record has since been deleted or unshared.
+      return error.code === 'result_gone' ? null : error;
     }
     throw error;
   }

@@ -5,6 +5,7 @@ export const ERROR_STATUSES = {
   forbidden: 403,
   subscription_required: 403,
   not_found: 404,
+  result_gone: 404,
   version_conflict: 409,
   cursor_expired: 410,
   payload_too_large: 413,

@@ -1,4 +1,4 @@
-import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
+import { Inject, Injectable, Logger } from '@nestjs/common';
 import { createTransport } from 'nodemailer';
 import { ApiError } from '../common/api-error.js';
 import { describeError } from '../common/describe-error.js';
@@ -15,10 +15,9 @@ function isRecipientRejected(error: unknown): boolean {
 }
 
 @Injectable()
-export class MailService implements OnApplicationShutdown {
+export class MailService {
   private readonly transport;
   private readonly logger = new Logger(MailService.name);
-  private backgroundQueue = Promise.resolve();
 
   constructor(@Inject(CONFIG) config: Config) {
     this.transport = createTransport(
@@ -42,18 +41,5 @@ export class MailService implements OnApplicationShutdown {
         ? new ApiError('email_rejected', 'The mail server rejected the address in email.')
         : new ApiError('mail_unavailable', 'The mail server cannot be reached. Retry later.');
     }
-  }
-
-  /** Sends one mail at a time. A failure is logged by `send` and fails no request. */
-  sendInBackground(mail: Mail): void {
-    this.backgroundQueue = this.backgroundQueue.then(() => this.send(mail)).catch(() => undefined);
-  }
-
-  waitForBackgroundMail(): Promise<void> {
-    return this.backgroundQueue;
-  }
-
-  onApplicationShutdown(): Promise<void> {
-    return this.waitForBackgroundMail();
   }
 }

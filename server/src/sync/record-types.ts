@@ -58,13 +58,23 @@ export const RECORD_TYPES = {
 export type RecordType = keyof typeof RECORD_TYPES;
 export type RecordOf<T extends RecordType> = InferOutput<(typeof RECORD_TYPES)[T]['schema']>;
 
-/** Returns one record as the viewer sees it, or throws 404. */
+/** Returns one record as the viewer sees it, or undefined if it is absent or not visible. */
+export async function findRecord<T extends RecordType>(
+  db: Database,
+  recordType: T,
+  viewerId: string,
+  id: string,
+): Promise<RecordOf<T> | undefined> {
+  const [record] = await RECORD_TYPES[recordType].load(db, viewerId, [id]);
+  return record as RecordOf<T> | undefined;
+}
+
+/** Like `findRecord`, but throws 404. */
 export async function loadRecord<T extends RecordType>(
   db: Database,
   recordType: T,
   viewerId: string,
   id: string,
 ): Promise<RecordOf<T>> {
-  const [record] = await RECORD_TYPES[recordType].load(db, viewerId, [id]);
-  return requireFound(record, id) as RecordOf<T>;
+  return requireFound(await findRecord(db, recordType, viewerId, id), id);
 }

@@ -7,9 +7,9 @@ import { getPostgresError, SQLSTATE } from '../database/database-errors.js';
 import { defineStatement } from '../database/database.js';
 import { DatabaseService } from '../database/database.service.js';
 import { idempotencyKeys } from '../database/schema/index.js';
-import { MailService } from '../mail/mail.service.js';
+import { enqueueMails, MailQueue } from '../mail/mail-queue.js';
 import { publishChanges } from './publish-changes.js';
-import { loadRecord, type RecordOf, type RecordType } from './record-types.js';
+import { findRecord, type RecordOf, type RecordType } from './record-types.js';
 import { Write } from './write.js';
 
 type WriteOperation = (write: Write) => Promise<unknown>;
@@ -46,14 +46,14 @@ function convertConstraintError(error: unknown): unknown {
 export class WriteService {
   constructor(
     private readonly database: DatabaseService,
-    private readonly mail: MailService,
+    private readonly mailQueue: MailQueue,
     private readonly clock: Clock,
   ) {}
 
   /**
-   * Runs `operation` in one transaction with its idempotency key, sync rows and socket events, then
-   * sends its mail. A repeated key skips `operation`, and a deadlock runs it again, so it must have
-   * no effect but through its `Write`.
+   * Runs `operation` in one transaction with its idempotency key, sync rows, socket events and
+   * queued mail. A repeated key skips `operation`, and a deadlock runs it again, so it must have no
+   * effect but through its `Write`.
    */
   async run(actor: Actor, operation: WriteOperation): Promise<void> {
     for (let attemptCount = 1; ; attemptCount++) {
@@ -66,7 +66,10 @@ export class WriteService {
     }
   }
 
-  /** Like `run`, then returns the record as the actor sees it now. */
+  /**
+   * Like `run`, then returns the record as the actor sees it now. If a later write has removed it,
+   * `result_gone` tells the client that this write was applied nonetheless.
+   */
   async runAndLoad<T extends RecordType>(
     actor: Actor,
     recordType: T,
@@ -74,17 +77,22 @@ export class WriteService {
     operation: WriteOperation,
   ): Promise<RecordOf<T>> {
     await this.run(actor, operation);
-    return loadRecord(this.database.db, recordType, actor.userId, recordId);
+    const record = await findRecord(this.database.db, recordType, actor.userId, recordId);
+    if (!record) {
+      throw new ApiError('result_gone', `The write was applied, but record ${recordId} is gone.`);
+    }
+    return record;
   }
 
   private async runOnce({ userId, idempotencyKey }: Actor, operation: WriteOperation) {
-    const mails = await this.database.runTransaction(async (db) => {
+    const hasMail = await this.database.runTransaction(async (db) => {
       const write = new Write(db, userId, this.clock.getNow());
-      if (idempotencyKey && !(await claimIdempotencyKey(write, idempotencyKey))) return [];
+      if (idempotencyKey && !(await claimIdempotencyKey(write, idempotencyKey))) return false;
       await operation(write);
+      await enqueueMails(write);
       await publishChanges(write);
-      return write.mails;
+      return write.mails.length > 0;
     });
-    for (const mail of mails) this.mail.sendInBackground(mail);
+    if (hasMail) this.mailQueue.startDelivery();
   }
 }

@@ -31,6 +31,7 @@ const getLoadStatement = defineStatement((db) =>
     .select({
       ...getTableColumns(tasks),
       creatorName: publicUserName,
+      creatorEmail: users.email,
       goalId: selectForCreator<string | null>(viewerId, tasks.goalId, null),
       sortIndex: selectForCreator(viewerId, tasks.sortIndex, MEMBER_SORT_INDEX),
       archivedWithGoal: selectForCreator(viewerId, tasks.archivedWithGoal, false),

@@ -7,7 +7,11 @@ const CREATED_AT = '2027-03-09T09:00:00.000Z';
 export type CommentInput = [string, string, Partial<Comment>?];
 
 /** Builds a selected task of Maya's, which Kenji and Lucía read. Its id is its title. */
-export function buildThread(title: string, fields: Partial<Task> = {}, inputs: CommentInput[] = []): TaskThread {
+export function buildThread(
+  title: string,
+  fields: Partial<Task> = {},
+  inputs: CommentInput[] = [],
+): TaskThread {
   const { creatorId = 'Maya', delegateId = null } = fields;
   const memberIds = new Set(['Maya', 'Kenji', 'Lucía', delegateId ?? creatorId]);
   memberIds.delete(creatorId);
@@ -16,6 +20,7 @@ export function buildThread(title: string, fields: Partial<Task> = {}, inputs: C
     title,
     creatorId,
     creatorName: creatorId,
+    creatorEmail: 'creator@example.com',
     delegateId,
     members: [...memberIds].map((userId) => ({
       userId,
@@ -39,22 +44,26 @@ export function buildThread(title: string, fields: Partial<Task> = {}, inputs: C
     version: 1,
     ...fields,
   };
-  const comments = inputs.map(
-    ([author, body, commentFields]): Comment => ({
-      id: randomUUID(),
-      taskId: title,
-      authorId: author,
-      authorName: author,
-      body,
-      visibility: 'shared',
-      actionable: false,
-      checked: false,
-      createdAt: CREATED_AT,
-      sharedAt: CREATED_AT,
-      editedAt: null,
-      version: 1,
-      ...commentFields,
-    }),
-  );
-  return { task, goalTitle: null, isTaskSelected: true, allComments: comments, selectedComments: comments };
+  const comments = inputs.map(([author, body, commentFields]): Comment => ({
+    id: randomUUID(),
+    taskId: title,
+    authorId: author,
+    authorName: author,
+    body,
+    visibility: 'shared',
+    actionable: false,
+    checked: false,
+    createdAt: CREATED_AT,
+    sharedAt: CREATED_AT,
+    editedAt: null,
+    version: 1,
+    ...commentFields,
+  }));
+  return {
+    task,
+    goalTitle: null,
+    isTaskSelected: true,
+    allComments: comments,
+    selectedComments: comments,
+  };
 }

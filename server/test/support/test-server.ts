@@ -15,7 +15,7 @@ import { createApp, type AppOptions } from '../../src/create-app.js';
 import type { Database } from '../../src/database/database.js';
 import { DatabaseService } from '../../src/database/database.service.js';
 import { migrateDatabase } from '../../src/database/migrate-database.js';
-import { MailService } from '../../src/mail/mail.service.js';
+import { MailQueue } from '../../src/mail/mail-queue.js';
 import { UsersService } from '../../src/users/users.service.js';
 import { ApiClient } from './api-client.js';
 import { MailServer } from './mail-server.js';
@@ -89,7 +89,7 @@ export class TestServer {
 
   /** Returns an address's mail, once the mail of finished requests has been sent. */
   async getMails(address: string) {
-    await this.app.get(MailService).waitForBackgroundMail();
+    await this.app.get(MailQueue).waitUntilIdle();
     return this.mailServer.getMails(address);
   }
 }

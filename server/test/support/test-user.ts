@@ -30,9 +30,14 @@ export class TestUser extends ApiClient {
   /** Syncs, then returns this device's copy of the records of one type. */
   async getRecords<T extends RecordType>(type: T): Promise<RecordOf<T>[]> {
     await this.pullChanges();
-    return [...this.records.values()]
-      .filter((change) => change.type === type && change.record !== null)
+    return this.listStoredChanges()
+      .filter((change) => change.type === type)
       .map((change) => change.record as RecordOf<T>);
+  }
+
+  /** Returns the latest pulled change of each record, without tombstones. */
+  listStoredChanges(): ChangePage['changes'] {
+    return [...this.records.values()].filter(({ record }) => record !== null);
   }
 
   async getRecord<T extends RecordType>(type: T, id: string): Promise<RecordOf<T> | undefined> {

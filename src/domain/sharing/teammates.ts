@@ -5,18 +5,22 @@ import { parseEmail } from '../signIn/credentials';
 
 export type Teammate = Pick<TaskMember, 'email' | 'displayName'>;
 
-/** Returns the members of `tasks` other than `userId`, the most recently added first. */
+/** Returns the creators and members of `tasks` other than `userId`, the most recently met first. */
 export function listTeammates(tasks: readonly Task[], userId: string): Teammate[] {
-  const latestMemberships = new Map<string, TaskMember>();
-  for (const { members } of tasks) {
-    for (const member of members) {
-      const latestAddedAt = latestMemberships.get(member.email)?.addedAt ?? '';
-      if (member.userId !== userId && member.addedAt > latestAddedAt) {
-        latestMemberships.set(member.email, member);
+  const latestEntries = new Map<string, Teammate & Pick<TaskMember, 'addedAt'>>();
+  for (const task of tasks) {
+    for (const member of task.members) {
+      // The user's own membership stands for the creator who added them.
+      const entry =
+        member.userId === userId
+          ? { email: task.creatorEmail, displayName: task.creatorName, addedAt: member.addedAt }
+          : member;
+      if (entry.addedAt > (latestEntries.get(entry.email)?.addedAt ?? '')) {
+        latestEntries.set(entry.email, entry);
       }
     }
   }
-  return [...latestMemberships.values()]
+  return [...latestEntries.values()]
     .sort((first, second) => Date.parse(second.addedAt) - Date.parse(first.addedAt))
     .map(({ email, displayName }) => ({ email, displayName }));
 }

@@ -35,9 +35,13 @@ export function buildLeaveTaskMutation(
   task: Task,
   { blocksCreator }: { blocksCreator: boolean },
 ): Mutation {
-  // A member does not know the creator's address until the server returns the block.
   const block: Block | undefined = blocksCreator
-    ? { id: createId(), userId: task.creatorId, displayName: task.creatorName, email: '' }
+    ? {
+        id: createId(),
+        userId: task.creatorId,
+        displayName: task.creatorName,
+        email: task.creatorEmail,
+      }
     : undefined;
   return {
     request: { operation: 'leaveTask', path: { id: task.id }, body: { blockId: block?.id } },

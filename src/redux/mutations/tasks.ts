@@ -24,6 +24,7 @@ export function buildTask(state: RootState, fields: NewTaskFields): Task {
     id: createId(),
     creatorId: selectUserId(state),
     creatorName: selectUser(state)?.displayName ?? '',
+    creatorEmail: selectUser(state)?.email ?? '',
     goalId: null,
     status: 'open',
     urgency: 'normal',

@@ -65,6 +65,15 @@ test('an earlier teammate is found by name', async () => {
   expect(screen.getByRole('button', { name: 'Kenji: Reader' })).toBeOnTheScreen();
 });
 
+test('someone known only as the creator of a task is an earlier teammate', async () => {
+  const task = createTestTask();
+  await openShareReview(task, { task: [task, createSharedTestTask('reader')] });
+
+  await submitText('maya');
+
+  expect(screen.getByRole('button', { name: 'Maya: Reader' })).toBeOnTheScreen();
+});
+
 test('a device contact contributes only the chosen address', async () => {
   const { services, store } = await openShareReview();
   services.contacts.contacts = [

@@ -3,6 +3,7 @@ export * from './contexts.js';
 export * from './feedback.js';
 export * from './goals.js';
 export * from './inbox.js';
+export * from './mail.js';
 export * from './passkeys.js';
 export * from './places.js';
 export * from './purchases.js';
