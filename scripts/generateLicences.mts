@@ -44,6 +44,7 @@ function buildNotice(name: string, licence: string, fullText: string) {
   const copyright = (fullText.match(COPYRIGHT_LINE) ?? []).map((line) => line.trim()).join('\n');
   const text = fullText
     .replace(COPYRIGHT_LINE, '')
+    .replace(/^\s*[-=]{4,}\s*$/gm, '')
     .trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())

@@ -5,3 +5,4 @@ export { API_URL, MAIL_URL } from './environment.mts';
 export { test } from './fixtures';
 export { drag, longPress, swipe, swipeFromEdge } from './gestures';
 export { saveScreenshot } from './saveScreenshot';
+export { addVirtualAuthenticator } from './virtualAuthenticator';

@@ -27,4 +27,9 @@ test('sign-in', async ({ openDevice, t }) => {
   await codeField.fill(code);
   await expect(page.getByRole('textbox', { name: t('signIn:name') })).toBeVisible();
   await saveScreenshot(page, 'displayName');
+
+  await page.getByRole('textbox', { name: t('signIn:name') }).fill('Ada');
+  await page.getByRole('button', { name: t('common:actions.continue') }).tap();
+  await expect(page.getByRole('button', { name: t('passkeys:notNow') })).toBeVisible();
+  await saveScreenshot(page, 'passkeyOffer');
 });

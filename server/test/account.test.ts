@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import type { AccountExport } from '../src/account/account.schemas.js';
+import { purchases } from '../src/database/schema/index.js';
 import { requireSuccess } from './support/api-client.js';
 import {
   createComment,
@@ -123,6 +124,8 @@ describe('deleting an account', () => {
     );
     await requireSuccess(user.post('/passkeys/options'));
     await requireSuccess(server.client.post('/auth/codes', { email: user.email }));
+    const now = server.clock.getNow();
+    await server.db.insert(purchases).values({ store: 'apple', purchaseId: 'purchase', subscriptionId: 'subscription', ownerId: user.id, plan: 'yearly', expiresAt: now, isActive: true, statedAt: now });
     const texts = [user.id, user.email, name, privateText];
     expect(await findTablesContaining(texts)).toContain('sign_in_codes');
 

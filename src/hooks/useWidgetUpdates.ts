@@ -7,7 +7,7 @@ import { useServices } from './useServices';
 import { useToday } from './useToday';
 
 /** The snapshot is built after the store has been idle this long, never during a user's action. */
-export const WIDGET_DEBOUNCE_MS = 1000;
+const WIDGET_DEBOUNCE_MS = 1000;
 
 /** Keeps the widgets and the Live Activity in step with the store, the date and the language. */
 export function useWidgetUpdates(): void {

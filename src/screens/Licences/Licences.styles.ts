@@ -1,7 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../theme';
+import { RADII, SPACING, type Theme } from '../../theme';
 
-export const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xl },
-  header: { gap: SPACING.md },
-});
+export const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xl },
+    header: { gap: SPACING.md, paddingBottom: SPACING.sm },
+    row: { paddingHorizontal: SPACING.lg, backgroundColor: colors.surface },
+    firstRow: { borderTopStartRadius: RADII.card, borderTopEndRadius: RADII.card },
+    lastRow: { borderBottomStartRadius: RADII.card, borderBottomEndRadius: RADII.card },
+  });

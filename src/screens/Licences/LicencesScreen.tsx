@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListGroup } from '../../components/ListGroup/ListGroup';
@@ -10,13 +10,15 @@ import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { UserText } from '../../components/UserText/UserText';
 import type { RootScreenProps } from '../../navigation/routes';
+import { useStyles } from '../../theme';
 import licences from './licences.generated.json';
-import { styles } from './Licences.styles';
+import { createStyles } from './Licences.styles';
 
 type Notice = (typeof licences.packages)[number];
 
 export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>) {
   const { t } = useTranslation('settings');
+  const styles = useStyles(createStyles);
   // `notice` outlives `isSheetOpen`, so that the sheet keeps its text while it closes.
   const [notice, setNotice] = useState<Notice>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -27,7 +29,7 @@ export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>) {
       setIsSheetOpen(true);
     }
     return (
-      <ListRow key={item.name} title={item.name} subtitle={item.licence} onPress={openNotice} />
+      <ListRow title={item.name} subtitle={item.licence} onPress={openNotice} />
     );
   }
 
@@ -37,11 +39,11 @@ export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>) {
       <FlashList
         data={licences.packages}
         keyExtractor={({ name }) => name}
-        renderItem={({ item }) => renderRow(item)}
+        renderItem={({ item, index }) => (<View style={[styles.row, index === 0 && styles.firstRow, index === licences.packages.length - 1 && styles.lastRow]}>{renderRow(item)}</View>)}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
-            <ListGroup title={t('licences.credits')}>{licences.credits.map(renderRow)}</ListGroup>
+            <ListGroup title={t('licences.credits')}>{licences.credits.map((item) => (<Fragment key={item.name}>{renderRow(item)}</Fragment>))}</ListGroup>
             <SectionHeader title={t('licences.packages')} />
           </View>
         }

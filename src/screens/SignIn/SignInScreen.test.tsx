@@ -5,6 +5,7 @@ import { buildErrorResponse, type FakeResponse } from '../../../test/fakes/FakeS
 import { TEST_USER } from '../../../test/records';
 import { flushPromises, launchApp } from '../../../test/renderApp';
 import type { User } from '../../domain/records';
+import { PasskeyError } from '../../services/passkeys';
 
 async function requestCode(email: string, response: FakeResponse | null = { status: 204 }) {
   const app = await launchApp(createFakeServices());
@@ -91,5 +92,23 @@ test('a new user is asked for a name, which is saved without surrounding spaces'
 
   expect(getOutboxRequests(store)).toEqual([
     { operation: 'updateUser', body: { displayName: 'Ada' } },
+  ]);
+});
+
+test.each([
+  ['a cancelled passkey shows no error', 'cancellation' as const, 0],
+  ['a missing passkey suggests a code', new PasskeyError('noCredential'), 1],
+])('%s', async (_name, outcome, expectedMessageCount) => {
+  const { services } = await launchApp(createFakeServices());
+  const data = { challenge: 'YQ', rpId: 'server.test', userVerification: 'required', timeout: 1 };
+  services.server.handleRoute('POST /auth/passkey-options', () => ({ status: 201, data }));
+  services.passkeys.outcome = outcome;
+
+  fireEvent.press(screen.getByRole('button', { name: 'Use a passkey' }));
+  await flushPromises();
+
+  expect(screen.queryAllByText(/passkey (for|didn’t)/)).toHaveLength(expectedMessageCount);
+  expect(services.server.requests.map(({ route }) => route)).toEqual([
+    'POST /auth/passkey-options',
   ]);
 });
