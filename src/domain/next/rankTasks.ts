@@ -41,14 +41,38 @@ export function rankTasks(
   nextActionIds: ReadonlySet<string>,
   dates: ReferenceDates,
 ): RankedTask[] {
-  return tasks
-    .map((task) => ({
-      task,
-      sectionIndex: DUE_SECTIONS.indexOf(getDueSection(task.dueAt, dates)),
-      urgencyIndex: URGENCIES.indexOf(task.urgency),
-      isNextAction: nextActionIds.has(task.id),
-    }))
-    .sort(compareRank);
+  return tasks.map((task) => toRankedTask(task, nextActionIds, dates)).sort(compareRank);
+}
+
+/** Returns the first `limit` tasks of `rankTasks`, in linear time. */
+export function findTopTasks(
+  tasks: readonly Task[],
+  nextActionIds: ReadonlySet<string>,
+  dates: ReferenceDates,
+  limit: number,
+): Task[] {
+  let topTasks: RankedTask[] = [];
+  for (const task of tasks) {
+    const rankedTask = toRankedTask(task, nextActionIds, dates);
+    const lastTask = topTasks[limit - 1];
+    if (!lastTask || compareRank(rankedTask, lastTask) < 0) {
+      topTasks = [...topTasks, rankedTask].sort(compareRank).slice(0, limit);
+    }
+  }
+  return topTasks.map(({ task }) => task);
+}
+
+function toRankedTask(
+  task: Task,
+  nextActionIds: ReadonlySet<string>,
+  dates: ReferenceDates,
+): RankedTask {
+  return {
+    task,
+    sectionIndex: DUE_SECTIONS.indexOf(getDueSection(task.dueAt, dates)),
+    urgencyIndex: URGENCIES.indexOf(task.urgency),
+    isNextAction: nextActionIds.has(task.id),
+  };
 }
 
 export function getDueSection(

@@ -67,6 +67,8 @@ test('closed tasks and tasks that someone else works on are not counted', () => 
 test('F22: after midnight the next task is counted and the overdue task’s plant wilts', () => {
   const goal = createTestGoal({ lastActivityAt: NOON });
   const tasks = [
+    createTestTask({ goalId: goal.id, dueAt: '2027-03-01', status: 'done' }),
+    createTestTask({ goalId: goal.id, dueAt: '2027-04-01' }),
     createTestTask({ goalId: goal.id, dueAt: '2027-03-10' }),
     createTestTask({ dueAt: '2027-03-11' }),
   ];

@@ -1,7 +1,6 @@
 import { URGENCIES } from '../capture/urgencyWords';
 import { addDays, type CalendarDate } from '../dates/calendarDate';
 import { getNextWeekStart } from '../dates/workingWeek';
-import { summarizeGoal } from '../garden/summarizeGoal';
 import { getLanguageDirection, type Language } from '../languages';
 import {
   DEFAULT_NEXT_FILTER,
@@ -10,11 +9,11 @@ import {
   type TaskWindow,
 } from '../next/nextFilter';
 import { buildNextUrl } from '../next/nextLink';
-import { findNextActionIds, rankTasks } from '../next/rankTasks';
+import { findNextActionIds, findTopTasks } from '../next/rankTasks';
 import type { Context, Goal, Task, Urgency } from '../records';
 import { buildTaskUrl } from '../tasks/taskLink';
+import { createPlantChooser, type ChosenPlant } from './createPlantChooser';
 import {
-  WIDGET_PLANT_LIMIT,
   WIDGET_TASK_LIMIT,
   type WidgetEntry,
   type WidgetPlant,
@@ -82,25 +81,21 @@ function buildEntries(input: WidgetInput, userId: string, texts: WidgetTexts): W
   const { tasks, goals, context, window, today, regionCode } = input;
   const filter = { ...DEFAULT_NEXT_FILTER, contextId: context?.id ?? null, window };
   const nextActionIds = findNextActionIds(tasks);
-  const tasksByGoalId = new Map<string | null, Task[]>(goals.map(({ id }) => [id, []]));
-  for (const task of tasks) {
-    tasksByGoalId.get(task.goalId)?.push(task);
-  }
+  const choosePlants = createPlantChooser(goals, tasks, today);
+  // A task that is counted on one date is also counted on every later date.
+  const candidateTasks = filterTasks(tasks, filter, userId, addDays(today, ENTRY_COUNT - 1));
 
   return Array.from({ length: ENTRY_COUNT }, (_, dayOffset) => {
     const date = addDays(today, dayOffset);
-    const countedTasks = filterTasks(tasks, filter, userId, date);
+    const countedTasks = filterTasks(candidateTasks, filter, userId, date);
     const dates = { today: date, nextWeekStart: getNextWeekStart(date, regionCode) };
-    const plants = goals.map((goal) =>
-      buildPlant(goal, tasksByGoalId.get(goal.id) ?? [], date, texts),
-    );
+    const topTasks = findTopTasks(countedTasks, nextActionIds, dates, WIDGET_TASK_LIMIT);
+    const plants = choosePlants(date).map((plant) => buildPlant(plant, texts));
     return {
       date,
       summary: buildSummary(countedTasks, filter, texts),
-      plants: plants.length > 0 ? choosePlants(plants) : [buildSeedling(texts)],
-      tasks: rankTasks(countedTasks, nextActionIds, dates)
-        .slice(0, WIDGET_TASK_LIMIT)
-        .map(({ task }) => ({ title: task.title, url: buildTaskUrl(task.id) })),
+      plants: plants.length > 0 ? plants : [buildSeedling(texts)],
+      tasks: topTasks.map(({ id, title }) => ({ title, url: buildTaskUrl(id) })),
     };
   });
 }
@@ -126,27 +121,11 @@ function buildSummary(
   };
 }
 
-function buildPlant(
-  goal: Goal,
-  tasks: readonly Task[],
-  date: CalendarDate,
-  texts: WidgetTexts,
-): WidgetPlant {
-  const { stage, wiltReason } = summarizeGoal(goal, tasks, date);
-  const isWilted = wiltReason !== null;
+function buildPlant({ goal, stage, isWilted }: ChosenPlant, texts: WidgetTexts): WidgetPlant {
   const label = isWilted ? texts.formatWiltedGoal(goal.title) : goal.title;
   return { species: goal.species, stage, isWilted, label };
 }
 
 function buildSeedling({ seedlingLabel }: WidgetTexts): WidgetPlant {
   return { species: 'sunflower', stage: 0, isWilted: false, label: seedlingLabel };
-}
-
-/** Returns at most `WIDGET_PLANT_LIMIT` plants in their input order, preferring wilted ones. */
-function choosePlants(plants: readonly WidgetPlant[]): WidgetPlant[] {
-  const chosenPlants = [
-    ...plants.filter(({ isWilted }) => isWilted),
-    ...plants.filter(({ isWilted }) => !isWilted),
-  ].slice(0, WIDGET_PLANT_LIMIT);
-  return plants.filter((plant) => chosenPlants.includes(plant));
 }
