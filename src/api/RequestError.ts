@@ -23,6 +23,9 @@ export class RequestError extends Error {
   }
 }
 
+/** A longer `Retry-After` is a proxy's misconfiguration, and must not suspend sync for days. */
+const MAX_RETRY_AFTER_SECONDS = 3600;
+
 const ErrorBodySchema = v.object({ statusCode: v.number(), code: v.string() });
 
 export function toRequestError(error: unknown): RequestError {
@@ -37,7 +40,8 @@ export function toRequestError(error: unknown): RequestError {
   }
   const { status, data, headers } = error.response;
   const code = v.is(ErrorBodySchema, data) ? data.code : null;
-  const retryAfterMs = (Number(headers['retry-after']) || 0) * 1000;
+  const retryAfterMs =
+    Math.min(Number(headers['retry-after']) || 0, MAX_RETRY_AFTER_SECONDS) * 1000;
   return new RequestError(getErrorKind(status, code), code, retryAfterMs);
 }
 

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { ServerConnection } from '../services/server';
 import { toRequestError } from './RequestError';
 import { createClient } from './generated/client';
@@ -6,6 +7,8 @@ import * as sdk from './generated/sdk.gen';
 type Sdk = typeof sdk;
 
 export type Operation = keyof Sdk;
+
+export const OPERATIONS = Object.keys(sdk) as Operation[];
 
 export type OperationInput<Name extends Operation> = Pick<
   NonNullable<Parameters<Sdk[Name]>[0]>,
@@ -21,6 +24,8 @@ export interface CallOptions {
   idempotencyKey?: string;
   timeoutMs?: number;
   signal?: AbortSignal;
+  /** Replaces the generated schema, which rejects the enum values of a newer server. */
+  responseSchema?: v.GenericSchema;
 }
 
 export interface Api {
@@ -44,7 +49,7 @@ export function createApi(server: ServerConnection, token?: string): Api {
   });
 
   return {
-    async call(operation, input, { idempotencyKey, timeoutMs, signal } = {}) {
+    async call(operation, input, { idempotencyKey, timeoutMs, signal, responseSchema } = {}) {
       // TypeScript cannot correlate `operation` with the matching member of the SDK's union.
       const sendRequest = sdk[operation] as unknown as (
         options: object,
@@ -56,6 +61,9 @@ export function createApi(server: ServerConnection, token?: string): Api {
           headers: idempotencyKey ? { 'Idempotency-Key': idempotencyKey } : {},
           timeout: timeoutMs ?? DEFAULT_TIMEOUT_MS,
           signal,
+          ...(responseSchema && {
+            responseValidator: async (data: unknown) => v.parse(responseSchema, data),
+          }),
         });
         return response.data;
       } catch (error) {

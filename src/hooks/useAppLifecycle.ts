@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { acquireStorage, releaseStorage } from '../redux/headlessSync';
 import { urlReceived } from '../redux/slices/shellSlice';
-import { restoreSession } from '../redux/thunks/session';
-import { reconnect, setConnectivity, stopSync } from '../redux/thunks/sync';
+import { restoreSession, resumeSession } from '../redux/thunks/session';
+import { setConnectivity, stopSync } from '../redux/thunks/sync';
 import { useAppDispatch } from './useAppStore';
 import { useServices } from './useServices';
 
@@ -21,7 +21,7 @@ export function useAppLifecycle(): void {
     void acquireStorage().then(() => dispatch(restoreSession()));
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') {
-        dispatch(reconnect());
+        void dispatch(resumeSession());
       }
     });
     return () => {

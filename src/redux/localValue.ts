@@ -26,12 +26,14 @@ interface LocalValueOptions<Value> {
 
 export function defineLocalValue<Value>(options: LocalValueOptions<Value>): LocalValue<Value> {
   const key = getStorageKey(options);
+  const defaultJson = JSON.stringify(options.defaultValue);
   return {
     key,
     selectValue: createSelector([(state: RootState) => state.localValues[key]], (value) =>
       v.is(options.schema, value) ? value : options.defaultValue,
     ),
-    saveValue: (value) => saveLocalValue(key, value),
+    // The default needs no key, so an emptied draft leaves none.
+    saveValue: (value) => saveLocalValue(key, JSON.stringify(value) === defaultJson ? null : value),
   };
 }
 

@@ -30,6 +30,8 @@ export class DeviceStorage {
           `Stored formatVersion ${data.owner.formatVersion} is newer than ${FORMAT_VERSION}`,
         );
       }
+      // `data` is usable without the repair, which the next load attempts again.
+      await this.repairDamage(data).catch(() => undefined);
       return data;
     });
   }
@@ -61,43 +63,52 @@ export class DeviceStorage {
   /** Removes everything but the device's own values. */
   removeUserData(): Promise<void> {
     return this.runInOrder(async () => {
+      // These go first: data without an owner is removed at the next launch or sign-in.
+      await this.removeKeys([OWNER_KEY, CURSOR_KEY]);
       const keys = Object.keys(await this.storage.getAll());
-      // The cursor goes first and the owner last, so that an interrupted removal is safe.
-      await this.removeKeys([CURSOR_KEY]);
-      await this.removeKeys(
-        keys.filter((key) => key !== OWNER_KEY && !key.startsWith(DEVICE_VALUE_PREFIX)),
-      );
-      await this.removeKeys([OWNER_KEY]);
+      await this.removeKeys(keys.filter((key) => !key.startsWith(DEVICE_VALUE_PREFIX)));
     });
   }
 
-  /**
-   * The app may be killed between any two writes. Records precede the cursor, so none is skipped,
-   * and items are removed last, so at worst one is sent again under its idempotency key.
-   */
+  private async repairDamage({ obsoleteKeys, repair }: StoredData): Promise<void> {
+    await this.removeKeys(obsoleteKeys);
+    await this.writeReplicaChange(repair);
+  }
+
+  /** The app may be killed between any two writes. Records precede the cursor, so none is skipped. */
   private async writeReplicaChange(change: ReplicaChange): Promise<void> {
-    const { records = [], savedItems = [], savedNotices = [] } = change;
-    const { removedItemIds = [], removedNoticeIds = [] } = change;
+    const { records = [], cursor, savedItems = [], savedNotices = [] } = change;
+    const { removedItemIds = [], removedNoticeIds = [], clearedDraftKey } = change;
     await this.setEntries(
       records.filter(({ record }) => record).map((row): Entry => [getRecordKey(row), row.record]),
     );
     await this.removeKeys(records.filter(({ record }) => !record).map(getRecordKey));
+    await this.writeAtomically(
+      [
+        ...savedItems.map((item): Entry => [getItemKey(item.id), item]),
+        ...savedNotices.map((notice): Entry => [getNoticeKey(notice.id), notice]),
+        ...(cursor === undefined ? [] : [[CURSOR_KEY, cursor] satisfies Entry]),
+      ],
+      [
+        ...(clearedDraftKey ? [clearedDraftKey] : []),
+        ...removedItemIds.map(getItemKey),
+        ...removedNoticeIds.map(getNoticeKey),
+      ],
+    );
+  }
 
-    const entries = [
-      ...savedItems.map((item): Entry => [getItemKey(item.id), item]),
-      ...savedNotices.map((notice): Entry => [getNoticeKey(notice.id), notice]),
-    ];
-    if (change.cursor !== undefined) {
-      entries.push([CURSOR_KEY, change.cursor]);
+  /**
+   * Text moves between drafts, items and notices, and must never be in two of them. The storage
+   * cannot set and remove in one write, so `removedKeys` are set to null first.
+   */
+  private async writeAtomically(entries: Entry[], removedKeys: string[]): Promise<void> {
+    if (entries.length === 0) {
+      // A plain removal succeeds on full storage too.
+      return this.removeKeys(removedKeys);
     }
-    if (change.clearedDraftKey) {
-      entries.push([change.clearedDraftKey, null]);
-    }
-    await this.setEntries(entries);
-    await this.removeKeys([
-      ...removedItemIds.map(getItemKey),
-      ...removedNoticeIds.map(getNoticeKey),
-    ]);
+    await this.setEntries([...entries, ...removedKeys.map((key): Entry => [key, null])]);
+    // The change is stored. A null value reads as absent, and the next load removes it.
+    await this.removeKeys(removedKeys).catch(() => undefined);
   }
 
   private setEntries(entries: Entry[]): Promise<void> {

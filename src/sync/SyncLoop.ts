@@ -14,6 +14,8 @@ export class SyncLoop {
   private isCycleRequested = false;
   private isStopped = false;
   private failureCount = 0;
+  /** Until this timestamp, `Retry-After` forbids a cycle. */
+  private pauseEndTimestamp = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -22,7 +24,10 @@ export class SyncLoop {
     private readonly onCycleEnd: (failure: SyncFailure | null) => void,
   ) {}
 
-  /** Runs a cycle now, or after the current one. Resolves when the loop is idle; never rejects. */
+  /**
+   * Runs a cycle now, after the current one, or when `Retry-After` has elapsed. Resolves when the
+   * loop is idle or paused; never rejects.
+   */
   requestSync(): Promise<void> {
     this.isCycleRequested = true;
     this.runningCycles ??= this.runCycles();
@@ -38,19 +43,19 @@ export class SyncLoop {
   private async runCycles(): Promise<void> {
     // Lets `requestSync` store this promise before the loop can end and clear it.
     await Promise.resolve();
-    while (this.isCycleRequested && !this.isStopped) {
+    while (this.isCycleRequested && !this.isStopped && Date.now() >= this.pauseEndTimestamp) {
       this.isCycleRequested = false;
       clearTimeout(this.retryTimer);
-      const error = await this.runCycle();
+      const errors = await this.runCycle();
       if (!this.isStopped) {
-        this.finishCycle(error);
+        this.finishCycle(errors);
       }
     }
     this.runningCycles = null;
   }
 
-  /** Resolves with the cycle's first error, if any. It pulls even when sending fails. */
-  private async runCycle(): Promise<unknown> {
+  /** Resolves with the cycle's errors. It pulls even when sending fails. */
+  private async runCycle(): Promise<unknown[]> {
     const replica: Replica = {
       getState: () => this.replica.getState(),
       commit: (buildChange) =>
@@ -61,23 +66,36 @@ export class SyncLoop {
           return buildChange(state);
         }),
     };
-    const sendError = await sendOutbox(this.api, replica).catch((error: unknown) => error);
-    const pullError = this.isStopped
-      ? undefined
-      : await pullChanges(this.api, replica).catch((error: unknown) => error);
-    return sendError ?? pullError;
+    const errors: unknown[] = [];
+    await sendOutbox(this.api, replica).catch((error: unknown) => errors.push(error));
+    if (!this.isStopped) {
+      await pullChanges(this.api, replica).catch((error: unknown) => errors.push(error));
+    }
+    return errors;
   }
 
-  private finishCycle(error: unknown): void {
-    const failure = error === undefined ? null : getFailure(error);
+  private finishCycle(errors: unknown[]): void {
+    const [failure = null] = errors.map(getFailure);
     this.failureCount = failure ? this.failureCount + 1 : 0;
     if (failure) {
-      const retryAfterMs = error instanceof RequestError ? error.retryAfterMs : 0;
-      const delayMs = Math.max(getBackoffDelay(this.failureCount), retryAfterMs);
-      this.retryTimer = setTimeout(() => void this.requestSync(), delayMs);
+      this.scheduleRetry(Math.max(...errors.map(getRetryAfterMs)));
     }
     this.onCycleEnd(failure);
   }
+
+  private scheduleRetry(retryAfterMs: number): void {
+    this.pauseEndTimestamp = retryAfterMs > 0 ? Date.now() + retryAfterMs : 0;
+    const delayMs = Math.max(getBackoffDelay(this.failureCount), retryAfterMs);
+    this.retryTimer = setTimeout(() => {
+      // The device's clock may have been set back during the pause.
+      this.pauseEndTimestamp = 0;
+      void this.requestSync();
+    }, delayMs);
+  }
+}
+
+function getRetryAfterMs(error: unknown): number {
+  return error instanceof RequestError ? error.retryAfterMs : 0;
 }
 
 function getFailure(error: unknown): SyncFailure {

@@ -2,6 +2,12 @@ import type { ServerConnection, Socket } from '../services/server';
 import { getBackoffDelay } from './backoff';
 
 /**
+ * JavaScript sees neither the server's pings nor a connection that a router dropped, so a socket
+ * without a message for this long is replaced.
+ */
+const IDLE_TIMEOUT_MS = 120_000;
+
+/**
  * Keeps a socket to `/events` open, reconnecting with backoff. Calls `onActivity` whenever the
  * server may have news: on an event, after connecting, and when an open socket closes.
  */
@@ -11,39 +17,56 @@ export function connectEventSocket(
   onActivity: () => void,
 ): Socket {
   const url = `${server.baseUrl.replace(/^http/, 'ws').replace(/\/$/, '')}/events`;
-  let socket: Socket;
-  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
+  let closeSocket: () => void;
+  let reopenTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
-  let isClosed = false;
+
+  function scheduleReopen(delayMs: number) {
+    clearTimeout(reopenTimer);
+    reopenTimer = setTimeout(() => {
+      closeSocket();
+      openSocket();
+    }, delayMs);
+  }
 
   function openSocket() {
-    let wasOpen = false;
-    socket = server.openSocket(url, ['tendril', `bearer.${token}`], {
+    let state: 'connecting' | 'open' | 'closed' = 'connecting';
+    const socket = server.openSocket(url, ['tendril', `bearer.${token}`], {
       onOpen() {
-        wasOpen = true;
-        failureCount = 0;
+        if (state === 'connecting') {
+          state = 'open';
+          failureCount = 0;
+          scheduleReopen(IDLE_TIMEOUT_MS);
+          onActivity();
+        }
+      },
+      onMessage() {
+        if (state === 'open') {
+          scheduleReopen(IDLE_TIMEOUT_MS);
+        }
         onActivity();
       },
-      onMessage: onActivity,
       onClose() {
-        if (isClosed) {
-          return;
+        if (state !== 'closed') {
+          failureCount += 1;
+          scheduleReopen(getBackoffDelay(failureCount));
         }
-        failureCount += 1;
-        reconnectTimer = setTimeout(openSocket, getBackoffDelay(failureCount));
-        if (wasOpen) {
+        if (state === 'open') {
           onActivity();
         }
       },
     });
+    closeSocket = () => {
+      state = 'closed';
+      socket.close();
+    };
   }
 
   openSocket();
   return {
     close() {
-      isClosed = true;
-      clearTimeout(reconnectTimer);
-      socket.close();
+      clearTimeout(reopenTimer);
+      closeSocket();
     },
   };
 }

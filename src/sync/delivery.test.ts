@@ -1,14 +1,13 @@
-import { createSignedInServices, getOutboxRequests, launchStore } from '../../test/createTestStore';
+import { getOutboxRequests, launchStore } from '../../test/createTestStore';
 import { buildErrorResponse, type FakeResponse } from '../../test/fakes/FakeServer';
-import { TEST_USER, createTestInboxItem, createTestTask, toChanges } from '../../test/records';
-import { scriptChanges } from '../../test/scriptChanges';
+import { launchTestDevice, waitUntilIdle } from '../../test/launchTestDevice';
+import { TEST_USER, createTestInboxItem, createTestTask } from '../../test/records';
 import { buildCreateInboxItemMutation } from '../redux/mutations/inboxItems';
 import { buildUpdateTaskMutation } from '../redux/mutations/tasks';
 import { selectRecord, selectRecords } from '../redux/selectors/records';
 import { selectNotices, selectSentShare, selectSyncBlocker } from '../redux/selectors/sync';
 import { enqueueMutations } from '../redux/thunks/outbox';
 import { openSession } from '../redux/thunks/session';
-import { syncNow } from '../redux/thunks/sync';
 
 const task = createTestTask({ title: 'Book venue' });
 const item = createTestInboxItem({ text: 'Buy stamps' });
@@ -17,14 +16,8 @@ const renameRoute = `PATCH /tasks/${task.id}`;
 const capture = (capturedItem = item) => buildCreateInboxItemMutation(capturedItem);
 const rename = () => buildUpdateTaskMutation(task, { title: 'Book hall' });
 
-async function launchDevice({ isOnline = true } = {}) {
-  const services = await createSignedInServices({ task: [task] });
-  services.network.setOnline(isOnline);
-  const publishRecords = scriptChanges(services.server);
-  return { services, server: services.server, publishRecords, store: await launchStore(services) };
-}
-
-const waitUntilIdle = () => jest.advanceTimersByTimeAsync(0);
+const launchDevice = (options?: { isOnline: boolean }) =>
+  launchTestDevice({ task: [task] }, options);
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -114,18 +107,54 @@ test('F12: an edit survives 100 failures and is accepted once', async () => {
   expect(getOutboxRequests(store)).toEqual([]);
 });
 
-test('a retry waits for the Retry-After delay', async () => {
+describe('during a Retry-After delay', () => {
+  async function launchLimitedDevice(retryAfterSeconds: string) {
+    const device = await launchDevice();
+    await waitUntilIdle();
+    device.server.handleRoute(renameRoute, () => ({
+      ...buildErrorResponse(429, 'rate_limited'),
+      headers: { 'retry-after': retryAfterSeconds },
+    }));
+    await device.store.dispatch(enqueueMutations([rename()]));
+    await waitUntilIdle();
+    return device;
+  }
+
+  test('a new item starts no cycle', async () => {
+    const { store, server } = await launchLimitedDevice('30');
+
+    await store.dispatch(enqueueMutations([capture()]));
+    await jest.advanceTimersByTimeAsync(29_000);
+
+    expect(server.getRequests(renameRoute)).toHaveLength(1);
+  });
+
+  test('setting the clock back does not postpone the retry', async () => {
+    const { server } = await launchLimitedDevice('30');
+
+    jest.setSystemTime(Date.now() - 86_400_000);
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(server.getRequests(renameRoute)).toHaveLength(2);
+  });
+
+  test('a delay of a year is limited to an hour', async () => {
+    const { server } = await launchLimitedDevice('31536000');
+
+    await jest.advanceTimersByTimeAsync(3_600_000);
+
+    expect(server.getRequests(renameRoute)).toHaveLength(2);
+  });
+});
+
+test('a 200 page from a proxy is not an acceptance', async () => {
   const { store, server } = await launchDevice();
-  await waitUntilIdle();
-  server.handleRoute(renameRoute, () => ({
-    ...buildErrorResponse(429, 'rate_limited'),
-    headers: { 'retry-after': '30' },
-  }));
+  server.handleRoute(renameRoute, () => ({ status: 200, data: '<html>Maintenance</html>' }));
 
   await store.dispatch(enqueueMutations([rename()]));
-  await jest.advanceTimersByTimeAsync(29_000);
+  await waitUntilIdle();
 
-  expect(server.getRequests(renameRoute)).toHaveLength(1);
+  expect(getOutboxRequests(store)).toHaveLength(1);
 });
 
 test('a 404 page from a proxy is not a refusal', async () => {
@@ -137,6 +166,16 @@ test('a 404 page from a proxy is not a refusal', async () => {
 
   expect(getOutboxRequests(store)).toHaveLength(1);
   expect(selectSyncBlocker(store.getState())).toBe('server');
+});
+
+test('an acceptance with an enum value of a newer server completes the item', async () => {
+  const { store, server } = await launchDevice();
+  server.handleRoute(renameRoute, () => ({ status: 200, data: { ...task, status: 'paused' } }));
+
+  await store.dispatch(enqueueMutations([rename()]));
+  await waitUntilIdle();
+
+  expect(getOutboxRequests(store)).toEqual([]);
 });
 
 test('changes are pulled even when sending fails', async () => {
@@ -151,57 +190,6 @@ test('changes are pulled even when sending fails', async () => {
   expect(selectRecord(store.getState(), 'inboxItem', item.id)?.text).toBe('Buy stamps');
 });
 
-test('F13: a full resync keeps unsent changes on screen and in the outbox', async () => {
-  const { store, server } = await launchDevice({ isOnline: false });
-  await store.dispatch(enqueueMutations([capture(), capture(secondItem), rename()]));
-  const seenStates = new Set<string>();
-  store.subscribe(() => {
-    const itemCount = selectRecords(store.getState(), 'inboxItem').length;
-    seenStates.add(`${itemCount} ${selectRecord(store.getState(), 'task', task.id)?.title}`);
-  });
-  server.handleRoute('POST /inbox-items', () => null);
-  server.handleRoute('GET /sync', ({ query }) =>
-    query.has('cursor')
-      ? buildErrorResponse(410, 'cursor_expired')
-      : {
-          status: 200,
-          data: { changes: toChanges({ task: [task] }), cursor: 'new', hasMore: false },
-        },
-  );
-
-  await store.dispatch(syncNow());
-
-  expect(store.getState().sync.cursor).toBe('new');
-  expect([...seenStates]).toEqual(['2 Book hall']);
-  expect(getOutboxRequests(store)).toHaveLength(3);
-});
-
-test('a full resync removes records that the server no longer has', async () => {
-  const { store, server } = await launchDevice({ isOnline: false });
-  server.handleRoute('GET /sync', ({ query }) =>
-    query.has('cursor')
-      ? buildErrorResponse(410, 'cursor_expired')
-      : { status: 200, data: { changes: [], cursor: 'new', hasMore: false } },
-  );
-
-  await store.dispatch(syncNow());
-
-  expect(selectRecords(store.getState(), 'task')).toEqual([]);
-});
-
-test('a pull follows every page', async () => {
-  const { store, server } = await launchDevice({ isOnline: false });
-  server.handleRoute('GET /sync', ({ query }) => {
-    const isFirstPage = query.get('cursor') === 'initial';
-    const changes = toChanges({ inboxItem: [isFirstPage ? item : secondItem] });
-    return { status: 200, data: { changes, cursor: 'later', hasMore: isFirstPage } };
-  });
-
-  await store.dispatch(syncNow());
-
-  expect(selectRecords(store.getState(), 'inboxItem')).toHaveLength(2);
-});
-
 test('the sent share counts accepted items until the outbox is empty', async () => {
   const { store, server } = await launchDevice();
   server.handleRoute('POST /inbox-items', () => ({ status: 201, data: item }));
@@ -211,28 +199,6 @@ test('the sent share counts accepted items until the outbox is empty', async () 
   await waitUntilIdle();
 
   expect(selectSentShare(store.getState())).toBe(0.25);
-});
-
-test('a socket event triggers a pull', async () => {
-  const { store, server, publishRecords } = await launchDevice();
-  await waitUntilIdle();
-  publishRecords({ inboxItem: [item] });
-
-  server.sockets.forEach((socket) => socket.onMessage('{"type":"sync.required"}'));
-  await waitUntilIdle();
-
-  expect(selectRecords(store.getState(), 'inboxItem')).toHaveLength(1);
-});
-
-test('a closed socket is opened again after the backoff delay', async () => {
-  const { server } = await launchDevice();
-  const closedSockets = [...server.sockets];
-  server.sockets.clear();
-
-  closedSockets.forEach((socket) => socket.onClose());
-  await jest.advanceTimersByTimeAsync(1000);
-
-  expect(server.sockets.size).toBe(1);
 });
 
 describe('after a 401', () => {

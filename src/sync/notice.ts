@@ -6,8 +6,9 @@ import type { Mutation } from './mutation';
  * - `review`: after a 409, the user must review the mutation.
  * - `refused`: the server refused the mutation.
  * - `discarded`: the user discarded the mutation.
+ * - `damaged`: the stored item or notice was unreadable. `mutation` holds only its recovered text.
  */
-export type NoticeKind = 'merged' | 'conflict' | 'review' | 'refused' | 'discarded';
+export type NoticeKind = 'merged' | 'conflict' | 'review' | 'refused' | 'discarded' | 'damaged';
 
 /** Tells the user what became of an outbox item. It is stored until they dismiss it. */
 export interface Notice {

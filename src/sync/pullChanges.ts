@@ -1,8 +1,18 @@
-import type { Api } from '../api/createApi';
+import * as v from 'valibot';
+import { isChange } from '../api/changeSchema';
+import type { Api, CallOptions } from '../api/createApi';
+import { vChangePage } from '../api/generated/valibot.gen';
 import { RequestError } from '../api/RequestError';
 import type { Change, RecordType } from '../domain/records';
 import { listRows, type RecordTables } from './recordTable';
 import type { Replica } from './replica';
+
+const PAGE_OPTIONS: CallOptions = {
+  // The timeout covers the download, and a full page is about 1 MB.
+  timeoutMs: 60_000,
+  // Each change is validated alone, so that an unknown one does not block the others.
+  responseSchema: v.object({ ...vChangePage.entries, changes: v.array(v.unknown()) }),
+};
 
 /** Pulls every change after the stored cursor, then removes the outbox items that were sent. */
 export async function pullChanges(api: Api, replica: Replica): Promise<void> {
@@ -29,8 +39,9 @@ async function pullFromCursor(api: Api, replica: Replica): Promise<void> {
   let cursor = initialCursor;
   let hasMore = true;
   while (hasMore) {
-    const page = await api.call('getChanges', { query: cursor === null ? {} : { cursor } });
-    page.changes.forEach(addChange);
+    const query = cursor === null ? {} : { cursor };
+    const page = await api.call('getChanges', { query }, PAGE_OPTIONS);
+    page.changes.filter(isChange).forEach(addChange);
     ({ cursor, hasMore } = page);
   }
 

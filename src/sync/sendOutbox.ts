@@ -1,9 +1,13 @@
+import * as v from 'valibot';
 import type { Api } from '../api/createApi';
 import { RequestError } from '../api/RequestError';
 import type { OutboxItem } from './mutation';
 import { buildAcceptChange, buildConflictChange, buildDropChange } from './outboxChanges';
 import { pullChanges } from './pullChanges';
 import type { Replica, ReplicaChange, ReplicaState } from './replica';
+
+/** The result arrives with the next pull. A JSON object only shows that no proxy page answered. */
+const ACCEPTANCE_SCHEMA = v.object({});
 
 /** Sends the outbox in order. Rejects at the first failure that a retry can overcome. */
 export async function sendOutbox(api: Api, replica: Replica): Promise<void> {
@@ -31,12 +35,15 @@ async function sendItem(api: Api, replica: Replica, item: OutboxItem): Promise<v
   }
 }
 
-/** Resolves with the server's final verdict: null if it accepted the item. */
+/** Resolves with null if the server accepted `item`, or with its conflict or refusal. */
 async function sendRequest(api: Api, item: OutboxItem): Promise<RequestError | null> {
   const { operation, ...input } = item.mutation.request;
   const body = item.base ? { ...input.body, version: item.base.version } : input.body;
   try {
-    await api.call(operation, { ...input, body } as never, { idempotencyKey: item.id });
+    await api.call(operation, { ...input, body } as never, {
+      idempotencyKey: item.id,
+      responseSchema: ACCEPTANCE_SCHEMA,
+    });
     return null;
   } catch (error) {
     if (error instanceof RequestError && (error.kind === 'conflict' || error.kind === 'refusal')) {

@@ -25,7 +25,7 @@ export function stopSync(): AppThunk {
   };
 }
 
-/** Opens a new socket and syncs. Call it when the app returns to the foreground. */
+/** Opens a new socket and syncs. Does nothing while offline. */
 export function reconnect(): AppThunk {
   return (_dispatch, getState, { syncSession }) => {
     if (getState().sync.isOnline) {
@@ -50,17 +50,23 @@ export function syncNow(): AppThunk<Promise<void>> {
 
 /**
  * Calls the server directly, for jobs that cannot wait in the outbox: purchases, reports, export.
- * Rejects with a `RequestError`.
+ * Rejects with a `RequestError`, also if the user signed out while the request was in flight.
  */
 export function callApi<Name extends Operation>(
   operation: Name,
   input: OperationInput<Name>,
   options?: CallOptions,
 ): AppThunk<Promise<OperationResult<Name>>> {
-  return async (_dispatch, _getState, { syncSession }) => {
+  return async (_dispatch, getState, { syncSession }) => {
     if (!syncSession) {
       throw new RequestError('unauthorized');
     }
-    return syncSession.api.call(operation, input, options);
+    const { userId } = getState().session;
+    const result = await syncSession.api.call(operation, input, options);
+    if (getState().session.userId !== userId) {
+      // The caller would store `result` among the next user's data.
+      throw new RequestError('unauthorized');
+    }
+    return result;
   };
 }

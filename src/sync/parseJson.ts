@@ -1,0 +1,8 @@
+/** Returns undefined if `text` is absent or is not JSON. */
+export function parseJson(text: string | undefined): unknown {
+  try {
+    return JSON.parse(text ?? '');
+  } catch {
+    return undefined;
+  }
+}
