@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { FONTS, RADII, SIZES, SPACING, type Theme } from '../../theme';
 
 const FIELD_PADDING = 18;
+const INLINE_TITLE_PADDING = 13.5;
 
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
@@ -10,7 +11,7 @@ export const createStyles = ({ colors }: Theme) =>
     titleScroll: { flexGrow: 0, maxHeight: 148 },
     // The highlights line up with the input only while both have exactly these metrics.
     sheetTitle: { fontFamily: FONTS.medium, fontSize: 19, lineHeight: 26, paddingVertical: 9 },
-    inlineTitle: { paddingVertical: 13.5 },
+    inlineTitle: { paddingVertical: INLINE_TITLE_PADDING },
     highlights: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'none' },
 
     panel: { gap: SPACING.sm },
@@ -59,7 +60,7 @@ export const createStyles = ({ colors }: Theme) =>
     focusedField: { borderColor: colors.primary },
     expandedField: { paddingBottom: SPACING.md },
     titleRow: { flexDirection: 'row', gap: 10 },
-    fieldIcon: { height: SIZES.button - 2, justifyContent: 'center' },
+    fieldIcon: { marginTop: INLINE_TITLE_PADDING, justifyContent: 'center' },
 
     keyBuffer: { position: 'absolute', top: 0, width: 1, height: 1, opacity: 0 },
   });

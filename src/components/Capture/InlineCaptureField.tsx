@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useStyles } from '../../theme';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
+import { TYPOGRAPHY, useStyles } from '../../theme';
 import { Icon } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { createStyles } from './Capture.styles';
@@ -30,9 +30,7 @@ export function InlineCaptureField({ editor, label, onFocus, style }: InlineCapt
       ]}
     >
       <View style={styles.titleRow}>
-        <View style={styles.fieldIcon}>
-          <Icon name="plus" size={20} color={isFocused ? 'primary' : 'textMuted'} />
-        </View>
+        <FieldIcon isFocused={isFocused} />
         <View style={styles.fill}>
           <TitleInput
             editor={editor}
@@ -56,12 +54,21 @@ export function CaptureFieldPlaceholder({ label }: { label: string }) {
   const styles = useStyles(createStyles);
   return (
     <View style={[styles.field, styles.titleRow]}>
-      <View style={styles.fieldIcon}>
-        <Icon name="plus" size={20} color="textMuted" />
-      </View>
+      <FieldIcon isFocused={false} />
       <Text variant="bodyLarge" color="textMuted" style={[styles.fill, styles.inlineTitle]}>
         {label}
       </Text>
+    </View>
+  );
+}
+
+/** The plus, centred on the field's first line at any text size. */
+function FieldIcon({ isFocused }: { isFocused: boolean }) {
+  const styles = useStyles(createStyles);
+  const height = TYPOGRAPHY.bodyLarge.lineHeight * useWindowDimensions().fontScale;
+  return (
+    <View style={[styles.fieldIcon, { height }]}>
+      <Icon name="plus" size={20} color={isFocused ? 'primary' : 'textMuted'} />
     </View>
   );
 }

@@ -9,6 +9,7 @@ import { BackHandler, Keyboard, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, useStyles, useTheme } from '../../theme';
+import { reportScreenChange } from '../Toast/showToast';
 import { createStyles } from './Sheet.styles';
 import { SheetContent, type SheetContentProps } from './SheetContent';
 import { useSheetRegistration } from './SheetProvider';
@@ -53,6 +54,7 @@ function OpenSheet({ canSwipeToClose = true, ...contentProps }: Omit<SheetProps,
     const modal = modalRef.current;
     // A keyboard opened by the screen would cover the sheet.
     Keyboard.dismiss();
+    reportScreenChange();
     modal?.present();
     return () => {
       // The end of this closing animation must not close a later opening.

@@ -11,17 +11,18 @@ export function useSyncToasts(): void {
   const dispatch = useAppDispatch();
 
   const notices = useAppSelector(selectNotices);
+  const isSheetOpen = useAppSelector((state) => state.shell.openSheet === 'sync');
   const previousNotices = useRef(notices);
   useEffect(() => {
     const newNotice = notices.find((notice) => !previousNotices.current.includes(notice));
     previousNotices.current = notices;
-    if (newNotice && newNotice.kind !== 'discarded') {
+    if (newNotice && newNotice.kind !== 'discarded' && !isSheetOpen) {
       showToast({
         message: t(`notices.${newNotice.kind}.title`),
         action: { label: t('view'), onPress: () => dispatch(sheetOpened('sync')) },
       });
     }
-  }, [dispatch, notices, t]);
+  }, [dispatch, isSheetOpen, notices, t]);
 
   const failedWriteCount = useAppSelector((state) => state.sync.failedWriteCount);
   const previousFailedWriteCount = useRef(failedWriteCount);

@@ -21,6 +21,13 @@ test('pressing the action runs it and hides the toast', () => {
   expect(screen.queryByText('Deleted')).toBeNull();
 });
 
+test('a tap on the message hides the toast', () => {
+  renderComponent(<View />);
+  act(() => showToast({ message: 'Deleted' }));
+  fireEvent.press(screen.getByText('Deleted'));
+  expect(screen.queryByText('Deleted')).toBeNull();
+});
+
 test('a replacing toast has its own timeout', () => {
   renderComponent(<View />);
   act(() => showToast({ message: 'First' }));

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -32,9 +32,12 @@ export function ToastHost() {
   return (
     <View style={[styles.host, offset]}>
       <Animated.View role="status" entering={ENTERING_ANIMATION} style={styles.toast}>
-        <Text color="onToast" numberOfLines={3} style={styles.message}>
-          {message}
-        </Text>
+        {/* A tap uncovers the controls beneath, which a screen reader reaches anyway. */}
+        <Pressable accessible={false} focusable={false} onPress={hideToast} style={styles.message}>
+          <Text color="onToast" numberOfLines={3}>
+            {message}
+          </Text>
+        </Pressable>
         {action && (
           <Touchable
             style={styles.action}

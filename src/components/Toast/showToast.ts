@@ -23,7 +23,7 @@ export function showToast(toast: Toast): void {
   listeners.forEach((listener) => listener.onShow(toast));
 }
 
-/** Hides the toast of the previous screen, unless it reports the action that left that screen. */
+/** Call when a screen or sheet opens. Hides the toast, unless the same action caused both. */
 export function reportScreenChange(): void {
   listeners.forEach((listener) => listener.onScreenChange());
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import type { IconName } from '../../components/Icon/Icon';
+import { IconButton } from '../../components/IconButton/IconButton';
 import { SnoozeSheet } from '../../components/SnoozeSheet/SnoozeSheet';
 import type { InboxItem } from '../../domain/records';
 import type { Decision } from '../../redux/mutations/clarifications';
@@ -11,6 +12,8 @@ import { createStyles } from './ClarifyScreen.styles';
 
 /** The window width, divided by the font scale, below which the labels need the icons' space. */
 const MIN_WIDTH_FOR_ICONS = 375;
+/** Below this, Delete and Later are icons, because their labels would break inside a word. */
+const MIN_WIDTH_FOR_LABELS = 300;
 
 interface ClarifyFooterProps {
   item: InboxItem;
@@ -24,13 +27,22 @@ export function ClarifyFooter({ item, onDecide, onSkip }: ClarifyFooterProps) {
   const styles = useStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
   const [isSnoozeOpen, setIsSnoozeOpen] = useState(false);
+  const scaledWidth = width / fontScale;
+
+  function renderCompactButton(icon: IconName, label: string, onPress: () => void) {
+    return scaledWidth < MIN_WIDTH_FOR_LABELS ? (
+      <IconButton size="large" variant="secondary" icon={icon} label={label} onPress={onPress} />
+    ) : (
+      renderButton(icon, label, onPress)
+    );
+  }
 
   function renderButton(icon: IconName, label: string, onPress: () => void) {
     return (
       <Button
         size="medium"
         variant="secondary"
-        icon={width / fontScale < MIN_WIDTH_FOR_ICONS ? undefined : icon}
+        icon={scaledWidth < MIN_WIDTH_FOR_ICONS ? undefined : icon}
         label={label}
         onPress={onPress}
         style={styles.footerButton}
@@ -40,8 +52,8 @@ export function ClarifyFooter({ item, onDecide, onSkip }: ClarifyFooterProps) {
 
   return (
     <View style={styles.footer}>
-      {renderButton('trash-2', t('actions.delete'), () => onDecide({ outcome: 'deleted' }))}
-      {renderButton('clock', t('actions.later'), () => setIsSnoozeOpen(true))}
+      {renderCompactButton('trash-2', t('actions.delete'), () => onDecide({ outcome: 'deleted' }))}
+      {renderCompactButton('clock', t('actions.later'), () => setIsSnoozeOpen(true))}
       {renderButton('check', t('clarify.doneAlready'), () =>
         onDecide({ outcome: 'completed', goalId: null }),
       )}

@@ -29,6 +29,7 @@ import { ClarifyFooter } from './ClarifyFooter';
 import { createStyles } from './ClarifyScreen.styles';
 import { ItemCard } from './ItemCard';
 import { NoteTargetList } from './NoteTargetList';
+import { useFormOverflow } from './useFormOverflow';
 import { useTapGuard } from './useTapGuard';
 
 const MODES = ['task', 'goal', 'comment'] as const;
@@ -50,6 +51,7 @@ export function ClarifyForm({ item, hasNextItem, isFinished, ...callbacks }: Cla
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACING.md);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isInert = useTapGuard(item.id) || isFinished;
+  const { isOverflowing, scrollViewProps } = useFormOverflow();
   const proposedGoalId = useAppSelector((state) => selectProposedGoalId(state, item));
 
   const [draft, setDraft] = useLocalValue(itemFieldDrafts.getEntry(item.id));
@@ -92,6 +94,7 @@ export function ClarifyForm({ item, hasNextItem, isFinished, ...callbacks }: Cla
     <View style={[styles.body, isInert && styles.inert]}>
       <ScrollView
         ref={scrollRef}
+        {...scrollViewProps}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.form}
       >
@@ -134,7 +137,12 @@ export function ClarifyForm({ item, hasNextItem, isFinished, ...callbacks }: Cla
         onLayout={({ nativeEvent: { layout } }) => {
           if (mode === 'task' && layout.height > 0) callbacks.onPanelLayout(layout.height);
         }}
-        style={[styles.panel, { paddingBottom }, isKeyboardVisible && styles.hidden]}
+        style={[
+          styles.panel,
+          { paddingBottom },
+          isOverflowing && styles.raisedPanel,
+          isKeyboardVisible && styles.hidden,
+        ]}
       >
         <View aria-hidden={mode !== 'task'} style={mode !== 'task' && styles.hidden}>
           <GoalPicker

@@ -1,14 +1,21 @@
 import { StyleSheet } from 'react-native';
 import { RADII, SHADOWS, SPACING, type Theme } from '../../theme';
 
+/** Lets the form's last control scroll clear of a toast. */
+export const FORM_BOTTOM_PADDING = 64;
+
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     progress: { marginHorizontal: SPACING.gutter },
     body: { flex: 1 },
     inert: { pointerEvents: 'none' },
     hidden: { display: 'none' },
-    // The bottom padding lets the last control scroll clear of a toast.
-    form: { gap: SPACING.md, padding: SPACING.gutter, paddingTop: SPACING.lg, paddingBottom: 64 },
+    form: {
+      gap: SPACING.md,
+      padding: SPACING.gutter,
+      paddingTop: SPACING.lg,
+      paddingBottom: FORM_BOTTOM_PADDING,
+    },
     card: { gap: 6, padding: SPACING.gutter, borderRadius: RADII.hero },
     stack: { paddingBottom: SPACING.sm },
     nextCard: {
@@ -23,6 +30,7 @@ export const createStyles = ({ colors }: Theme) =>
     },
     links: { marginTop: 2 },
     panel: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs },
+    raisedPanel: { backgroundColor: colors.background, boxShadow: SHADOWS.floating },
     footer: { flexDirection: 'row', gap: SPACING.sm },
     footerButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
     taskList: { paddingVertical: SPACING.xs },

@@ -7,7 +7,7 @@ import { Button } from '../../components/Button/Button';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 
-/** The window widths at which the Clarify button's parts fit on the header's one line. */
+/** The widths, divided by the font scale, at which the Clarify button's parts fit on one line. */
 const MIN_WIDTH_FOR_LABEL = 360;
 const MIN_WIDTH_FOR_ICON_AND_LABEL = 390;
 
@@ -21,7 +21,8 @@ interface InboxHeaderProps {
 export function InboxHeader({ itemCount, laterCount, isLoading, onSearch }: InboxHeaderProps) {
   const { t } = useTranslation(['inbox', 'common']);
   const navigation = useNavigation();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = width / fontScale;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const emptyGreeting = isLoading ? t('common:loading') : t('allClear');
   const clarifyProps = {
@@ -42,13 +43,13 @@ export function InboxHeader({ itemCount, laterCount, isLoading, onSearch }: Inbo
               <IconButton icon="search" label={t('search.label')} onPress={onSearch} />
             )}
             {itemCount > 0 &&
-              (width < MIN_WIDTH_FOR_LABEL ? (
+              (scaledWidth < MIN_WIDTH_FOR_LABEL ? (
                 <IconButton variant="primary" {...clarifyProps} />
               ) : (
                 <Button
                   size="medium"
                   {...clarifyProps}
-                  icon={width < MIN_WIDTH_FOR_ICON_AND_LABEL ? undefined : clarifyProps.icon}
+                  icon={scaledWidth < MIN_WIDTH_FOR_ICON_AND_LABEL ? undefined : clarifyProps.icon}
                 />
               ))}
           </>

@@ -18,13 +18,17 @@ const passport = createTestInboxItem({ text: 'Renew passport' });
 
 afterEach(() => jest.restoreAllMocks());
 
-async function swipeRow({ id }: InboxItem, translationX: number, finalState: State = State.END) {
+async function swipeRow(
+  { id }: InboxItem,
+  translationX: number,
+  { state = State.END, velocityX = 0 }: { state?: State; velocityX?: number } = {},
+) {
   act(() =>
     fireGestureHandler(getByGestureTestId(`swipe-${id}`), [
       { state: State.BEGAN, translationX: 0 },
       { state: State.ACTIVE, translationX: 0 },
       { translationX },
-      { state: finalState, translationX },
+      { state, translationX, velocityX },
     ]),
   );
   await flushPromises();
@@ -89,9 +93,19 @@ test('a swipe toward the end ticks at its threshold and files with one more tap'
   expect(getOutboxRequests(store)).toMatchObject([{ body: { task: { goalId: launch.id } } }]);
 });
 
+test.each([
+  [40, 900, 1],
+  [40, 100, 0],
+  [10, 900, 0],
+])('a swipe of %i points at %i a second opens %i pickers', async (distance, velocityX, count) => {
+  await renderInbox({ inboxItem: [venue] });
+  await swipeRow(venue, distance, { velocityX });
+  expect(screen.queryAllByText('Make it a goal')).toHaveLength(count);
+});
+
 test('F7: a swipe that the system cancels does nothing', async () => {
   await renderInbox({ inboxItem: [venue] });
-  await swipeRow(venue, 200, State.CANCELLED);
+  await swipeRow(venue, 200, { state: State.CANCELLED });
   expect(screen.queryByText('Make it a goal')).toBeNull();
 });
 

@@ -22,7 +22,8 @@ export function InboxZero({ isCelebrating }: { isCelebrating: boolean }) {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const { formatDateAs, formatLongDate } = useFormatters();
-  const circleSize = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT ? 124 : 200;
+  const { height, fontScale } = useWindowDimensions();
+  const circleSize = height / fontScale < MIN_REGULAR_WINDOW_HEIGHT ? 124 : 200;
   const today = useToday();
   const count = useAppSelector((state) => selectClarifiedCount(state, today));
   const days = useAppSelector((state) => selectWeekHistory(state, today));

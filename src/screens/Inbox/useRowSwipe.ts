@@ -22,6 +22,9 @@ const MIN_TASK_THRESHOLD = ACTIONS_WIDTH + 32;
 const TASK_THRESHOLD_RATIO = 0.6;
 /** The pan fails unless it moves this far sideways before it moves half as far vertically. */
 const ACTIVATION_DISTANCE = 16;
+/** A release at this speed, in points a second, opens the goal picker or the actions early. */
+const FLICK_VELOCITY = 600;
+const MIN_FLICK_DISTANCE = 24;
 /** With the screen gutter, leaves 32 points at each edge to the system's back gesture. */
 const EDGE_INSET = 12;
 
@@ -31,6 +34,14 @@ interface RowSwipeOptions {
   position: RowPosition;
   isEnabled: boolean;
   onRelease: (zone: SwipeZone) => void;
+}
+
+/** Returns the zone of a release short of every threshold. A flick never files an item. */
+function getFlickZone(offset: number, velocity: number): SwipeZone {
+  'worklet';
+  if (offset >= MIN_FLICK_DISTANCE && velocity >= FLICK_VELOCITY) return 'goal';
+  if (offset <= -MIN_FLICK_DISTANCE && velocity <= -FLICK_VELOCITY) return 'actions';
+  return 'none';
 }
 
 /** Returns the row's pan gesture and its `offset` in points, positive toward the layout's end. */
@@ -83,9 +94,11 @@ export function useRowSwipe({ itemId, position, isEnabled, onRelease }: RowSwipe
       offset.set(newOffset);
       zone.set(newZone);
     })
-    .onEnd((_event, isSuccessful) => {
+    .onEnd(({ velocityX }, isSuccessful) => {
+      const reachedZone =
+        zone.get() === 'none' ? getFlickZone(offset.get(), velocityX * directionSign) : zone.get();
       // The system cancels the touch when it recognises a gesture of its own.
-      const releasedZone = isSuccessful ? zone.get() : 'none';
+      const releasedZone = isSuccessful ? reachedZone : 'none';
       const targetOffset = { goal: 0, none: 0, actions: -ACTIONS_WIDTH, task: -width }[
         releasedZone
       ];

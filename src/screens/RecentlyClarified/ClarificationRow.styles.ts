@@ -9,10 +9,9 @@ export const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: SPACING.sm,
   },
-  // The button wraps to its own line when it would leave the summary less than flexBasis.
   summary: {
     flexGrow: 1,
-    flexBasis: 160,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

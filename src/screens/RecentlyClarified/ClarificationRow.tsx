@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import type { IconName } from '../../components/Icon/Icon';
@@ -27,11 +27,18 @@ const OUTCOME_ICONS: Record<Clarification['outcome'], { icon: IconName; tone: To
   deleted: { icon: 'trash-2', tone: 'danger' },
 };
 
+/** The button wraps to its own line when it would leave the summary less, at a font scale of 1. */
+const MIN_SUMMARY_WIDTH = 160;
+
 /** What became of an item, with "Put back" or, once the result has changed, a link to it. */
 export const ClarificationRow = memo(function ClarificationRow(props: { clarificationId: string }) {
   const { t } = useTranslation('inbox');
   const navigation = useNavigation();
   const { restoreItems } = useFiling();
+  const summaryStyle = [
+    styles.summary,
+    { flexBasis: MIN_SUMMARY_WIDTH * useWindowDimensions().fontScale },
+  ];
   const clarification = useRecord('clarification', props.clarificationId);
   const item = useRecord('inboxItem', clarification?.inboxItemId);
   const task = useRecord('task', clarification?.taskId);
@@ -73,11 +80,11 @@ export const ClarificationRow = memo(function ClarificationRow(props: { clarific
   return (
     <Card style={styles.card}>
       {(task ?? goal) ? (
-        <Touchable feedback="dim" onPress={openResult} style={styles.summary}>
+        <Touchable feedback="dim" onPress={openResult} style={summaryStyle}>
           {summary}
         </Touchable>
       ) : (
-        <View accessible style={styles.summary}>
+        <View accessible style={summaryStyle}>
           {summary}
         </View>
       )}
