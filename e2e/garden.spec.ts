@@ -58,6 +58,19 @@ test('F7: a diagonal scroll from a drag handle and a swipe over a row reorder no
   expect(new Set(await getVersions())).toEqual(new Set([1]));
 });
 
+test('a task added to a long list scrolls into view', async ({ openDevice }) => {
+  const titles = Array.from({ length: 40 }, (_, index) => `Task ${index + 10}`);
+  const { account, initialUrl } = await createAccountWithGoal(titles);
+  const { page } = await openDevice(account, { initialUrl });
+  const field = page.getByRole('textbox', { name: 'Add a task' });
+
+  await field.fill('Hire the band');
+  await field.press('Enter');
+
+  await expect(page.getByRole('checkbox', { name: 'Complete Hire the band' })).toBeInViewport();
+  await expect(field).toBeFocused();
+});
+
 test('offline, a task is completed after its goal was archived and restored, with no conflict', async ({
   openDevice,
 }) => {

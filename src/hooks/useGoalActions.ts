@@ -1,25 +1,19 @@
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../components/Toast/showToast';
 import type { Goal } from '../domain/records';
 import { setGoalArchived } from '../redux/thunks/goals';
-import { useAppDispatch } from './useAppStore';
+import { useUndoableWrite } from './useUndoableWrite';
 
 /** Returns archive and restore. Each shows a toast with Undo, and resolves with true if stored. */
 export function useGoalActions() {
-  const { t } = useTranslation(['garden', 'common']);
-  const dispatch = useAppDispatch();
+  const { t } = useTranslation('garden');
+  const writeWithUndo = useUndoableWrite();
 
-  async function setArchived({ id, title }: Goal, archived: boolean) {
-    const isStored = await dispatch(setGoalArchived(id, archived));
-    if (isStored) {
-      const onPress = () => void dispatch(setGoalArchived(id, !archived));
-      showToast({
-        message: t(archived ? 'toasts.archived' : 'toasts.restored', { title }),
-        action: { label: t('common:actions.undo'), onPress },
-      });
-    }
-    return isStored;
-  }
+  const setArchived = ({ id, title }: Goal, archived: boolean) =>
+    writeWithUndo(
+      t(archived ? 'toasts.archived' : 'toasts.restored', { title }),
+      setGoalArchived(id, archived),
+      setGoalArchived(id, !archived),
+    );
 
   return {
     archiveGoal: (goal: Goal) => setArchived(goal, true),

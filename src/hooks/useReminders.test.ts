@@ -87,6 +87,25 @@ test('the permission is requested only after its explanation', async () => {
   expect(services.permissions.requestedNames).toEqual(['notifications']);
 });
 
+test('Next reports a failed schedule until a retry succeeds', async () => {
+  const services = await createSignedInServices({
+    task: [createTestTask({ dueAt: '2027-03-11' })],
+  });
+  services.deepLinks.getInitialUrl = async () => 'tendril://next';
+  services.permissions.setStatus('notifications', 'granted');
+  const schedule = jest.spyOn(services.notifications, 'scheduleNotification');
+  schedule.mockRejectedValue(new Error('The alarm limit is reached'));
+  await launchApp(services);
+  await screen.findByText('Some reminders couldn’t be set');
+
+  schedule.mockRestore();
+  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
+  await flushPromises();
+
+  expect(services.notifications.scheduled).toHaveLength(1);
+  expect(screen.queryByText('Some reminders couldn’t be set')).toBeNull();
+});
+
 test("F26: completing a task elsewhere removes its follow-ups and keeps other tasks'", async () => {
   const venue = createTestTask();
   const tiles = createTestTask({ title: 'Order the tiles' });

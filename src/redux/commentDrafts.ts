@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { defineLocalCollection } from './localValue';
+import type { AppThunk } from './store';
 
 /** The composer's state, by task id. `visibility` is null until the user types or chooses. */
 export const commentDrafts = defineLocalCollection({
@@ -11,3 +12,16 @@ export const commentDrafts = defineLocalCollection({
   }),
   defaultValue: { text: '', visibility: null, actionable: false },
 });
+
+/**
+ * Appends `text` to the draft of the task with `taskId`. The draft becomes private, because `text`
+ * may come from a private comment.
+ */
+export function appendToCommentDraft(taskId: string, text: string): AppThunk<Promise<boolean>> {
+  return (dispatch, getState) => {
+    const entry = commentDrafts.getEntry(taskId);
+    const draft = entry.selectValue(getState());
+    const joinedText = [draft.text, text].filter(Boolean).join('\n\n');
+    return dispatch(entry.saveValue({ ...draft, text: joinedText, visibility: 'private' }));
+  };
+}

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { chooseSpecies } from '../../domain/garden/chooseSpecies';
 import { isGoalTextTooLong, normalizeGoalText } from '../../domain/garden/goalText';
@@ -14,24 +14,24 @@ import { SpeciesPicker } from './SpeciesPicker';
 export interface GoalFormProps {
   /** The goal to edit. Without it, the form creates one. */
   goal?: Goal;
-  /** Pre-fills the title of a new goal. */
-  initialTitle?: string;
-  onTextChange: () => void;
+  onDirtyChange: (isDirty: boolean) => void;
   /** Receives the goal with its new values, after the write is stored in the outbox. */
   onSaved: (goal: Goal) => void;
 }
 
-export function GoalForm({ goal, initialTitle = '', onTextChange, onSaved }: GoalFormProps) {
+export function GoalForm({ goal, onDirtyChange, onSaved }: GoalFormProps) {
   const { t } = useTranslation(['garden', 'common']);
   const dispatch = useAppDispatch();
   const defaultSpecies = useAppSelector((state) => chooseSpecies(selectActiveGoals(state)));
   // Changes are computed against the goal as opened, so untouched fields keep concurrent edits.
   const [initialGoal] = useState(goal);
-  const [title, setTitle] = useState(goal?.title ?? initialTitle);
+  const [title, setTitle] = useState(goal?.title ?? '');
   const [note, setNote] = useState(goal?.note ?? '');
   const [species, setSpecies] = useState(goal?.species ?? defaultSpecies);
   const [isTitleMissing, setIsTitleMissing] = useState(false);
   const [isSaving, setIsSaving] = useState(false);
+  const isDirty = title !== (initialGoal?.title ?? '') || note !== (initialGoal?.note ?? '');
+  useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   async function submitForm(submittedTitle: string) {
     const text = normalizeGoalText(submittedTitle, note);
@@ -62,7 +62,6 @@ export function GoalForm({ goal, initialTitle = '', onTextChange, onSaved }: Goa
         onChangeText={(text) => {
           setTitle(text);
           setIsTitleMissing(false);
-          onTextChange();
         }}
         onSubmitEditing={({ nativeEvent }) => void submitForm(nativeEvent.text)}
       />
@@ -72,10 +71,7 @@ export function GoalForm({ goal, initialTitle = '', onTextChange, onSaved }: Goa
         value={note}
         limit={TEXT_LIMITS.goalNote}
         multiline
-        onChangeText={(text) => {
-          setNote(text);
-          onTextChange();
-        }}
+        onChangeText={setNote}
       />
       <SpeciesPicker value={species} onChange={setSpecies} />
       <Button

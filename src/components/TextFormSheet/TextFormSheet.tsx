@@ -18,16 +18,18 @@ interface TextFormProps {
   submitLabel: string;
   /** Receives the trimmed text. The sheet stays open if it resolves with false. */
   onSubmit: (text: string) => Promise<boolean>;
+  /** Receives the text after each edit, or an empty string while it equals `initialText`. */
+  onUnsavedTextChange?: (text: string) => void;
   /** Content between the field and the button. */
   children?: ReactNode;
 }
 
+export interface TextFormSheetProps extends TextFormProps, SheetStateProps {
+  title: string;
+}
+
 /** A sheet with one text field and a button that saves it. */
-export function TextFormSheet({
-  isOpen,
-  title,
-  ...formProps
-}: TextFormProps & SheetStateProps & { title: string }) {
+export function TextFormSheet({ isOpen, title, ...formProps }: TextFormSheetProps) {
   return (
     <FormSheet isOpen={isOpen} title={title} onClose={formProps.onClose}>
       {(onDirtyChange) => <TextForm {...formProps} onDirtyChange={onDirtyChange} />}
@@ -43,6 +45,7 @@ function TextForm({
   isOptional = false,
   submitLabel,
   onSubmit,
+  onUnsavedTextChange,
   children,
   onClose,
   onDirtyChange,
@@ -57,6 +60,7 @@ function TextForm({
   function changeText(value: string) {
     setText(value);
     onDirtyChange(value !== initialText);
+    onUnsavedTextChange?.(value === initialText ? '' : value);
   }
 
   function submitText(value: string) {

@@ -1,10 +1,11 @@
 import { TEXT_LIMITS } from '../limits';
 import type { Goal } from '../records';
 import { countCodePoints } from '../text/countCodePoints';
+import { toSingleLine } from '../text/toSingleLine';
 
 /** Returns a single-line, trimmed `title` and a trimmed `note`, which is null when blank. */
 export function normalizeGoalText(title: string, note: string): Pick<Goal, 'title' | 'note'> {
-  return { title: title.replace(/\s*[\r\n]\s*/g, ' ').trim(), note: note.trim() || null };
+  return { title: toSingleLine(title), note: note.trim() || null };
 }
 
 export function isGoalTextTooLong(title: string, note: string): boolean {

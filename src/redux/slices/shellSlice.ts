@@ -10,9 +10,16 @@ interface ShellState {
   isQuickAddRequested: boolean;
   /** `tendril://` URLs that wait until a user is signed in and the navigator is ready. */
   pendingUrls: string[];
+  /** True if the system refused part of the last change to the scheduled reminders. */
+  hasReminderFailure: boolean;
 }
 
-const initialState: ShellState = { openSheet: null, isQuickAddRequested: false, pendingUrls: [] };
+const initialState: ShellState = {
+  openSheet: null,
+  isQuickAddRequested: false,
+  pendingUrls: [],
+  hasReminderFailure: false,
+};
 
 export const shellSlice = createSlice({
   name: 'shell',
@@ -32,6 +39,9 @@ export const shellSlice = createSlice({
     quickAddFocused(state) {
       state.isQuickAddRequested = false;
     },
+    remindersReconciled(state, { payload }: PayloadAction<{ hasFailure: boolean }>) {
+      state.hasReminderFailure = payload.hasFailure;
+    },
     urlReceived(state, { payload: url }: PayloadAction<string>) {
       state.pendingUrls.push(url);
     },
@@ -50,6 +60,7 @@ export const {
   sheetClosed,
   quickAddRequested,
   quickAddFocused,
+  remindersReconciled,
   urlReceived,
   urlHandled,
 } = shellSlice.actions;

@@ -7,6 +7,7 @@ import { buildTaskUrl } from '../../domain/tasks/taskLink';
 import { i18n } from '../../i18n/i18n';
 import type { NotificationService, ScheduledNotification } from '../../services/notifications';
 import { selectReminders } from '../selectors/reminders';
+import { remindersReconciled } from '../slices/shellSlice';
 import type { AppThunk, RootState } from '../store';
 
 const lastRunByService = new WeakMap<NotificationService, Promise<void>>();
@@ -16,11 +17,13 @@ const lastRunByService = new WeakMap<NotificationService, Promise<void>>();
  * serialised, and each reads the state when it starts.
  */
 export function reconcileReminders(): AppThunk<Promise<void>> {
-  return (_dispatch, getState, { services: { notifications } }) => {
+  return (dispatch, getState, { services: { notifications } }) => {
     const run = (lastRunByService.get(notifications) ?? Promise.resolve())
       .then(() => applyReminders(notifications, getState()))
-      // iOS can refuse to schedule until it has the permission. Foregrounding starts another run.
-      .catch(() => undefined);
+      .then(
+        () => void dispatch(remindersReconciled({ hasFailure: false })),
+        () => void dispatch(remindersReconciled({ hasFailure: true })),
+      );
     lastRunByService.set(notifications, run);
     return run;
   };
@@ -46,9 +49,13 @@ async function applyReminders(notifications: NotificationService, state: RootSta
 
   await notifications.withdrawNotifications(plan.idsToWithdraw);
   await notifications.cancelScheduledNotifications(plan.idsToCancel);
-  await Promise.allSettled(
+  const results = await Promise.allSettled(
     plan.notificationsToSchedule.map((item) => notifications.scheduleNotification(item)),
   );
+  const failure = results.find((result) => result.status === 'rejected');
+  if (failure) {
+    throw failure.reason;
+  }
 }
 
 function toNotification(reminder: Reminder): ScheduledNotification {

@@ -25,7 +25,6 @@ export const createStyles = ({ colors }: Theme) =>
     wiltedPlantArea: { backgroundColor: colors.warningTint },
     cardDetails: { flexGrow: 1, gap: 6, padding: SPACING.sm, paddingBottom: 6 },
     cardTitle: { flexGrow: 1 },
-    loading: { marginTop: 160 },
     empty: { alignItems: 'center' },
     emptyState: { paddingTop: 72, paddingBottom: SPACING.sm },
     narrowEmptyState: { paddingTop: 0, paddingHorizontal: 0 },

@@ -1,16 +1,16 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../components/Button/Button';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Plant } from '../../components/Plant/Plant';
+import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { selectRecords } from '../../redux/selectors/records';
 import { selectIsFirstSync } from '../../redux/selectors/sync';
 import { sheetOpened } from '../../redux/slices/shellSlice';
 import type { RootState } from '../../redux/store';
-import { useStyles, useTheme } from '../../theme';
+import { useStyles } from '../../theme';
 import { createStyles } from './Garden.styles';
 
 const ACTION_ICONS = { firstRun: 'plus', unclarified: 'inbox', noGoals: 'plus' } as const;
@@ -26,26 +26,14 @@ function selectEmptyReason(state: RootState): keyof typeof ACTION_ICONS {
 
 /** The Garden without goals. It leads to the user's next step: capture, then clarify. */
 export function GardenEmptyState({ onNewGoal }: { onNewGoal: () => void }) {
-  const { t } = useTranslation(['garden', 'common']);
+  const { t } = useTranslation('garden');
   const styles = useStyles(createStyles);
-  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isNarrow = useIsNarrowWindow();
   const isFirstSync = useAppSelector(selectIsFirstSync);
   const reason = useAppSelector(selectEmptyReason);
-  if (isFirstSync) {
-    return (
-      <ActivityIndicator
-        aria-label={t('common:loading')}
-        size="large"
-        color={colors.primary}
-        style={styles.loading}
-      />
-    );
-  }
-
   function continueWorkflow() {
     if (reason === 'unclarified') {
       navigation.navigate('Tabs', { screen: 'Inbox' });
@@ -56,7 +44,7 @@ export function GardenEmptyState({ onNewGoal }: { onNewGoal: () => void }) {
 
   return (
     <View style={styles.empty}>
-      <EmptyState
+      <SyncedEmptyState
         artwork={
           <Plant
             species="sunflower"
@@ -76,7 +64,9 @@ export function GardenEmptyState({ onNewGoal }: { onNewGoal: () => void }) {
         }}
         style={[styles.emptyState, isNarrow && styles.narrowEmptyState]}
       />
-      <Button label={t('form.newTitle')} icon="sprout" variant="text" onPress={onNewGoal} />
+      {!isFirstSync && (
+        <Button label={t('form.newTitle')} icon="sprout" variant="text" onPress={onNewGoal} />
+      )}
     </View>
   );
 }

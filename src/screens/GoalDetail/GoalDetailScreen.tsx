@@ -1,24 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet/ActionSheet';
 import { ArchiveGoalSheet } from '../../components/ArchiveGoalSheet/ArchiveGoalSheet';
 import { Button } from '../../components/Button/Button';
 import { AddTaskField } from '../../components/Capture/AddTaskField';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { GoalFormSheet } from '../../components/GoalFormSheet/GoalFormSheet';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter/ScreenFooter';
 import { SyncBanner } from '../../components/Sync/SyncBanner';
+import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
 import type { Goal } from '../../domain/records';
-import { useAppSelector } from '../../hooks/useAppStore';
 import { useGoalActions } from '../../hooks/useGoalActions';
 import { useRecord } from '../../hooks/useRecord';
 import type { RootScreenProps } from '../../navigation/routes';
-import { selectIsFirstSync } from '../../redux/selectors/sync';
-import { useTheme } from '../../theme';
 import { styles } from './GoalDetail.styles';
 import { GoalTaskList } from './GoalTaskList';
 
@@ -93,22 +90,17 @@ function GoalDetail({ goal, onBack }: { goal: Goal; onBack: () => void }) {
 }
 
 function MissingGoal({ onBack }: { onBack: () => void }) {
-  const { t } = useTranslation(['garden', 'common']);
-  const { colors } = useTheme();
-  const isFirstSync = useAppSelector(selectIsFirstSync);
+  const { t } = useTranslation('garden');
   return (
     <Screen>
       <NavigationHeader onBack={onBack} />
+      <SyncBanner />
       <View style={styles.missing}>
-        {isFirstSync ? (
-          <ActivityIndicator aria-label={t('common:loading')} size="large" color={colors.primary} />
-        ) : (
-          <EmptyState
-            icon="sprout"
-            message={t('detail.missing')}
-            action={{ label: t('backToGarden'), onPress: onBack }}
-          />
-        )}
+        <SyncedEmptyState
+          icon="sprout"
+          message={t('detail.missing')}
+          action={{ label: t('backToGarden'), onPress: onBack }}
+        />
       </View>
     </Screen>
   );

@@ -3,10 +3,10 @@ import { View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { GoalHero, type GoalHeroProps } from '../../components/GoalHero/GoalHero';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
+import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
 import type { TaskGroups } from '../../domain/tasks/groupTasks';
 import { styles } from './GoalDetail.styles';
 
@@ -38,7 +38,11 @@ function ListIntroduction({
   }
   if (groups.done.length === 0) {
     return (
-      <EmptyState icon="list-checks" title={t('detail.emptyTitle')} message={t('detail.empty')} />
+      <SyncedEmptyState
+        icon="list-checks"
+        title={t('detail.emptyTitle')}
+        message={t('detail.empty')}
+      />
     );
   }
   return (

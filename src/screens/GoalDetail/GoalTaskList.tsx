@@ -35,7 +35,7 @@ export function GoalTaskList({ goal, onArchiveFinished }: GoalTaskListProps) {
   const [isHeaderVisible, setIsHeaderVisible] = useState(true);
   const rows = useMemo(() => buildGoalRows(groups, expandedSections), [groups, expandedSections]);
   const { dragProps, isScrolling } = useDragReorder(groups.open);
-  const scrollProps = useScrollToAddedTask(groups.open);
+  const scrollProps = useScrollToAddedTask(groups);
 
   // The header is not a row, so the first row stands in for it.
   const updateHeaderVisibility = useCallback(

@@ -5,12 +5,12 @@ import { View } from 'react-native';
 import { Checkbox } from '../../components/Checkbox/Checkbox';
 import { LinkedText } from '../../components/LinkedText/LinkedText';
 import { Text } from '../../components/Text/Text';
-import { showToast } from '../../components/Toast/showToast';
 import { Touchable } from '../../components/Touchable/Touchable';
 import { UserText } from '../../components/UserText/UserText';
 import type { Comment, Task } from '../../domain/records';
 import { getTaskNotes } from '../../domain/tasks/taskNotes';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useUndoableWrite } from '../../hooks/useUndoableWrite';
 import { buildUpdateCommentMutation } from '../../redux/mutations/comments';
 import { selectTaskComments } from '../../redux/selectors/comments';
 import { enqueueMutations } from '../../redux/thunks/outbox';
@@ -20,8 +20,8 @@ const MAX_ACTION_COUNT = 5;
 
 /** The details captured with `task`, and its open actionable comments. */
 export function TaskNotes({ task }: { task: Task }) {
-  const { t } = useTranslation(['garden', 'common']);
-  const dispatch = useAppDispatch();
+  const { t } = useTranslation('garden');
+  const writeWithUndo = useUndoableWrite();
   const navigation = useNavigation();
   const comments = useAppSelector((state) => selectTaskComments(state, task.id));
   const { details, openActions } = useMemo(() => getTaskNotes(task, comments), [task, comments]);
@@ -30,17 +30,10 @@ export function TaskNotes({ task }: { task: Task }) {
     return null;
   }
 
-  const setChecked = (comment: Comment, checked: boolean) =>
-    dispatch(enqueueMutations([buildUpdateCommentMutation(task, comment, { checked })]));
-
-  async function checkComment(comment: Comment) {
-    if (await setChecked(comment, true)) {
-      const onPress = () => void setChecked(comment, false);
-      showToast({
-        message: t('toasts.checked'),
-        action: { label: t('common:actions.undo'), onPress },
-      });
-    }
+  function checkComment(comment: Comment) {
+    const setChecked = (checked: boolean) =>
+      enqueueMutations([buildUpdateCommentMutation(task, comment, { checked })]);
+    void writeWithUndo(t('toasts.checked'), setChecked(true), setChecked(false));
   }
 
   return (
@@ -57,7 +50,7 @@ export function TaskNotes({ task }: { task: Task }) {
           shape="square"
           size={20}
           isChecked={false}
-          onChange={() => void checkComment(comment)}
+          onChange={() => checkComment(comment)}
           style={styles.action}
         >
           <UserText variant="bodySmall" numberOfLines={2} style={styles.actionText}>

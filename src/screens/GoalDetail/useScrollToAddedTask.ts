@@ -1,28 +1,49 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { FlatList, FlatListProps } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
-import type { Task } from '../../domain/records';
+import type { TaskGroups } from '../../domain/tasks/groupTasks';
+import { useAppStore } from '../../hooks/useAppStore';
+import { selectIsRecordPending } from '../../redux/selectors/sync';
 import type { GoalRow } from './goalRows';
 
 type ScrollFailure = Parameters<NonNullable<FlatListProps<GoalRow>['onScrollToIndexFailed']>>[0];
 
-/** Returns list props that reveal a task appended to `openTasks` while the user is typing. */
-export function useScrollToAddedTask(openTasks: readonly Task[]) {
+/** The time that the list gets to mount and measure new rows before each attempt. */
+const LAYOUT_DELAY_MS = 100;
+const MAX_ATTEMPT_COUNT = 20;
+
+/** Returns list props that scroll to a task added on this device, but not to one that is pulled. */
+export function useScrollToAddedTask({ open, done, archived }: TaskGroups) {
+  const store = useAppStore();
   const ref = useRef<FlatList<GoalRow>>(null);
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const previousCountRef = useRef(openTasks.length);
+  const didScrollFailRef = useRef(false);
+  const taskCount = open.length + done.length + archived.length;
+  const previousTaskCountRef = useRef(taskCount);
+  const lastIndex = open.length - 1;
+  const lastTaskId = open[lastIndex]?.id;
 
-  function onContentSizeChange() {
-    if (isKeyboardVisible && openTasks.length > previousCountRef.current) {
-      ref.current?.scrollToIndex({ index: openTasks.length - 1, viewPosition: 1 });
+  useEffect(() => {
+    const hasNewTask = taskCount > previousTaskCountRef.current;
+    previousTaskCountRef.current = taskCount;
+    if (!hasNewTask || !lastTaskId || !selectIsRecordPending(store.getState(), lastTaskId)) {
+      return;
     }
-    previousCountRef.current = openTasks.length;
+    let attemptCount = 0;
+    const timer = setInterval(() => {
+      attemptCount += 1;
+      didScrollFailRef.current = false;
+      ref.current?.scrollToIndex({ index: lastIndex, viewPosition: 1 });
+      if (!didScrollFailRef.current || attemptCount === MAX_ATTEMPT_COUNT) {
+        clearInterval(timer);
+      }
+    }, LAYOUT_DELAY_MS);
+    return () => clearInterval(timer);
+  }, [lastIndex, lastTaskId, store, taskCount]);
+
+  /** `scrollToIndex` calls this synchronously if the row is not measured. Scrolling mounts more. */
+  function onScrollToIndexFailed({ highestMeasuredFrameIndex }: ScrollFailure) {
+    didScrollFailRef.current = true;
+    ref.current?.scrollToIndex({ index: highestMeasuredFrameIndex, animated: false });
   }
 
-  /** The row is not measured yet, so its offset is estimated. */
-  function onScrollToIndexFailed({ index, averageItemLength }: ScrollFailure) {
-    ref.current?.scrollToOffset({ offset: (index + 1) * averageItemLength });
-  }
-
-  return { ref, onContentSizeChange, onScrollToIndexFailed };
+  return { ref, onScrollToIndexFailed };
 }

@@ -34,6 +34,23 @@ test('rescheduling all overdue tasks remedies the goal', async () => {
   ]);
 });
 
+test('Undo after rescheduling all restores each task’s own due date', async () => {
+  const goal = createTestGoal();
+  const task = ['2027-03-01', '2027-03-09'].map((dueAt, index) =>
+    createTestTask({ goalId: goal.id, dueAt, sortIndex: `a${index}` }),
+  );
+  const { store } = await openReview({ goal: [goal], task });
+  await pressButton('Reschedule all');
+  await pressButton('Tomorrow');
+
+  await pressButton('Undo');
+
+  expect(getOutboxRequests(store).slice(2)).toMatchObject([
+    { body: { dueAt: '2027-03-01' } },
+    { body: { dueAt: '2027-03-09' } },
+  ]);
+});
+
 test('"Still on it" checks in and remedies an idle goal', async () => {
   const goal = createTestGoal({ lastActivityAt: new Date(2027, 2, 1).toISOString() });
   const { store } = await openReview({ goal: [goal], task: [createTestTask({ goalId: goal.id })] });

@@ -9,15 +9,13 @@ import { GoalHero } from '../../components/GoalHero/GoalHero';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { TaskRow } from '../../components/TaskRow/TaskRow';
 import { Text } from '../../components/Text/Text';
-import type { CalendarDate } from '../../domain/dates/calendarDate';
 import type { Goal, Task } from '../../domain/records';
 import { canBeNextAction, isTaskOverdue } from '../../domain/tasks/taskStatus';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
+import { useRescheduleTasks } from '../../hooks/useRescheduleTasks';
 import { useToday } from '../../hooks/useToday';
-import { buildUpdateTaskMutation } from '../../redux/mutations/tasks';
 import { selectGoalTaskGroups, selectReviewReason } from '../../redux/selectors/goals';
-import { enqueueMutations } from '../../redux/thunks/outbox';
 import { styles } from './GoalReview.styles';
 import { ReviewActions } from './ReviewActions';
 
@@ -29,7 +27,7 @@ interface ReviewStepProps {
 /** One goal with its overdue tasks, or else its next action, and the remedies. */
 export function ReviewStep({ goal, onAdvance }: ReviewStepProps) {
   const { t } = useTranslation('garden');
-  const dispatch = useAppDispatch();
+  const rescheduleTasks = useRescheduleTasks('dueAt');
   const isFocused = useIsFocused();
   const isNarrow = useIsNarrowWindow();
   const today = useToday();
@@ -40,11 +38,6 @@ export function ReviewStep({ goal, onAdvance }: ReviewStepProps) {
   const isOverdue = overdueTasks.length > 0;
   const tasks = isOverdue ? overdueTasks : openTasks.filter(canBeNextAction).slice(0, 1);
   const prompt = reason ?? 'resolved';
-
-  function setDueDate(dueAt: CalendarDate | null) {
-    const mutations = reschedulingTasks.map((task) => buildUpdateTaskMutation(task, { dueAt }));
-    void dispatch(enqueueMutations(mutations));
-  }
 
   const header = (
     <View style={styles.header}>
@@ -100,8 +93,8 @@ export function ReviewStep({ goal, onAdvance }: ReviewStepProps) {
         isOpen={reschedulingTasks.length > 0}
         value={reschedulingTasks[0]?.dueAt ?? null}
         minDate={today}
-        onSelect={setDueDate}
-        onClear={() => setDueDate(null)}
+        onSelect={(dueAt) => rescheduleTasks(reschedulingTasks, dueAt)}
+        onClear={() => rescheduleTasks(reschedulingTasks, null)}
         onClose={() => setReschedulingTasks([])}
       />
     </>

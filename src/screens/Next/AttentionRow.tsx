@@ -2,20 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DatePickerSheet } from '../../components/DatePickerSheet/DatePickerSheet';
-import { showToast } from '../../components/Toast/showToast';
 import { getDelegateName } from '../../domain/conversation/participants';
-import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { getItemCapture } from '../../domain/inbox/inboxItem';
 import type { AttentionKind } from '../../domain/next/findAttentionItems';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useFollowUpActions } from '../../hooks/useFollowUpActions';
 import { useRecord } from '../../hooks/useRecord';
+import { useRescheduleTasks, type TaskDateField } from '../../hooks/useRescheduleTasks';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import { useToday } from '../../hooks/useToday';
 import { useFormatters } from '../../i18n';
-import { buildUpdateFollowUpMutation } from '../../redux/mutations/followUps';
 import { selectUserId } from '../../redux/selectors/session';
-import { enqueueMutations } from '../../redux/thunks/outbox';
-import { updateTask } from '../../redux/thunks/tasks';
 import { AttentionCard } from './AttentionCard';
 
 interface RecordProps {
@@ -68,22 +65,12 @@ function DueItemRow({ id }: RecordProps) {
 function FollowUpRow({ id }: RecordProps) {
   const { t } = useTranslation(['next', 'common']);
   const { formatDateTime } = useFormatters();
-  const dispatch = useAppDispatch();
+  const { completeFollowUp } = useFollowUpActions();
   const navigation = useNavigation();
   const followUp = useRecord('followUp', id);
   const task = useRecord('task', followUp?.taskId);
   if (!followUp || !task) {
     return null;
-  }
-
-  const setDone = (done: boolean) =>
-    dispatch(enqueueMutations([buildUpdateFollowUpMutation(task, followUp, { done })]));
-
-  async function completeFollowUp() {
-    if (await setDone(true)) {
-      const action = { label: t('common:actions.undo'), onPress: () => void setDone(false) };
-      showToast({ message: t('attention.followUpDone'), action });
-    }
   }
 
   return (
@@ -94,7 +81,7 @@ function FollowUpRow({ id }: RecordProps) {
       reason={t('attention.followUp', { date: formatDateTime(followUp.remindAt) })}
       onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
       actionLabel={t('common:actions.done')}
-      onAction={() => void completeFollowUp()}
+      onAction={() => void completeFollowUp(task, followUp)}
     />
   );
 }
@@ -120,10 +107,10 @@ function SuggestionRow({ id }: RecordProps) {
   );
 }
 
-function MissedDateRow({ id, field }: RecordProps & { field: 'dueAt' | 'nextUpdateAt' }) {
-  const { t } = useTranslation(['next', 'common']);
-  const { formatDate, formatShortDate } = useFormatters();
-  const dispatch = useAppDispatch();
+function MissedDateRow({ id, field }: RecordProps & { field: TaskDateField }) {
+  const { t } = useTranslation('next');
+  const { formatShortDate } = useFormatters();
+  const rescheduleTasks = useRescheduleTasks(field);
   const navigation = useNavigation();
   const today = useToday();
   const userId = useAppSelector(selectUserId);
@@ -132,16 +119,6 @@ function MissedDateRow({ id, field }: RecordProps & { field: 'dueAt' | 'nextUpda
   const missedDate = task?.[field];
   if (!task || !missedDate) {
     return null;
-  }
-
-  async function saveDate(date: CalendarDate | null) {
-    if (await dispatch(updateTask(id, { [field]: date }))) {
-      const onPress = () => void dispatch(updateTask(id, { [field]: missedDate }));
-      showToast({
-        message: date ? t('attention.moved', { date: formatDate(date) }) : t('attention.cleared'),
-        action: { label: t('common:actions.undo'), onPress },
-      });
-    }
   }
 
   const isDelegated = task.delegateId !== null && task.delegateId !== userId;
@@ -165,8 +142,8 @@ function MissedDateRow({ id, field }: RecordProps & { field: 'dueAt' | 'nextUpda
         title={field === 'nextUpdateAt' ? t('attention.nextUpdate') : undefined}
         value={missedDate}
         minDate={today}
-        onSelect={(newDate) => void saveDate(newDate)}
-        onClear={() => void saveDate(null)}
+        onSelect={(newDate) => rescheduleTasks([task], newDate)}
+        onClear={() => rescheduleTasks([task], null)}
       />
     </>
   );

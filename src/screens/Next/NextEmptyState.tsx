@@ -1,12 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
 import { DEFAULT_NEXT_FILTER, hasCriteria, type NextFilter } from '../../domain/next/nextFilter';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { selectIsFirstSync } from '../../redux/selectors/sync';
+import { useAppDispatch } from '../../hooks/useAppStore';
 import { sheetOpened } from '../../redux/slices/shellSlice';
-import { useTheme } from '../../theme';
-import { styles } from './NextScreen.styles';
 import { VIEW_ICONS } from './viewIcons';
 
 interface NextEmptyStateProps {
@@ -15,24 +11,13 @@ interface NextEmptyStateProps {
 }
 
 export function NextEmptyState({ filter, onChange }: NextEmptyStateProps) {
-  const { t } = useTranslation(['next', 'common']);
-  const { colors } = useTheme();
+  const { t } = useTranslation('next');
   const dispatch = useAppDispatch();
-  const isFirstSync = useAppSelector(selectIsFirstSync);
   const { view } = filter;
 
-  if (isFirstSync) {
-    return (
-      <ActivityIndicator
-        aria-label={t('common:loading')}
-        color={colors.primary}
-        style={styles.spinner}
-      />
-    );
-  }
   if (hasCriteria(filter)) {
     return (
-      <EmptyState
+      <SyncedEmptyState
         icon="list-filter"
         title={t('empty.filtered.title')}
         message={t('empty.filtered.message')}
@@ -44,7 +29,7 @@ export function NextEmptyState({ filter, onChange }: NextEmptyStateProps) {
     );
   }
   return (
-    <EmptyState
+    <SyncedEmptyState
       icon={view === 'mine' ? undefined : VIEW_ICONS[view]}
       title={t(`empty.${view}.title`)}
       message={t(`empty.${view}.message`)}

@@ -52,5 +52,4 @@ export const styles = StyleSheet.create({
   },
   attentionText: { flex: 1 },
   attentionToggle: { alignSelf: 'center' },
-  spinner: { marginTop: 96 },
 });

@@ -8,6 +8,7 @@ import { IconButton } from '../../components/IconButton/IconButton';
 import { Screen } from '../../components/Screen/Screen';
 import { SearchField } from '../../components/SearchField/SearchField';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
+import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
 import { TaskRow } from '../../components/TaskRow/TaskRow';
 import type { Comment, Task } from '../../domain/records';
 import type { SearchResults } from '../../domain/search/searchIndex';
@@ -76,7 +77,7 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
           query.trim() === '' ? (
             <EmptyState icon="search" message={t('search.prompt')} />
           ) : (
-            <EmptyState
+            <SyncedEmptyState
               icon="search"
               title={t('search.noResults')}
               message={t('search.noResultsMessage')}

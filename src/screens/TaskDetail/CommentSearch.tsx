@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -24,7 +25,7 @@ export function CommentSearch({ task, onSelect, onClose }: CommentSearchProps) {
   const [query, setQuery] = useState('');
   const items = useAppSelector((state) => selectTimelineMatches(state, task.id, query));
   const matchCount = items.filter(({ type }) => type === 'comment').length;
-  useBackButton(onClose);
+  useBackButton(useIsFocused() ? onClose : undefined);
 
   const selectComment = useCallback(
     ({ id }: { id: string }) => {

@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
 import { SyncBanner } from '../../components/Sync/SyncBanner';
+import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
 import { Text } from '../../components/Text/Text';
 import { UserText } from '../../components/UserText/UserText';
-import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { commentDrafts } from '../../redux/commentDrafts';
-import { selectIsFirstSync } from '../../redux/selectors/sync';
-import { useTheme } from '../../theme';
 import { styles } from './TaskDetailScreen.styles';
 import { useCopyText } from './useCopyText';
 
@@ -23,25 +20,19 @@ interface MissingTaskProps {
 /** Stands in for a task that is not on the device, and offers its unsent draft for copying. */
 export function MissingTask({ taskId, onBack }: MissingTaskProps) {
   const { t } = useTranslation(['conversation', 'common']);
-  const { colors } = useTheme();
   const copyText = useCopyText();
-  const isFirstSync = useAppSelector(selectIsFirstSync);
   const [draft] = useLocalValue(commentDrafts.getEntry(taskId));
   return (
     <>
       <NavigationHeader onBack={onBack} />
       <SyncBanner />
       <ScrollView contentContainerStyle={styles.centered}>
-        {isFirstSync ? (
-          <ActivityIndicator aria-label={t('common:loading')} size="large" color={colors.primary} />
-        ) : (
-          <EmptyState
-            icon="eye-off"
-            title={t('missing.title')}
-            message={t('missing.message')}
-            action={{ label: t('missing.action'), onPress: onBack }}
-          />
-        )}
+        <SyncedEmptyState
+          icon="eye-off"
+          title={t('missing.title')}
+          message={t('missing.message')}
+          action={{ label: t('missing.action'), onPress: onBack }}
+        />
         {draft.text !== '' && (
           <Card style={styles.draft}>
             <Text variant="label" color="textMuted">

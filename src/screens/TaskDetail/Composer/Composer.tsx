@@ -7,8 +7,8 @@ import { TEXT_LIMITS } from '../../../domain/limits';
 import type { Task } from '../../../domain/records';
 import { countCodePoints } from '../../../domain/text/countCodePoints';
 import { isValidText } from '../../../domain/text/isValidText';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useStyles } from '../../../theme';
-import { useIsNarrow } from '../useIsNarrow';
 import { createStyles } from './Composer.styles';
 import { useCommentDraft } from './useCommentDraft';
 import { VisibilityToggle } from './VisibilityToggle';
@@ -27,7 +27,7 @@ export function Composer({ task, onFocusChange, onSent }: ComposerProps) {
   const { draft, changeDraft, postDraft } = useCommentDraft(task);
   // With text, the input takes the full width and the tools move under it.
   const isExpanded = draft.text !== '';
-  const hasSendButton = !useIsNarrow() || isExpanded;
+  const hasSendButton = !useIsNarrowWindow() || isExpanded;
   const isTooLong = countCodePoints(draft.text) > LIMIT;
 
   async function sendComment() {

@@ -5,10 +5,10 @@ import { URGENCY_TONES } from '../../../components/UrgencyTag/urgencyTones';
 import { WrapRow } from '../../../components/WrapRow/WrapRow';
 import { isTaskOpen, isTaskOverdue } from '../../../domain/tasks/taskStatus';
 import { useAppSelector } from '../../../hooks/useAppStore';
+import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useToday } from '../../../hooks/useToday';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { selectContexts } from '../../../redux/selectors/contexts';
-import { useIsNarrow } from '../useIsNarrow';
 import { useTaskPermissions } from '../useTaskPermissions';
 import type { TaskSummaryProps } from './TaskSummary';
 import { styles } from './TaskSummary.styles';
@@ -80,5 +80,9 @@ function UpdateButton({ onPress }: { onPress: () => void }) {
     onPress,
     style: styles.update,
   } as const;
-  return useIsNarrow() ? <IconButton {...props} variant="tint" /> : <Chip {...props} tone="tint" />;
+  return useIsNarrowWindow() ? (
+    <IconButton {...props} variant="tint" />
+  ) : (
+    <Chip {...props} tone="tint" />
+  );
 }

@@ -1,10 +1,9 @@
 import { useCallback, useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { EmptyState } from '../../../components/EmptyState/EmptyState';
+import { SyncedEmptyState } from '../../../components/Sync/SyncedEmptyState';
 import type { Task } from '../../../domain/records';
 import { useAppSelector } from '../../../hooks/useAppStore';
-import { selectIsFirstSync } from '../../../redux/selectors/sync';
 import { selectTimeline } from '../../../redux/selectors/timeline';
 import { CommentSheets } from '../sheets/CommentSheets';
 import { FollowUpSheets } from '../sheets/FollowUpSheets';
@@ -21,7 +20,6 @@ interface TimelineProps {
 export function Timeline({ task, highlightedCommentId, listRef }: TimelineProps) {
   const { t } = useTranslation('conversation');
   const items = useAppSelector((state) => selectTimeline(state, task.id));
-  const isFirstSync = useAppSelector(selectIsFirstSync);
   // Every press remounts the sheets through `pressCount`, which opens the menu again.
   const [selection, setSelection] = useState<{ item: TimelineTarget; pressCount: number }>();
   const selectItem = useCallback(
@@ -42,12 +40,10 @@ export function Timeline({ task, highlightedCommentId, listRef }: TimelineProps)
         />
       ) : (
         <ScrollView contentContainerStyle={styles.centered} keyboardDismissMode="on-drag">
-          {!isFirstSync && (
-            <EmptyState
-              icon="messages-square"
-              message={t(task.members.length > 0 ? 'empty.shared' : 'empty.private')}
-            />
-          )}
+          <SyncedEmptyState
+            icon="messages-square"
+            message={t(task.members.length > 0 ? 'empty.shared' : 'empty.private')}
+          />
         </ScrollView>
       )}
       {selection?.item.type === 'comment' && (

@@ -16,7 +16,7 @@ import { enqueueMutations } from '../../../redux/thunks/outbox';
 import { useCopyText } from '../useCopyText';
 import { useSheets } from '../useSheets';
 import { AudienceNote } from './AudienceNote';
-import { TextFormSheet } from '../../../components/TextFormSheet/TextFormSheet';
+import { TaskTextSheet } from './TaskTextSheet';
 
 /** A comment's menu, which opens on mounting, and the sheets that it leads to. */
 export function CommentSheets({ task, commentId }: { task: Task; commentId: string }) {
@@ -56,8 +56,9 @@ export function CommentSheets({ task, commentId }: { task: Task; commentId: stri
           ...(canEditComment(comment, userId) ? authorActions : []),
         ]}
       />
-      <TextFormSheet
+      <TaskTextSheet
         {...getSheetProps('edit')}
+        taskId={task.id}
         title={t('comment.editTitle')}
         label={t('comment.bodyLabel')}
         initialText={comment.body}
@@ -67,7 +68,7 @@ export function CommentSheets({ task, commentId }: { task: Task; commentId: stri
         onSubmit={async (body) => body === comment.body || updateComment({ body })}
       >
         <AudienceNote task={task} visibility={comment.visibility} />
-      </TextFormSheet>
+      </TaskTextSheet>
       <ConfirmSheet
         {...getSheetProps('delete')}
         title={t('comment.deleteTitle')}

@@ -3,15 +3,15 @@ import { ActionSheet, type SheetAction } from '../../../components/ActionSheet/A
 import { DateTimePickerSheet } from '../../../components/DateTimePickerSheet/DateTimePickerSheet';
 import type { Task } from '../../../domain/records';
 import { isTaskOpen } from '../../../domain/tasks/taskStatus';
+import { useFollowUpActions } from '../../../hooks/useFollowUpActions';
 import { useRecord } from '../../../hooks/useRecord';
 import { useSheets } from '../useSheets';
-import { useFollowUpActions } from './useFollowUpActions';
 
 /** A follow-up's menu, which opens on mounting, and its time picker. */
 export function FollowUpSheets({ task, followUpId }: { task: Task; followUpId: string }) {
   const { t } = useTranslation(['conversation', 'common']);
   const followUp = useRecord('followUp', followUpId);
-  const { completeFollowUp, rescheduleFollowUp, deleteFollowUp } = useFollowUpActions(task);
+  const { completeFollowUp, rescheduleFollowUp, deleteFollowUp } = useFollowUpActions();
   const { openSheet, getSheetProps } = useSheets<'menu' | 'time'>('menu');
   if (!followUp) {
     return null;
@@ -21,7 +21,7 @@ export function FollowUpSheets({ task, followUpId }: { task: Task; followUpId: s
     !followUp.done && {
       icon: 'check',
       label: t('followUp.complete'),
-      onPress: () => completeFollowUp(followUp),
+      onPress: () => completeFollowUp(task, followUp),
     },
     isTaskOpen(task) && {
       icon: 'alarm-clock',
@@ -32,7 +32,7 @@ export function FollowUpSheets({ task, followUpId }: { task: Task; followUpId: s
       icon: 'trash-2',
       label: t('common:actions.delete'),
       isDestructive: true,
-      onPress: () => deleteFollowUp(followUp),
+      onPress: () => deleteFollowUp(task, followUp),
     },
   ];
   const isUpcoming = new Date(followUp.remindAt) > new Date();
@@ -47,7 +47,7 @@ export function FollowUpSheets({ task, followUpId }: { task: Task; followUpId: s
         {...getSheetProps('time')}
         title={t('followUp.pickerTitle')}
         value={isUpcoming ? followUp.remindAt : null}
-        onSelect={(remindAt) => rescheduleFollowUp(followUp, remindAt)}
+        onSelect={(remindAt) => rescheduleFollowUp(task, followUp, remindAt)}
       />
     </>
   );

@@ -27,14 +27,21 @@ import { useTaskPermissions } from '../useTaskPermissions';
 import { AudienceNote } from './AudienceNote';
 import { SchedulePickers, type SchedulePickerName } from './SchedulePickers';
 import { useSubmit } from '../../../hooks/useSubmit';
+import { useTextRecovery } from './useTextRecovery';
 
 /** Confirms a message, the due date, the next update and the urgency as one write. */
-export function GuidedUpdateSheet({ task, ...sheetProps }: { task: Task } & SheetStateProps) {
+export function GuidedUpdateSheet({ task, isOpen, onClose }: { task: Task } & SheetStateProps) {
   const { t } = useTranslation('conversation');
+  const { setUnsavedText, closeSheet } = useTextRecovery(task.id, onClose);
   return (
-    <FormSheet {...sheetProps} title={t('update.title')}>
+    <FormSheet isOpen={isOpen} onClose={closeSheet} title={t('update.title')}>
       {(onDirtyChange) => (
-        <GuidedUpdateForm task={task} onDirtyChange={onDirtyChange} onSaved={sheetProps.onClose} />
+        <GuidedUpdateForm
+          task={task}
+          onDirtyChange={onDirtyChange}
+          onMessageChange={setUnsavedText}
+          onSaved={closeSheet}
+        />
       )}
     </FormSheet>
   );
@@ -43,10 +50,16 @@ export function GuidedUpdateSheet({ task, ...sheetProps }: { task: Task } & Shee
 interface GuidedUpdateFormProps {
   task: Task;
   onDirtyChange: (isDirty: boolean) => void;
+  onMessageChange: (message: string) => void;
   onSaved: () => void;
 }
 
-function GuidedUpdateForm({ task, onDirtyChange, onSaved }: GuidedUpdateFormProps) {
+function GuidedUpdateForm({
+  task,
+  onDirtyChange,
+  onMessageChange,
+  onSaved,
+}: GuidedUpdateFormProps) {
   const { t } = useTranslation(['conversation', 'common']);
   const store = useAppStore();
   const { formatDate } = useFormatters();
@@ -85,7 +98,10 @@ function GuidedUpdateForm({ task, onDirtyChange, onSaved }: GuidedUpdateFormProp
         placeholder={t('update.messagePlaceholder')}
         value={message}
         limit={TEXT_LIMITS.commentBody}
-        onChangeText={setMessage}
+        onChangeText={(text) => {
+          setMessage(text);
+          onMessageChange(text);
+        }}
       />
       <AudienceNote task={task} visibility={visibility} />
       <View>

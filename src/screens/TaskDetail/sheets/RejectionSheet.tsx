@@ -8,7 +8,7 @@ import { buildDecideSuggestionMutation } from '../../../redux/mutations/suggesti
 import { selectPendingSuggestion } from '../../../redux/selectors/suggestions';
 import { enqueueMutations } from '../../../redux/thunks/outbox';
 import { AudienceNote } from './AudienceNote';
-import { TextFormSheet } from '../../../components/TextFormSheet/TextFormSheet';
+import { TaskTextSheet } from './TaskTextSheet';
 
 /** Rejects the pending suggestion, with an optional shared comment. */
 export function RejectionSheet({ task, ...sheetProps }: { task: Task } & SheetStateProps) {
@@ -29,8 +29,9 @@ export function RejectionSheet({ task, ...sheetProps }: { task: Task } & SheetSt
   }
 
   return (
-    <TextFormSheet
+    <TaskTextSheet
       {...sheetProps}
+      taskId={task.id}
       title={t('suggestion.rejectTitle')}
       label={t('suggestion.rejectLabel')}
       limit={TEXT_LIMITS.commentBody}
@@ -40,6 +41,6 @@ export function RejectionSheet({ task, ...sheetProps }: { task: Task } & SheetSt
       onSubmit={rejectSuggestion}
     >
       <AudienceNote task={task} visibility="shared" />
-    </TextFormSheet>
+    </TaskTextSheet>
   );
 }

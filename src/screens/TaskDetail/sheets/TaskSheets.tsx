@@ -5,7 +5,9 @@ import { MoveTaskSheet } from '../../../components/MoveTaskSheet/MoveTaskSheet';
 import { omitUnchangedFields, type Schedule } from '../../../domain/conversation/guidedUpdate';
 import { TEXT_LIMITS } from '../../../domain/limits';
 import type { Task } from '../../../domain/records';
+import { toSingleLine } from '../../../domain/text/toSingleLine';
 import { useAppDispatch } from '../../../hooks/useAppStore';
+import { useFollowUpActions } from '../../../hooks/useFollowUpActions';
 import { buildSetTaskContextsMutation } from '../../../redux/mutations/tasks';
 import { enqueueMutations } from '../../../redux/thunks/outbox';
 import { updateTask } from '../../../redux/thunks/tasks';
@@ -14,8 +16,7 @@ import { GuidedUpdateSheet } from './GuidedUpdateSheet';
 import { RejectionSheet } from './RejectionSheet';
 import { SchedulePickers, type SchedulePickerName } from './SchedulePickers';
 import { TaskMenu } from './TaskMenu';
-import { TextFormSheet } from '../../../components/TextFormSheet/TextFormSheet';
-import { useFollowUpActions } from './useFollowUpActions';
+import { TaskTextSheet } from './TaskTextSheet';
 
 export type TaskSheetName =
   | SchedulePickerName
@@ -31,7 +32,7 @@ export type TaskSheetName =
 export function TaskSheets({ task, sheets }: { task: Task; sheets: Sheets<TaskSheetName> }) {
   const { t } = useTranslation(['conversation', 'common']);
   const dispatch = useAppDispatch();
-  const { addFollowUp } = useFollowUpActions(task);
+  const { addFollowUp } = useFollowUpActions();
   const { openSheet, getSheetProps } = sheets;
 
   function changeSchedule(changes: Partial<Schedule>) {
@@ -41,16 +42,16 @@ export function TaskSheets({ task, sheets }: { task: Task; sheets: Sheets<TaskSh
   }
 
   async function renameTask(text: string) {
-    // Pasted text can bring line breaks into a single-line input.
-    const title = text.replace(/\s*[\r\n]\s*/g, ' ');
+    const title = toSingleLine(text);
     return title === task.title || dispatch(updateTask(task.id, { title }));
   }
 
   return (
     <>
       <TaskMenu {...getSheetProps('menu')} task={task} onOpenSheet={openSheet} />
-      <TextFormSheet
+      <TaskTextSheet
         {...getSheetProps('rename')}
+        taskId={task.id}
         title={t('rename.title')}
         label={t('rename.label')}
         initialText={task.title}
@@ -63,7 +64,7 @@ export function TaskSheets({ task, sheets }: { task: Task; sheets: Sheets<TaskSh
         {...getSheetProps('followUp')}
         title={t('followUp.pickerTitle')}
         value={null}
-        onSelect={addFollowUp}
+        onSelect={(remindAt) => addFollowUp(task, remindAt)}
       />
       <ContextSheet
         {...getSheetProps('contexts')}
