@@ -106,3 +106,25 @@ test('archived goals', async ({ openDevice, t }) => {
   await expect(getButton(page, t('garden:detail.restore'))).toBeVisible();
   await saveScreenshot(page, 'archivedGoal');
 });
+
+test('first sync', async ({ openDevice, t }) => {
+  const { userId, token } = await createAccount();
+  const device = await openDevice(null);
+  const { page } = device;
+  // The handler never answers, so the first pull stays pending.
+  await page.route(
+    (url) => url.pathname.endsWith('/sync'),
+    () => {},
+  );
+  await page.evaluate((credentials) => window.tendrilPreview.keychain.setCredentials(credentials), {
+    userId,
+    token,
+  });
+  await device.launchApp();
+
+  for (const path of ['garden', 'next', `goals/${randomUUID()}`, `tasks/${randomUUID()}`]) {
+    await device.openUrl(`tendril://${path}`);
+    await expect(page.getByRole('progressbar', { name: t('loading') }).last()).toBeVisible();
+    await saveScreenshot(page, `firstSync.${path.split('/')[0]}`);
+  }
+});

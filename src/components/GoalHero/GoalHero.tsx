@@ -39,6 +39,8 @@ export function GoalHero({ goal, isAnimated, isNoteHidden = false }: GoalHeroPro
   const color = isWilted ? 'warning' : 'onTint';
   const isTitleLong = goal.title.length > LONG_TITLE_LENGTH;
   const isTitleShort = goal.title.length <= SHORT_TITLE_LENGTH;
+  const note = isNoteHidden ? null : goal.note;
+  const isNoteLong = note !== null && isLongNote(note);
   const title = (
     <UserText
       role="heading"
@@ -56,7 +58,7 @@ export function GoalHero({ goal, isAnimated, isNoteHidden = false }: GoalHeroPro
       <View style={styles.row}>
         <View style={styles.details}>
           {!isTitleLong && title}
-          {goal.note !== null && !isNoteHidden && <GoalNote note={goal.note} color={color} />}
+          {note !== null && !isNoteLong && <LinkedText color={color}>{note}</LinkedText>}
           <ProgressBar progress={summary.progress} trackColor="surface" style={styles.progress} />
           <View>
             <Text variant="label" color={color}>
@@ -75,36 +77,35 @@ export function GoalHero({ goal, isAnimated, isNoteHidden = false }: GoalHeroPro
           isAnimated={isAnimated}
         />
       </View>
+      {isNoteLong && <LongNote note={note} color={color} />}
     </HeroCard>
   );
 }
 
-function GoalNote({ note, color }: { note: string; color: 'warning' | 'onTint' }) {
+function isLongNote(note: string): boolean {
+  return note.length > LONG_NOTE_LENGTH || note.split('\n').length > COLLAPSED_NOTE_LINE_COUNT;
+}
+
+/** Takes the card's whole width, and starts collapsed. */
+function LongNote({ note, color }: { note: string; color: 'warning' | 'onTint' }) {
   const { t } = useTranslation('garden');
   const styles = useStyles(createStyles);
   const [isExpanded, setIsExpanded] = useState(false);
-  const isLong =
-    note.length > LONG_NOTE_LENGTH || note.split('\n').length > COLLAPSED_NOTE_LINE_COUNT;
   return (
     <>
-      <LinkedText
-        color={color}
-        numberOfLines={isLong && !isExpanded ? COLLAPSED_NOTE_LINE_COUNT : undefined}
-      >
+      <LinkedText color={color} numberOfLines={isExpanded ? undefined : COLLAPSED_NOTE_LINE_COUNT}>
         {note}
       </LinkedText>
-      {isLong && (
-        <Touchable
-          aria-expanded={isExpanded}
-          feedback="dim"
-          hitSlop={13}
-          onPress={() => setIsExpanded(!isExpanded)}
-        >
-          <Text variant="label" color={color} style={styles.noteToggle}>
-            {t(isExpanded ? 'detail.showLess' : 'detail.showMore')}
-          </Text>
-        </Touchable>
-      )}
+      <Touchable
+        aria-expanded={isExpanded}
+        feedback="dim"
+        hitSlop={13}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <Text variant="label" color={color} style={styles.noteToggle}>
+          {t(isExpanded ? 'detail.showLess' : 'detail.showMore')}
+        </Text>
+      </Touchable>
     </>
   );
 }

@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation, useScrollToTop } from '@react-navigation/n
 import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
 import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { GoalFormSheet } from '../../components/GoalFormSheet/GoalFormSheet';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
@@ -16,7 +16,8 @@ import { GardenEmptyState } from './GardenEmptyState';
 import { GardenHero } from './GardenHero';
 import { GoalCard } from './GoalCard';
 
-const COLUMN_COUNT = 2;
+/** In points at the default text size. Below this, two columns would break a title's words. */
+const MIN_TWO_COLUMN_WIDTH = 250;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 0 };
 // Anchoring would scroll the hero card out of view when it appears above the first goal.
 const SCROLL_ANCHORING = { disabled: true };
@@ -26,6 +27,7 @@ export function GoalGrid() {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const { width, fontScale } = useWindowDimensions();
   const paddingBottom = useTabBarInset();
   const goals = useAppSelector(selectActiveGoals);
   const archivedCount = useAppSelector((state) => selectArchivedGoals(state).length);
@@ -74,7 +76,7 @@ export function GoalGrid() {
       <FlashList
         ref={listRef}
         data={goals}
-        numColumns={COLUMN_COUNT}
+        numColumns={width / fontScale < MIN_TWO_COLUMN_WIDTH ? 1 : 2}
         keyExtractor={({ id }) => id}
         renderItem={({ item, index }) => (
           <GoalCard goal={item} isAnimated={isFocused && visibleIndexes.includes(index)} />

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import type { ViewToken } from 'react-native';
+import { Keyboard, type ViewToken } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import { TaskRow } from '../../components/TaskRow/TaskRow';
 import type { Goal } from '../../domain/records';
@@ -85,7 +85,7 @@ export function GoalTaskList({ goal, onArchiveFinished }: GoalTaskListProps) {
         cellAnimations={DRAGGED_CELL_STYLE}
         onViewableItemsChanged={updateHeaderVisibility}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         ListHeaderComponent={
           <GoalListHeader
             goal={goal}

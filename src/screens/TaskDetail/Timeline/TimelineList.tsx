@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useCallback, type Ref } from 'react';
+import { Keyboard } from 'react-native';
 import { Text } from '../../../components/Text/Text';
 import type { TimelineItem } from '../../../domain/conversation/timeline';
 import { useFormatters } from '../../../i18n/useFormatters';
@@ -81,7 +82,7 @@ export function TimelineList({
       initialScrollIndex={hasHighlight ? highlightedIndex : items.length - 1}
       initialScrollIndexParams={hasHighlight ? HIGHLIGHT_SCROLL_OPTIONS : undefined}
       maintainVisibleContentPosition={POSITION_OPTIONS}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
     />
