@@ -5,7 +5,7 @@ export interface Emitter<Value> {
   subscribe(listener: (value: Value) => void): Unsubscribe;
 }
 
-export function createEmitter<Value>(): Emitter<Value> {
+export function createEmitter<Value = void>(): Emitter<Value> {
   const listeners = new Set<(value: Value) => void>();
   return {
     emit(value) {

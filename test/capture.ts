@@ -39,11 +39,6 @@ export async function captureText(text: string, field = getTitleField()) {
   await pressReturn(field);
 }
 
-export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushPromises();
-}
-
 /** Returns the unclarified inbox items, oldest first. */
 export function getInboxItems(store: AppStore) {
   return selectRecords(store.getState(), 'inboxItem')

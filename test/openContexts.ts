@@ -1,13 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createSignedInServices } from './createTestStore';
 import type { FakeServices } from './fakes/createFakeServices';
+import { pressButton } from './interactions';
 import type { TestRecords } from './records';
 import { flushPromises, launchApp } from './renderApp';
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushPromises();
-}
 
 /** Launches the app on Next, on a device that `prepareDevice` has set up. */
 export async function openNext(

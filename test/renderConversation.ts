@@ -1,10 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import type { TaskRole } from '../src/domain/permissions/taskPermissions';
 import type { Comment, Suggestion, Task, TaskMember } from '../src/domain/records';
 import { createId } from '../src/sync/createId';
 import { createSignedInServices } from './createTestStore';
 import { createTestComment, createTestTask, TEST_USER, type TestRecords } from './records';
-import { flushPromises, launchApp } from './renderApp';
+import { launchApp } from './renderApp';
 import { scriptChanges } from './scriptChanges';
 
 const TEAMMATE_NAMES = { creator: 'Maya', delegate: 'Noa', reader: 'Kenji' };
@@ -51,14 +50,4 @@ export async function renderConversation(
   services.deepLinks.getInitialUrl = async () => `tendril://tasks/${task.id}${query}`;
   const publishRecords = scriptChanges(services.server);
   return { ...(await launchApp(services)), publishRecords };
-}
-
-export async function pressControl(name: string | RegExp, role = 'button'): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await flushPromises();
-}
-
-export async function enterText(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await flushPromises();
 }

@@ -3,20 +3,10 @@
  * of the preview or, with `--watch`, runs Vite's development server.
  */
 import concurrently from 'concurrently';
-import pg from 'pg';
 import { build, createServer, preview, type InlineConfig } from 'vite';
 import { requireServerPackages } from '../../scripts/requireServerPackages.mts';
-import { DATABASE_NAME, getDatabaseUrl, PREVIEW_URL, SERVER_ENVIRONMENT } from './environment.mts';
-
-async function dropDatabase(): Promise<void> {
-  const client = new pg.Client(getDatabaseUrl('postgres'));
-  await client.connect().catch((error: NodeJS.ErrnoException) => {
-    console.error(`Cannot connect to PostgreSQL (${error.code}): start it, or set DATABASE_URL.`);
-    process.exit(1);
-  });
-  await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(DATABASE_NAME)} WITH (FORCE)`);
-  await client.end();
-}
+import { dropDatabase } from './database.mts';
+import { PREVIEW_URL, SERVER_ENVIRONMENT } from './environment.mts';
 
 async function startPreview(): Promise<void> {
   const config: InlineConfig = { configFile: 'dev/preview/vite.config.mts', logLevel: 'error' };

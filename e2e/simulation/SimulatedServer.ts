@@ -1,12 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import pg from 'pg';
-import {
-  API_URL,
-  DATABASE_NAME,
-  getDatabaseUrl,
-  SERVER_ENVIRONMENT,
-} from '../harness/environment.mts';
+import { API_URL, SERVER_ENVIRONMENT } from '../harness/environment.mts';
 import { retryUntilSuccess } from './retryUntilSuccess';
 
 /** The development server in a child process that the simulation can kill, on its own database. */
@@ -32,26 +26,4 @@ export class SimulatedServer {
       await once(this.process, 'exit');
     }
   }
-
-  /** Ends the server's connections and open transactions, as a restart of PostgreSQL does. */
-  terminateDatabaseConnections(): Promise<void> {
-    return runStatement(
-      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1',
-      [DATABASE_NAME],
-    );
-  }
-
-  dropDatabase(): Promise<void> {
-    return runStatement(
-      `DROP DATABASE IF EXISTS ${pg.escapeIdentifier(DATABASE_NAME)} WITH (FORCE)`,
-    );
-  }
-}
-
-function runStatement(statement: string, values: string[] = []): Promise<void> {
-  return retryUntilSuccess(async () => {
-    const client = new pg.Client(getDatabaseUrl('postgres'));
-    await client.connect();
-    await client.query(statement, values).finally(() => client.end());
-  });
 }

@@ -92,13 +92,25 @@ async function injectEvent(device: SimulatedDevice, random: Random): Promise<voi
     device.setOnline(random.isChosen(60));
   } else if (percentile < 85) {
     device.scheduleKill(random.getInteger(12));
-  } else if (percentile < 97) {
+  } else if (percentile < 95) {
     device.services.storage.isFull = random.isChosen(30);
+  } else if (percentile < 97) {
+    damageRecord(device, random);
   } else {
     const credentials = await device.services.keychain.getCredentials();
     const api = createApi(createServerConnection(API_URL), credentials?.token);
     // The session may have ended already, or the server may be restarting.
     await api.call('deleteSession', {}).catch(() => undefined);
+  }
+}
+
+/** Truncates one stored record while the app is not running. */
+function damageRecord(device: SimulatedDevice, random: Random): void {
+  device.kill();
+  const { entries } = device.services.storage;
+  const key = random.pickElement([...entries.keys()].filter((name) => name.startsWith('record/')));
+  if (key) {
+    entries.set(key, '{"id":');
   }
 }
 

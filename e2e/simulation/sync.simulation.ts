@@ -4,6 +4,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { Change } from '../../src/domain/records';
 import { getNoticeTexts } from '../../src/sync/notice';
 import { listRows } from '../../src/sync/recordTable';
+import { dropDatabase, terminateDatabaseConnections } from '../harness/database.mts';
 import { runScenario, type ScenarioResult } from './runScenario';
 import { SimulatedServer } from './SimulatedServer';
 
@@ -20,7 +21,7 @@ let serverFaults: Promise<void>;
 async function injectServerFaults() {
   while (isRunning) {
     await delay(UPTIME_MS / 2);
-    await server.terminateDatabaseConnections();
+    await terminateDatabaseConnections();
     await delay(UPTIME_MS / 2);
     await server.kill();
     await server.start();
@@ -76,7 +77,7 @@ function assertNoTextLost({ devices, typedTexts, serverChangesByEmail }: Scenari
 
 describe('three devices and two users under faults', { concurrency: CONCURRENCY }, () => {
   before(async () => {
-    await server.dropDatabase();
+    await dropDatabase();
     await server.start();
     serverFaults = injectServerFaults();
   });
@@ -85,7 +86,7 @@ describe('three devices and two users under faults', { concurrency: CONCURRENCY 
     isRunning = false;
     await serverFaults;
     await server.kill();
-    await server.dropDatabase();
+    await dropDatabase();
   });
 
   for (let seed = FIRST_SEED; seed < FIRST_SEED + SEED_COUNT; seed++) {

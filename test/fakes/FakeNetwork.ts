@@ -1,9 +1,9 @@
+import { createEmitter } from '../../dev/createEmitter';
 import type { NetworkService } from '../../src/services/network';
-import { Emitter } from './Emitter';
 
 export class FakeNetwork implements NetworkService {
   isOnline = true;
-  private readonly changes = new Emitter<boolean>();
+  private readonly changes = createEmitter<boolean>();
 
   onConnectivityChange(listener: (isOnline: boolean) => void) {
     listener(this.isOnline);

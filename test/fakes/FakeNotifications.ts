@@ -1,14 +1,14 @@
+import { createEmitter } from '../../dev/createEmitter';
 import type {
   LocalNotification,
   NotificationService,
   ScheduledNotification,
 } from '../../src/services/notifications';
-import { Emitter } from './Emitter';
 
 export class FakeNotifications implements NotificationService {
   displayed: LocalNotification[] = [];
   scheduled: ScheduledNotification[] = [];
-  private readonly presses = new Emitter<string>();
+  private readonly presses = createEmitter<string>();
 
   readonly onPress = this.presses.subscribe;
 

@@ -1,9 +1,9 @@
+import { createEmitter } from '../../dev/createEmitter';
 import type {
   PermissionName,
   PermissionService,
   SystemPermissionStatus,
 } from '../../src/services/permissions';
-import { Emitter } from './Emitter';
 
 export class FakePermissions implements PermissionService {
   /** The status that the next system prompt results in. */
@@ -11,7 +11,7 @@ export class FakePermissions implements PermissionService {
   readonly requestedNames: PermissionName[] = [];
   readonly openedSettings: PermissionName[] = [];
   private readonly statuses = new Map<PermissionName, SystemPermissionStatus>();
-  private readonly changes = new Emitter();
+  private readonly changes = createEmitter();
 
   readonly onChange = this.changes.subscribe;
 

@@ -26,7 +26,7 @@ export function buildErrorResponse(status: number, code: string): FakeResponse {
 
 /**
  * A scripted server. A request to a route without a handler never completes, so that a screen
- * test can read the outbox at leisure.
+ * test finds its writes in the outbox.
  */
 export class FakeServer implements ServerConnection {
   readonly baseUrl = 'http://server.test';

@@ -1,10 +1,10 @@
+import { createEmitter } from '../../dev/createEmitter';
 import { createFakeBilling } from '../../dev/fakeBilling';
 import { createFakePushGateway } from '../../dev/fakePushGateway';
 import type { Services } from '../../src/services';
 import type { HapticEffect } from '../../src/services/haptics';
 import type { Credentials } from '../../src/services/keychain';
 import { FakeCalendar, FakeContacts, FakeLocation } from './deviceData';
-import { Emitter } from './Emitter';
 import { FakeMap } from './FakeMap';
 import { FakeFileSharing } from './FakeFileSharing';
 import { FakeNetwork } from './FakeNetwork';
@@ -54,7 +54,7 @@ function createFakeClipboard() {
 }
 
 function createFakeDeepLinks() {
-  const urls = new Emitter<string>();
+  const urls = createEmitter<string>();
   return {
     getInitialUrl: async (): Promise<string | null> => null,
     onUrl: urls.subscribe,
@@ -77,6 +77,6 @@ function createFakeKeychain() {
 }
 
 function createFakeKeyCommands() {
-  const commands = new Emitter();
+  const commands = createEmitter();
   return { onCaptureCommand: commands.subscribe, pressCaptureCommand: commands.emit };
 }

@@ -5,6 +5,7 @@ import type {
 } from '../../../src/services/notifications';
 import type { Unsubscribe } from '../../../src/services/unsubscribe';
 import { createEmitter } from '../../createEmitter';
+import { createSessionValue } from '../createSessionValue';
 
 const STORAGE_KEY = 'tendril.notifications';
 const POLL_INTERVAL_MS = 1000;
@@ -25,57 +26,61 @@ export interface PreviewNotifications extends NotificationService {
 
 /** Like the system's, these notifications survive a restart of the app. */
 export function createPreviewNotifications(): PreviewNotifications {
-  const changes = createEmitter<void>();
   const presses = createEmitter<string>();
-  const storedState = sessionStorage.getItem(STORAGE_KEY);
-  let state: NotificationState = storedState
-    ? JSON.parse(storedState)
-    : { displayed: [], scheduled: [] };
+  const state = createSessionValue<NotificationState>(STORAGE_KEY, {
+    displayed: [],
+    scheduled: [],
+  });
+  const getState = state.getValue;
 
   function updateState(fields: Partial<NotificationState>) {
-    state = { ...state, ...fields };
-    sessionStorage.setItem(STORAGE_KEY, JSON.stringify(state));
-    changes.emit();
+    state.setValue({ ...getState(), ...fields });
   }
 
   function fireNotifications(notifications: ScheduledNotification[]) {
     for (const notification of notifications) {
       updateState({
-        displayed: [notification, ...omitIds(state.displayed, [notification.id])],
-        scheduled: omitIds(state.scheduled, [notification.id]),
+        displayed: [notification, ...omitIds(getState().displayed, [notification.id])],
+        scheduled: omitIds(getState().scheduled, [notification.id]),
       });
     }
   }
 
   setInterval(
-    () => fireNotifications(state.scheduled.filter(({ timestamp }) => timestamp <= Date.now())),
+    () =>
+      fireNotifications(getState().scheduled.filter(({ timestamp }) => timestamp <= Date.now())),
     POLL_INTERVAL_MS,
   );
 
   return {
     displayNotification: async (notification) =>
-      updateState({ displayed: [notification, ...omitIds(state.displayed, [notification.id])] }),
-    getDisplayedNotifications: async () => state.displayed,
-    withdrawNotifications: async (ids) => updateState({ displayed: omitIds(state.displayed, ids) }),
+      updateState({
+        displayed: [notification, ...omitIds(getState().displayed, [notification.id])],
+      }),
+    getDisplayedNotifications: async () => getState().displayed,
+    withdrawNotifications: async (ids) =>
+      updateState({ displayed: omitIds(getState().displayed, ids) }),
     scheduleNotification: async (notification) =>
-      updateState({ scheduled: [...omitIds(state.scheduled, [notification.id]), notification] }),
-    getScheduledNotifications: async () => state.scheduled,
+      updateState({
+        scheduled: [...omitIds(getState().scheduled, [notification.id]), notification],
+      }),
+    getScheduledNotifications: async () => getState().scheduled,
     cancelScheduledNotifications: async (ids) =>
-      updateState({ scheduled: omitIds(state.scheduled, ids) }),
+      updateState({ scheduled: omitIds(getState().scheduled, ids) }),
     removeAllNotifications: async () => updateState({ displayed: [], scheduled: [] }),
     onPress: presses.subscribe,
 
-    getState: () => state,
-    onChange: changes.subscribe,
+    getState,
+    onChange: state.onChange,
     pressNotification(id) {
-      const notification = state.displayed.find((candidate) => candidate.id === id);
+      const notification = getState().displayed.find((candidate) => candidate.id === id);
       if (notification) {
-        updateState({ displayed: omitIds(state.displayed, [id]) });
+        updateState({ displayed: omitIds(getState().displayed, [id]) });
         presses.emit(notification.url);
       }
     },
     fireNotification: (id) =>
-      fireNotifications(state.scheduled.filter((notification) => notification.id === id)),
+      fireNotifications(getState().scheduled.filter((notification) => notification.id === id)),
   };
 }
 

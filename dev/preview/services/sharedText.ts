@@ -1,5 +1,6 @@
 import type { SharedTextEntry, SharedTextService } from '../../../src/services/sharedText';
 import { createId } from '../../../src/sync/createId';
+import { simulateForegrounding } from './simulateForegrounding';
 
 const STORAGE_KEY = 'tendril.sharedText';
 
@@ -31,8 +32,7 @@ export function createPreviewSharedText(): PreviewSharedText {
         ...parts,
       };
       writeEntries([...readEntries(), entry]);
-      // react-native-web's AppState reports `active` on this event.
-      document.dispatchEvent(new Event('visibilitychange'));
+      simulateForegrounding();
     },
   };
 }

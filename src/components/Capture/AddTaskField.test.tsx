@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { captureText, getInboxTexts, pressButton, typeText } from '../../../test/capture';
+import { captureText, getInboxTexts, typeText } from '../../../test/capture';
 import { getOutboxRequests } from '../../../test/createTestStore';
+import { pressButton } from '../../../test/interactions';
 import { createTestGoal, createTestTask } from '../../../test/records';
 import { flushPromises, launchApp, renderApp } from '../../../test/renderApp';
 

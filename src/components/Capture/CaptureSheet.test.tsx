@@ -5,11 +5,11 @@ import {
   getInboxTexts,
   getTitleField,
   openCaptureSheet,
-  pressButton,
   pressReturn,
   renderCaptureSheet,
   typeText,
 } from '../../../test/capture';
+import { pressButton } from '../../../test/interactions';
 import { flushPromises, launchApp, renderApp } from '../../../test/renderApp';
 import { languagePreference } from '../../redux/preferences';
 

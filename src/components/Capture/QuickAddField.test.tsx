@@ -1,11 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import {
-  captureText,
-  getTitleField,
-  pressButton,
-  renderCaptureSheet,
-  typeText,
-} from '../../../test/capture';
+import { captureText, getTitleField, renderCaptureSheet, typeText } from '../../../test/capture';
+import { pressButton } from '../../../test/interactions';
 import { createTestGoal, createTestInboxItem } from '../../../test/records';
 import { flushPromises, renderApp } from '../../../test/renderApp';
 import * as summaryModule from '../InboxItemSummary/InboxItemSummary';

@@ -4,12 +4,12 @@ import {
   getInboxItems,
   getInboxTexts,
   getTitleField,
-  pressButton,
   renderCaptureSheet,
   typeText,
 } from '../../../test/capture';
 import { createSignedInServices } from '../../../test/createTestStore';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { pressButton } from '../../../test/interactions';
 import { createTestGoal } from '../../../test/records';
 import { flushPromises, launchApp, renderApp } from '../../../test/renderApp';
 import type { SharedTextEntry } from '../../services/sharedText';

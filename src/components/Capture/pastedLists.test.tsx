@@ -4,10 +4,10 @@ import {
   getInboxItems,
   getInboxTexts,
   getTitleField,
-  pressButton,
   renderCaptureSheet,
   typeText,
 } from '../../../test/capture';
+import { pressButton } from '../../../test/interactions';
 
 const buildList = (lineCount: number) =>
   Array.from({ length: lineCount }, (_, index) => `Item ${index}`);

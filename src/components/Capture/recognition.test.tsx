@@ -6,12 +6,12 @@ import {
   getInboxTexts,
   getTitleField,
   openCaptureSheet,
-  pressButton,
   pressReturn,
   renderCaptureSheet,
   typeText,
 } from '../../../test/capture';
 import { getOutboxRequests } from '../../../test/createTestStore';
+import { pressButton } from '../../../test/interactions';
 import { createTestContext, createTestGoal } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';
 import { getItemCapture } from '../../domain/inbox/inboxItem';

@@ -1,17 +1,12 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { flushPromises } from '../../../test/renderApp';
+import { pressButton } from '../../../test/interactions';
 import { ServicesContext } from '../../hooks/useServices';
 import { morningReminderPreference } from '../../redux/reminderPreferences';
 import { createAppStore } from '../../redux/store';
 import { DesignProvider } from '../DesignProvider/DesignProvider';
 import { MorningReminderRow } from './MorningReminderRow';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushPromises();
-}
 
 async function openSheet() {
   const services = createFakeServices();

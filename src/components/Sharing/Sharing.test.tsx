@@ -1,10 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 import { getOutboxRequests } from '../../../test/createTestStore';
+import { pressControl } from '../../../test/interactions';
 import { flushPromises } from '../../../test/renderApp';
 import {
   createSharedTestTask,
   createTeammateComment,
-  pressControl,
   renderConversation,
 } from '../../../test/renderConversation';
 

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createSignedInServices, getOutboxRequests } from '../../../test/createTestStore';
 import { buildErrorResponse, type FakeResponse } from '../../../test/fakes/FakeServer';
+import { pressButton } from '../../../test/interactions';
 import { createTestGoal } from '../../../test/records';
 import { flushPromises, launchApp } from '../../../test/renderApp';
 import { scriptChanges } from '../../../test/scriptChanges';
@@ -20,11 +21,6 @@ async function launchWithGoal(response?: FakeResponse) {
   await act(() => app.store.dispatch(createGoal()));
   await flushPromises();
   return app;
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushPromises();
 }
 
 test('the offline bar counts the saved changes', async () => {

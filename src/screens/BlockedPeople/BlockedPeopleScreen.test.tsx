@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getOutboxRequests } from '../../../test/createTestStore';
+import { pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
-import { pressControl } from '../../../test/renderConversation';
 
 test('unblocking the only person leaves the empty state', async () => {
   const block = { id: 'block', userId: 'maya', email: 'maya@example.com', displayName: 'Maya' };

@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { getInboxTexts, pressButton, typeText } from '../../../test/capture';
+import { getInboxTexts, typeText } from '../../../test/capture';
 import { createSignedInServices, getOutboxRequests } from '../../../test/createTestStore';
 import { createParsedItem, renderInbox } from '../../../test/inbox';
+import { pressButton } from '../../../test/interactions';
 import {
   createTestGoal,
   createTestInboxItem,

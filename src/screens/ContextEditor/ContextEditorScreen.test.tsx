@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getOutboxRequests } from '../../../test/createTestStore';
-import { openContexts, pressButton } from '../../../test/openContexts';
+import { pressButton } from '../../../test/interactions';
+import { openContexts } from '../../../test/openContexts';
 import { createTestContext, createTestPlace, createTestTask } from '../../../test/records';
 import { contextContactIds } from '../../redux/contextValues';
 import { selectRecord } from '../../redux/selectors/records';

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getOutboxRequests } from '../../../test/createTestStore';
+import { pressButton } from '../../../test/interactions';
 import { createTestGoal, createTestInboxItem, createTestTask } from '../../../test/records';
 import { flushPromises, renderApp } from '../../../test/renderApp';
 
@@ -9,11 +10,6 @@ afterEach(() => jest.useRealTimers());
 const advanceTime = (durationMs: number) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 const countAnimatedPlants = () =>
   screen.queryAllByTestId('animated-foliage', { includeHiddenElements: true }).length;
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushPromises();
-}
 
 test('the first run offers to capture the first item', async () => {
   const { store } = await renderApp();

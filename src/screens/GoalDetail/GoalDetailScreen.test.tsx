@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { generateNKeysBetween } from 'fractional-indexing';
 import { getOutboxRequests } from '../../../test/createTestStore';
+import { pressControl } from '../../../test/interactions';
 import {
   createTestComment,
   createTestGoal,
@@ -24,11 +25,6 @@ function renderGoal(records: TestRecords = {}) {
     { goal: [goal], task: [venueTask, postersTask], ...records },
     { url: `tendril://goals/${goal.id}` },
   );
-}
-
-async function pressControl(name: string, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await flushPromises();
 }
 
 const listTaskLabels = () =>

@@ -1,15 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getOutboxRequests } from '../../../test/createTestStore';
+import { pressButton } from '../../../test/interactions';
 import { createTestGoal, createTestTask, type TestRecords } from '../../../test/records';
 import { flushPromises, renderApp } from '../../../test/renderApp';
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 2, 10, 9) }));
 afterEach(() => jest.useRealTimers());
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-  await flushPromises();
-}
 
 async function openReview(records: TestRecords) {
   const app = await renderApp(records);

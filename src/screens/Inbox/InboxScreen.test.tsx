@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { openCaptureSheet, pressButton, typeText } from '../../../test/capture';
+import { openCaptureSheet, typeText } from '../../../test/capture';
 import { createSignedInServices, getOutboxRequests } from '../../../test/createTestStore';
 import { createParsedItem, performRowAction, renderInbox } from '../../../test/inbox';
+import { pressButton } from '../../../test/interactions';
 import { createTestGoal, createTestInboxItem, createTestTask } from '../../../test/records';
 import { flushPromises, launchApp } from '../../../test/renderApp';
 import * as summaryModule from '../../components/InboxItemSummary/InboxItemSummary';

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { pressButton } from '../../../test/capture';
 import { renderInbox } from '../../../test/inbox';
+import { pressButton } from '../../../test/interactions';
 import { createTestInboxItem } from '../../../test/records';
 
 const someday = createTestInboxItem({ text: 'Learn to bake', snoozed: true });

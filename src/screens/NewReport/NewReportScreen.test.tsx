@@ -1,8 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildErrorResponse } from '../../../test/fakes/FakeServer';
+import { pressButton } from '../../../test/interactions';
 import { createTestComment, createTestGoal, createTestTask } from '../../../test/records';
 import { flushPromises, launchApp, renderApp } from '../../../test/renderApp';
-import { TEST_ENTITLEMENT, pressButton } from '../../../test/reports';
+import { TEST_ENTITLEMENT } from '../../../test/reports';
 import { scriptChanges } from '../../../test/scriptChanges';
 import type { Report } from '../../domain/records';
 import { selectSavedReports } from '../../redux/savedReports';

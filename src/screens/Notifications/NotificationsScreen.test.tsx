@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 import { createSignedInServices, getOutboxRequests } from '../../../test/createTestStore';
+import { pressControl } from '../../../test/interactions';
 import { createTestNotification } from '../../../test/notifications';
 import { createTestTask, toChanges, type TestRecords } from '../../../test/records';
 import { flushPromises, launchApp, renderApp } from '../../../test/renderApp';
-import { pressControl } from '../../../test/renderConversation';
 import type { Change } from '../../domain/records';
 import { signOut } from '../../redux/thunks/session';
 

@@ -2,9 +2,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createSignedInServices } from '../../../test/createTestStore';
 import type { FakeServices } from '../../../test/fakes/createFakeServices';
 import { buildErrorResponse } from '../../../test/fakes/FakeServer';
+import { pressButton } from '../../../test/interactions';
 import { TEST_USER, type TestRecords } from '../../../test/records';
 import { flushPromises, launchApp, renderApp } from '../../../test/renderApp';
-import { TEST_ENTITLEMENT, pressButton } from '../../../test/reports';
+import { TEST_ENTITLEMENT } from '../../../test/reports';
 import { selectIsSubscribed } from '../../redux/selectors/entitlement';
 
 const acceptPurchases = ({ server }: FakeServices) =>

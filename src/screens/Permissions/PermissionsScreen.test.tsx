@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
-import { openContexts, pressButton } from '../../../test/openContexts';
+import { pressButton } from '../../../test/interactions';
+import { openContexts } from '../../../test/openContexts';
 
 test('gives the three explanations without asking for anything', async () => {
   const { services } = await openContexts({});

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { getInboxTexts, pressButton } from '../../../test/capture';
+import { getInboxTexts } from '../../../test/capture';
 import { createTestClarification, renderInbox } from '../../../test/inbox';
+import { pressButton } from '../../../test/interactions';
 import {
   createTestGoal,
   createTestInboxItem,

@@ -1,14 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getOutboxRequests } from '../../../test/createTestStore';
 import { buildErrorResponse } from '../../../test/fakes/FakeServer';
+import { enterText, pressControl } from '../../../test/interactions';
 import { createTestComment, createTestTask, type TestRecords } from '../../../test/records';
 import { flushPromises } from '../../../test/renderApp';
-import {
-  createSharedTestTask,
-  enterText,
-  pressControl,
-  renderConversation,
-} from '../../../test/renderConversation';
+import { createSharedTestTask, renderConversation } from '../../../test/renderConversation';
 import type { Task } from '../../domain/records';
 
 const FIELD_LABEL = 'Name or e-mail';

@@ -1,13 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getOutboxRequests } from '../../../test/createTestStore';
 import type { FakeResponse } from '../../../test/fakes/FakeServer';
+import { enterText, pressControl } from '../../../test/interactions';
 import { createTestContext, createTestGoal, createTestTask } from '../../../test/records';
 import { flushPromises, renderApp } from '../../../test/renderApp';
 import {
   createPendingSuggestion,
   createSharedTestTask,
-  enterText,
-  pressControl,
   renderConversation,
 } from '../../../test/renderConversation';
 import { selectRecord } from '../../redux/selectors/records';

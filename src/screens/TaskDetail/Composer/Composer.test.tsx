@@ -1,13 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getOutboxRequests } from '../../../../test/createTestStore';
+import { enterText, pressControl } from '../../../../test/interactions';
 import { createTestTask } from '../../../../test/records';
 import { flushPromises, launchApp } from '../../../../test/renderApp';
-import {
-  createSharedTestTask,
-  enterText,
-  pressControl,
-  renderConversation,
-} from '../../../../test/renderConversation';
+import { createSharedTestTask, renderConversation } from '../../../../test/renderConversation';
 import { languagePreference } from '../../../redux/preferences';
 import { syncNow } from '../../../redux/thunks/sync';
 

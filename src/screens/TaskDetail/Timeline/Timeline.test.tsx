@@ -1,12 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { getOutboxRequests } from '../../../../test/createTestStore';
+import { enterText, pressControl } from '../../../../test/interactions';
 import { createTestComment, createTestTask } from '../../../../test/records';
 import {
   createSharedTestTask,
   createTeammateComment,
-  enterText,
-  pressControl,
   renderConversation,
 } from '../../../../test/renderConversation';
 

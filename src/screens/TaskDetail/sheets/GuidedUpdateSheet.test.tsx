@@ -1,11 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { getOutboxRequests } from '../../../../test/createTestStore';
-import {
-  createSharedTestTask,
-  enterText,
-  pressControl,
-  renderConversation,
-} from '../../../../test/renderConversation';
+import { enterText, pressControl } from '../../../../test/interactions';
+import { createSharedTestTask, renderConversation } from '../../../../test/renderConversation';
 import { addDays, toCalendarDate } from '../../../domain/dates/calendarDate';
 import { syncNow } from '../../../redux/thunks/sync';
 
