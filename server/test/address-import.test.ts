@@ -46,6 +46,13 @@ test.each([
     `${HEADER}\n${MAIN_STREET.replace('-89', '−８９')}`,
   ],
   ['CRLF', `${HEADER}\r\n${MAIN_STREET}\r\n`],
+  ['tabs', `${HEADER}\n${MAIN_STREET}`.replaceAll(',', '\t')],
+  [
+    'semicolons and decimal commas',
+    `${HEADER}\n${MAIN_STREET}`.replaceAll(',', ';').replaceAll('.', ','),
+  ],
+  ['a separator declaration', `sep=,\n${HEADER}\n${MAIN_STREET}`],
+  ['a title above the header', `Addresses,,,,,,,,,,\n${HEADER}\n${MAIN_STREET}`],
   ['blank rows', `\n${HEADER}\n\n,,,,,,,,,,\n  \n${MAIN_STREET}\n\n`],
   ['a lower-case header', `${HEADER.toLowerCase()}\n${MAIN_STREET}`],
   ['padded fields', `${HEADER}\n${MAIN_STREET}`.replaceAll(',', ' , ')],
@@ -69,6 +76,12 @@ test.each([
   expect(await getStoredRows()).toMatchObject([{ name: expectedName }]);
 });
 
+test('only the header’s delimiter separates fields', async () => {
+  await importCsv('"LON";"LAT";"NUMBER";"STREET"\n1;2;5;Alcalá, bajo\n');
+
+  expect(await getStoredRows()).toMatchObject([{ name: '5 Alcalá, bajo' }]);
+});
+
 test('reports rejected rows by line number and imports the others', async () => {
   const lines = [
     'LON,LAT,NUMBER,STREET',
@@ -84,8 +97,8 @@ test('reports rejected rows by line number and imports the others', async () => 
     addedCount: 1,
     duplicateCount: 0,
     rejectedRows: [
-      { lineNumber: 3, reason: 'LAT "91" is not a number from -90 to 90 with a decimal point' },
-      { lineNumber: 4, reason: 'LON "" is not a number from -180 to 180 with a decimal point' },
+      { lineNumber: 3, reason: 'LAT "91" is not a number from -90 to 90' },
+      { lineNumber: 4, reason: 'LON "" is not a number from -180 to 180' },
       { lineNumber: 5, reason: 'STREET is empty' },
       { lineNumber: 6, reason: 'has 3 fields, but the header has 4' },
     ],
@@ -113,6 +126,7 @@ test('a failure after a stored batch changes nothing', async () => {
 
 test.each([
   ['no LAT column', 'LON,NUMBER,STREET\n1,5,A St', 'has no column LAT'],
+  ['no content', '', 'The file has no header with LON, LAT, NUMBER, STREET.'],
   ['only a header', HEADER, 'The file has no valid address.'],
   ['Latin-1 text', Buffer.from('LON,LAT,NUMBER,STREET\n1,2,5,Alcalá\n', 'latin1'), 'not UTF-8'],
 ])('refuses a file with %s', async (_fault, content, expectedMessage) => {

@@ -17,6 +17,11 @@ const TEXT_COLUMNS = ['NUMBER', 'STREET', 'CITY', 'DISTRICT', 'REGION', 'POSTCOD
 const MAX_FIELD_LENGTH = 80;
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i;
 
+/** A header has both columns, so a delimiter follows at least one of them. */
+const HEADER_DELIMITER_PATTERN = /\b(?:LON|LAT)"?[^\S\t\r\n]*([,;\t])/i;
+/** The number of characters at the start of the file in which the header is sought. */
+const HEADER_SEARCH_LENGTH = 4096;
+
 const PARSER_OPTIONS = {
   info: true,
   record_delimiter: ['\r\n', '\n', '\r'],
@@ -32,7 +37,7 @@ function parseHeader(fields: string[], lineNumber: number): string[] {
   const missingColumns = REQUIRED_COLUMNS.filter((column) => !columns.includes(column));
   if (missingColumns.length > 0) {
     throw new ImportError(
-      `Line ${lineNumber} must be a comma-separated header, but has no column ${missingColumns.join(', ')}: "${fields.join(',').slice(0, 100)}".`,
+      `Line ${lineNumber} must be the header, but has no column ${missingColumns.join(', ')}: "${fields.join(',').slice(0, 100)}".`,
     );
   }
   return columns;
@@ -44,11 +49,13 @@ function parseRow(fields: string[], columns: string[]): NewAddress | string {
     return `has ${fields.length} fields, but the header has ${columns.length}`;
   }
   const getField = (column: string) => fields[columns.indexOf(column)] ?? '';
-  const getDecimal = (column: string) => getField(column).normalize('NFKC').replace('−', '-');
+  // A coordinate has no thousands separator, so a comma in it is the decimal separator.
+  const getDecimal = (column: string) =>
+    getField(column).normalize('NFKC').replace('−', '-').replace(',', '.');
   for (const [column, limit] of Object.entries({ LON: 180, LAT: 90 })) {
     const value = getDecimal(column);
     if (!DECIMAL_PATTERN.test(value) || Math.abs(Number(value)) > limit) {
-      return `${column} "${value}" is not a number from -${limit} to ${limit} with a decimal point`;
+      return `${column} "${getField(column)}" is not a number from -${limit} to ${limit}`;
     }
   }
   if (getField('STREET') === '') return 'STREET is empty';
@@ -80,9 +87,25 @@ async function* decodeUtf8(chunks: AsyncIterable<Uint8Array>): AsyncGenerator<st
   yield decodeChunk();
 }
 
+/** Consumes at least `minLength` characters of `texts`, or all of them, and leaves it open. */
+async function readPrefix(texts: AsyncIterator<string>, minLength: number): Promise<string> {
+  let prefix = '';
+  while (prefix.length < minLength) {
+    const result = await texts.next();
+    if (result.done) break;
+    prefix += result.value;
+  }
+  return prefix;
+}
+
 async function* readRows(chunks: AsyncIterable<Uint8Array>) {
-  const parser = parse(PARSER_OPTIONS);
-  Readable.from(decodeUtf8(chunks))
+  const texts = decodeUtf8(chunks);
+  const prefix = await readPrefix(texts, HEADER_SEARCH_LENGTH);
+  // csv-parse's `delimiter_auto` throws on characters outside ASCII.
+  const delimiter = HEADER_DELIMITER_PATTERN.exec(prefix)?.[1] ?? ',';
+  const parser = parse({ ...PARSER_OPTIONS, delimiter });
+  parser.write(prefix);
+  Readable.from(texts)
     .on('error', (error) => parser.destroy(error))
     .pipe(parser);
   try {
@@ -107,6 +130,8 @@ export async function* readOpenAddresses(
   let hasAddress = false;
   for await (const { fields, lineNumber } of readRows(chunks)) {
     if (!columns) {
+      // A row with one value is a title, or Excel's "sep=;".
+      if (fields.filter(Boolean).length === 1) continue;
       columns = parseHeader(fields, lineNumber);
       continue;
     }
@@ -118,5 +143,6 @@ export async function* readOpenAddresses(
       yield result;
     }
   }
+  if (!columns) throw new ImportError(`The file has no header with ${REQUIRED_COLUMNS.join(', ')}.`);
   if (!hasAddress) throw new ImportError('The file has no valid address.');
 }
