@@ -17,6 +17,9 @@ beforeAll(async () => {
     buildTownAddress({ ...town, geonameId: 1, name: 'London' }),
     buildTownAddress({ ...town, geonameId: 2, name: 'York', population: 1000 }),
     buildTownAddress({ ...town, geonameId: 3, name: 'Wien', alternateNames: ['VIE', 'Viena'] }),
+    buildTownAddress({ ...town, geonameId: 4, name: 'Luanda', alternateNames: ['Loanda'] }),
+    buildTownAddress({ ...town, geonameId: 5, name: 'Loano', population: 1000 }),
+    buildTownAddress({ ...town, geonameId: 6, name: 'Viena', countryCode: 'BR', population: 1000 }),
   ]);
   user = await server.createUser();
 });
@@ -58,7 +61,7 @@ test('ranks towns by population, before streets', async () => {
   expect((await searchLabels('london')).slice(0, 3)).toEqual([
     'London | United Kingdom',
     'London | Canada',
-    '1 Baker Street | London',
+    '1 Paul Street | London',
   ]);
 });
 
@@ -66,7 +69,23 @@ test('ranks a whole name before a larger town that contains it', async () => {
   expect(await searchLabels('york')).toEqual(['York | Canada', 'New York City | United States']);
 });
 
+test('ranks a match in a town’s own name before one in a larger town’s alias', async () => {
+  expect(await searchLabels('loan')).toEqual(['Loano | Canada', 'Loanda | Canada']);
+});
+
+test('ranks whole names by population, whether own or alias', async () => {
+  expect(await searchLabels('viena')).toEqual(['Viena | Canada', 'Viena | Brazil']);
+});
+
+test('lists a street’s houses in numeric order', async () => {
+  expect((await searchLabels('baker london')).slice(0, 2)).toEqual([
+    '1 Baker Street | London',
+    '2 Baker Street | London',
+  ]);
+});
+
 test.each([
+  ['a lone "street"', 'street'],
   ['an unknown word', 'qzxwvk'],
   ['punctuation', '???'],
   ['query syntax', "x') | !(y:* & \\"],

@@ -143,6 +143,7 @@ export async function* readOpenAddresses(
       yield result;
     }
   }
-  if (!columns) throw new ImportError(`The file has no header with ${REQUIRED_COLUMNS.join(', ')}.`);
+  if (!columns)
+    throw new ImportError(`The file has no header with ${REQUIRED_COLUMNS.join(', ')}.`);
   if (!hasAddress) throw new ImportError('The file has no valid address.');
 }

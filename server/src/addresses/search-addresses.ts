@@ -3,7 +3,14 @@ import type { Database } from '../database/database.js';
 import type { Address } from './addresses.schemas.js';
 import { chooseName } from './choose-name.js';
 import { correctTerms } from './correct-terms.js';
-import { buildNameTerm, extractTerms, isJapanese, isWord } from './search-terms.js';
+import {
+  buildNameTerm,
+  buildOwnNameTerm,
+  extractTerms,
+  hasSynonyms,
+  isJapanese,
+  isWord,
+} from './search-terms.js';
 
 const RESULT_COUNT = 8;
 const MAX_TOWN_COUNT_WITH_STREETS = 5;
@@ -62,18 +69,24 @@ async function findRows(db: Database, spellings: string[][]): Promise<AddressRow
   const query = sql`${buildQuery(spellings, isPrefix ? ':*' : '')}::tsquery`;
   const wholeWordQuery = sql`${buildQuery(spellings)}::tsquery`;
   const nameQuery = sql`${buildQuery([[buildNameTerm(terms)]])}::tsquery`;
+  const ownNameQuery = sql`${buildQuery([[buildOwnNameTerm(terms[0] ?? '')]], ':*')}::tsquery`;
 
   const towns = await db.execute<AddressRow>(sql`
     select id, name, aliases, locality, lat, lng from addresses
     where population is not null and terms @@ ${query}
-    order by terms @@ ${nameQuery} desc, terms @@ ${wholeWordQuery} desc, population desc
+    order by terms @@ ${nameQuery} desc, terms @@ (${nameQuery} || ${ownNameQuery}) desc,
+      terms @@ ${wholeWordQuery} desc, population desc
     limit ${RESULT_COUNT}`);
+  // A lone "street" or "road" matches much of the table and identifies no address.
+  if (terms.length === 1 && hasSynonyms(lastTerm)) return towns.rows;
+
   const streets = await db.execute<AddressRow>(sql`
     select id, name, aliases, locality, lat, lng from (
       select * from addresses where population is null and terms @@ ${query}
       limit ${STREET_CANDIDATE_COUNT}
     ) as candidates
-    order by terms @@ ${wholeWordQuery} desc, similarity(name, ${terms.join(' ')}) desc, name
+    order by terms @@ ${wholeWordQuery} desc, similarity(name, ${terms.join(' ')}) desc,
+      length(name), name
     limit ${RESULT_COUNT}`);
 
   const townCount = Math.max(MAX_TOWN_COUNT_WITH_STREETS, RESULT_COUNT - streets.rows.length);

@@ -107,6 +107,11 @@ export function buildNameTerm(terms: string[]): string {
   return `=${terms.join('')}`;
 }
 
+/** Marks a term of a town's own name, which ranks above a match in one of its many aliases. */
+export function buildOwnNameTerm(term: string): string {
+  return `^${term}`;
+}
+
 export function isWord(term: string): boolean {
   return /^\p{L}/u.test(term);
 }
