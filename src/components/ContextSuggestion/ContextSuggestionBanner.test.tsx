@@ -7,6 +7,7 @@ import { openNext } from '../../../test/openContexts';
 import { createTestContext, createTestPlace, createTestTask } from '../../../test/records';
 import { flushPromises, launchApp } from '../../../test/renderApp';
 import { selectCurrentContext } from '../../redux/currentContext';
+import { updatePlace } from '../../redux/thunks/places';
 
 const place = createTestPlace();
 const office = createTestContext({ name: 'Office', type: 'place', placeId: place.id });
@@ -83,6 +84,16 @@ test('reads the position each minute in the foreground, and never in the backgro
   await act(async () => jest.advanceTimersByTime(120_000));
 
   expect(services.location.requestCount).toBe(1);
+});
+
+test('does not read the position when a place changes in the background', async () => {
+  const { services, store } = await openNext(RECORDS, arriveAtOffice);
+  services.location.requestCount = 0;
+  AppState.currentState = 'background';
+
+  await act(() => store.dispatch(updatePlace(place, { ...place, radiusM: 500 })));
+
+  expect(services.location.requestCount).toBe(0);
 });
 
 test('does not read the position without a place context', async () => {

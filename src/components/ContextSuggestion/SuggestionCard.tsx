@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ContextSuggestion } from '../../domain/contexts/suggestContexts';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useServices } from '../../hooks/useServices';
 import { useFormatters } from '../../i18n';
+import { SPACING } from '../../theme';
 import { Button } from '../Button/Button';
 import { CONTEXT_ICONS } from '../ContextSheet/contextIcons';
 import { HeroCard } from '../HeroCard/HeroCard';
@@ -21,6 +23,7 @@ export function SuggestionCard({ suggestion, taskCount, onApply, onDismiss }: Su
   const { t } = useTranslation('contexts');
   const { haptics } = useServices();
   const { formatTime } = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const { name } = suggestion.context;
   const tasks = taskCount > 0 ? t('taskCount', { count: taskCount }) : t('noTasks');
 
@@ -38,7 +41,7 @@ export function SuggestionCard({ suggestion, taskCount, onApply, onDismiss }: Su
 
   return (
     <HeroCard
-      icon={CONTEXT_ICONS[suggestion.type]}
+      icon={isNarrow ? undefined : CONTEXT_ICONS[suggestion.type]}
       title={suggestion.type === 'place' ? t('suggestion.atPlace', { name }) : name}
       subtitle={getSubtitle()}
       style={[styles.banner, styles.card]}
@@ -54,7 +57,7 @@ export function SuggestionCard({ suggestion, taskCount, onApply, onDismiss }: Su
           />
           <Touchable
             aria-label={t('suggestion.dismiss')}
-            hitSlop={{ left: 4, right: 8 }}
+            hitSlop={SPACING.xs}
             onPress={onDismiss}
             style={styles.dismissButton}
           >

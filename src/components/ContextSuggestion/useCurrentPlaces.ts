@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { PositionFix } from '../../domain/contexts/deviceData';
 import { matchPlaces } from '../../domain/contexts/matchPlaces';
 import type { Place } from '../../domain/records';
@@ -17,20 +17,23 @@ export function useCurrentPlaces(isEnabled: boolean, timestamp: number): Place[]
   const places = useAppSelector(selectPlaces);
   const [presence, setPresence] = useState<Presence>({ fix: null, placeIds: [] });
 
+  // Not a dependency of the effect, because a sync can change `places` in the background.
+  const applyFix = useEffectEvent((fix: PositionFix) =>
+    setPresence(({ placeIds }) => ({
+      fix,
+      placeIds: matchPlaces(places, fix, timestamp, placeIds),
+    })),
+  );
+
   useEffect(() => {
-    if (!isEnabled) {
-      return;
+    if (isEnabled) {
+      // After a failure, the previous fix stays in use until it is too old.
+      location.getPosition().then(
+        (fix) => applyFix(fix),
+        () => undefined,
+      );
     }
-    location.getPosition().then(
-      (fix) =>
-        setPresence(({ placeIds }) => ({
-          fix,
-          placeIds: matchPlaces(places, fix, timestamp, placeIds),
-        })),
-      // The previous fix stays in use until it is too old.
-      () => undefined,
-    );
-  }, [isEnabled, location, places, timestamp]);
+  }, [isEnabled, location, timestamp]);
 
   const placeIds = isEnabled ? matchPlaces(places, presence.fix, timestamp, presence.placeIds) : [];
   return placeIds.flatMap((id) => places.filter((place) => place.id === id));

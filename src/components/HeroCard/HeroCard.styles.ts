@@ -1,6 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { RADII, SIZES, SPACING, type Theme } from '../../theme';
 
+/** The action wraps to its own line when it would leave the titles less, at font scale 1. */
+export const MIN_TITLE_WIDTH = 90;
+
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     card: {
@@ -25,6 +28,5 @@ export const createStyles = ({ colors }: Theme) =>
       borderRadius: RADII.pill,
       backgroundColor: colors.surface,
     },
-    // The action wraps to its own line when it would leave the titles less than flexBasis.
-    titles: { flexGrow: 1, flexBasis: 90, gap: 1 },
+    titles: { flexGrow: 1, flexShrink: 1, gap: 1 },
   });

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStyles } from '../../theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
-import { createStyles } from './HeroCard.styles';
+import { createStyles, MIN_TITLE_WIDTH } from './HeroCard.styles';
+
+const MAX_SUBTITLE_LINE_COUNT = 3;
 
 export interface HeroCardProps {
   title?: string;
@@ -20,6 +22,7 @@ export interface HeroCardProps {
 /** The mint card that holds a screen's main message. */
 export function HeroCard({ title, subtitle, icon, action, children, style }: HeroCardProps) {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={[styles.card, style]}>
       {title !== undefined && (
@@ -29,12 +32,16 @@ export function HeroCard({ title, subtitle, icon, action, children, style }: Her
               <Icon name={icon} color="onTint" />
             </View>
           )}
-          <View style={styles.titles}>
+          <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
             <Text variant="subtitle" weight="bold" color="onTint">
               {title}
             </Text>
             {subtitle !== undefined && (
-              <Text variant="bodySmall" color="onTint" numberOfLines={3}>
+              <Text
+                variant="bodySmall"
+                color="onTint"
+                numberOfLines={Math.ceil(MAX_SUBTITLE_LINE_COUNT * fontScale)}
+              >
                 {subtitle}
               </Text>
             )}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View, type AccessibilityProps } from 'react-native';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { Tone } from '../../theme';
 import { Icon, type IconName } from '../Icon/Icon';
 import { IconTile } from '../IconTile/IconTile';
@@ -15,8 +16,10 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   tone?: Tone;
   /** Shown in place of `icon`, such as an `Avatar`. */
   startAccessory?: ReactNode;
-  /** Grey text at the end. */
+  /** Grey text at the end. In a narrow window it goes under `subtitle`, if there is one. */
   value?: string;
+  /** Content under `subtitle`. */
+  footer?: ReactNode;
   /** A tag or mark at the end, inside the row's touch target. */
   endAccessory?: ReactNode;
   /** A `Switch`, `Chip` or button at the end, outside the row's touch target. */
@@ -36,6 +39,7 @@ export function ListRow({
   tone,
   startAccessory,
   value,
+  footer,
   endAccessory,
   control,
   onPress,
@@ -44,6 +48,7 @@ export function ListRow({
   isDisabled,
   ...accessibilityProps
 }: ListRowProps) {
+  const isValueStacked = useIsNarrowWindow() && subtitle !== undefined;
   const content = (
     <>
       {startAccessory ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />)}
@@ -56,8 +61,14 @@ export function ListRow({
             {subtitle}
           </UserText>
         )}
+        {value !== undefined && isValueStacked && (
+          <UserText variant="caption" color="textMuted">
+            {value}
+          </UserText>
+        )}
+        {footer}
       </View>
-      {value !== undefined && (
+      {value !== undefined && !isValueStacked && (
         <UserText variant="bodySmall" color="textMuted" align="end" style={styles.value}>
           {value}
         </UserText>

@@ -32,12 +32,12 @@ export function searchTeammates(teammates: readonly Teammate[], query: string): 
   );
 }
 
-/** Returns one entry for each valid address of `contacts`. */
-export function listContactAddresses(contacts: readonly DeviceContact[]): Teammate[] {
+/** Returns one entry for each valid address of `contacts`, with the address as its `id`. */
+export function listContactAddresses(contacts: readonly DeviceContact[]): DeviceContact[] {
   const entries = contacts.flatMap(({ name, emails }) =>
     emails
       .flatMap((text) => parseEmail(text) ?? [])
-      .map((email) => [email, { email, displayName: name }] as const),
+      .map((email): [string, DeviceContact] => [email, { id: email, name, emails: [email] }]),
   );
   return [...new Map(entries).values()];
 }

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/Avatar/Avatar';
+import { ContactList } from '../../components/ContactList/ContactList';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { PermissionSheet } from '../../components/Permission/PermissionSheet';
 import { usePermissionPrompt } from '../../components/Permission/usePermissionPrompt';
+import { PersonRow } from '../../components/Sharing/PersonRow';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { useDeviceContacts } from '../../hooks/useDeviceContacts';
-import { ContactList } from './ContactList';
 
 interface ContactPickerProps {
   contactIds: string[];
@@ -28,11 +28,10 @@ export function ContactPicker({ contactIds, onChange }: ContactPickerProps) {
     <>
       <ListGroup title={t('editor.people')}>
         {chosenContacts.map(({ id, name, emails }) => (
-          <ListRow
+          <PersonRow
             key={id}
-            title={name}
+            name={name}
             subtitle={emails[0]}
-            startAccessory={<Avatar name={name} />}
             control={
               <IconButton
                 icon="x"
@@ -55,6 +54,8 @@ export function ContactPicker({ contactIds, onChange }: ContactPickerProps) {
         <ContactList
           contacts={contacts?.filter(({ id }) => !chosenIds.includes(id)) ?? null}
           hasFailed={hasFailed}
+          emptyMessage={t('contacts.none')}
+          failureMessage={t('contacts.failed')}
           onSelect={({ id }) => {
             setIsChoosing(false);
             onChange([...chosenIds, id]);

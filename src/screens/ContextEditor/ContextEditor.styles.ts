@@ -14,7 +14,8 @@ export const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.md,
   },
+  fullWidthType: { flexBasis: '100%' },
   typeLabel: { flex: 1 },
-  footer: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.sm },
+  trigger: { gap: SPACING.lg },
   gone: { flex: 1, justifyContent: 'center' },
 });

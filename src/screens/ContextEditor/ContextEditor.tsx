@@ -1,7 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { Button } from '../../components/Button/Button';
 import { DiscardSheet } from '../../components/DiscardSheet/DiscardSheet';
 import { useDiscardGuard } from '../../components/DiscardSheet/useDiscardGuard';
@@ -9,6 +14,7 @@ import { IconButton } from '../../components/IconButton/IconButton';
 import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
 import { PermissionBanner } from '../../components/Permission/PermissionBanner';
 import { Screen } from '../../components/Screen/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter/ScreenFooter';
 import { Text } from '../../components/Text/Text';
 import { TextField } from '../../components/TextField/TextField';
 import { showToast } from '../../components/Toast/showToast';
@@ -17,12 +23,16 @@ import { getRequiredPermissions } from '../../domain/contexts/suggestContexts';
 import { TEXT_LIMITS } from '../../domain/limits';
 import type { Context } from '../../domain/records';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useSubmit } from '../../hooks/useSubmit';
 import { deleteContext, saveContext } from '../../redux/thunks/contexts';
-import { ContactPicker } from './ContactPicker';
+import { SIZES, SPACING, useTheme } from '../../theme';
 import { styles } from './ContextEditor.styles';
-import { PlacePicker } from './PlacePicker';
+import { TriggerFields } from './TriggerFields';
 import { TypePicker } from './TypePicker';
 import { useContextForm } from './useContextForm';
+
+/** The distance between a focused field and the keyboard, which fits an error and the footer. */
+const KEYBOARD_CLEARANCE = SIZES.button * 2 + SPACING.md;
 
 interface ContextEditorProps {
   /** The context to edit. Without it, the editor creates one. */
@@ -40,25 +50,18 @@ export function ContextEditor({ initialContext, newPlaceId, onDeleteStart }: Con
     newPlaceId,
   );
   const { closeWithoutAsking, sheetProps } = useDiscardGuard(hasChanges);
-  const [isSaving, setIsSaving] = useState(false);
-
-  /** Leaves the editor once `write` is stored. */
-  async function finishEditing(write: () => Promise<boolean>) {
-    if (isSaving) {
-      return;
-    }
-    setIsSaving(true);
-    if (await write()) {
-      closeWithoutAsking();
-    } else {
-      setIsSaving(false);
-    }
-  }
+  const finishEditing = useSubmit(closeWithoutAsking);
+  const { colors } = useTheme();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const triggerOffsetRef = useRef(0);
 
   function submitForm(submittedText: Partial<ContextForm> = {}) {
     const submittedForm = { ...form, ...submittedText };
-    if (checkForm(submittedForm)) {
+    const newErrors = checkForm(submittedForm);
+    if (Object.keys(newErrors).length === 0) {
       void finishEditing(() => dispatch(saveContext(submittedForm, initialContext)));
+    } else {
+      scrollRef.current?.scrollTo({ y: newErrors.name ? 0 : triggerOffsetRef.current });
     }
   }
 
@@ -75,7 +78,7 @@ export function ContextEditor({ initialContext, newPlaceId, onDeleteStart }: Con
   }
 
   return (
-    <Screen edges={['top', 'bottom']} avoidsKeyboard>
+    <Screen>
       <NavigationHeader
         title={t(initialContext ? 'editor.title' : 'new')}
         onBack={navigation.goBack}
@@ -89,7 +92,12 @@ export function ContextEditor({ initialContext, newPlaceId, onDeleteStart }: Con
           )
         }
       />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <KeyboardAwareScrollView
+        ref={scrollRef}
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         <TextField
           label={t('editor.name')}
           placeholder={t(`types.${form.type}.example`)}
@@ -100,46 +108,29 @@ export function ContextEditor({ initialContext, newPlaceId, onDeleteStart }: Con
           onChangeText={(name) => updateForm({ name })}
         />
         <TypePicker value={form.type} onChange={(type) => updateForm({ type })} />
-        {form.type === 'place' && (
-          <PlacePicker
-            placeId={form.placeId}
-            error={errors.placeId && t(`errors.${errors.placeId}`)}
-            onChange={(place) => updateForm({ placeId: place.id, name: form.name || place.label })}
-          />
-        )}
-        {form.type === 'calendar' && (
-          <TextField
-            icon="calendar-days"
-            label={t('editor.keyword')}
-            placeholder={t('editor.keywordExample')}
-            value={form.calendarKeyword}
-            limit={TEXT_LIMITS.calendarKeyword}
-            error={errors.calendarKeyword && t(`errors.${errors.calendarKeyword}`)}
-            autoCapitalize="none"
-            returnKeyType="done"
-            onChangeText={(calendarKeyword) => updateForm({ calendarKeyword })}
-            onSubmitEditing={({ nativeEvent }) => submitForm({ calendarKeyword: nativeEvent.text })}
-          />
-        )}
-        {form.type === 'person' && (
-          <ContactPicker
-            contactIds={form.contactIds}
-            onChange={(contactIds) => updateForm({ contactIds })}
-          />
-        )}
-        <Text variant="bodySmall" color="textMuted">
-          {t(`types.${form.type}.explanation`)}
-        </Text>
+        <View
+          style={styles.trigger}
+          onLayout={({ nativeEvent }) => {
+            triggerOffsetRef.current = nativeEvent.layout.y;
+          }}
+        >
+          <TriggerFields form={form} errors={errors} onChange={updateForm} onSubmit={submitForm} />
+          <Text variant="bodySmall" color="textMuted">
+            {t(`types.${form.type}.explanation`)}
+          </Text>
+        </View>
         {getRequiredPermissions([form])
-          // Adding a person asks for the contacts.
-          .filter((name) => name !== 'contacts')
+          // Adding the first person asks for the contacts.
+          .filter((name) => name !== 'contacts' || form.contactIds.length > 0)
           .map((name) => (
             <PermissionBanner key={name} name={name} />
           ))}
-      </ScrollView>
-      <View style={styles.footer}>
-        <Button label={t('common:actions.save')} onPress={() => submitForm()} />
-      </View>
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView style={{ backgroundColor: colors.background }}>
+        <ScreenFooter>
+          <Button label={t('common:actions.save')} onPress={() => submitForm()} />
+        </ScreenFooter>
+      </KeyboardStickyView>
       <DiscardSheet {...sheetProps} />
     </Screen>
   );

@@ -46,6 +46,21 @@ test('keeps a person context’s contacts on the device', async () => {
   expect(Object.values(contextContactIds.selectEntries(store.getState()))).toEqual([['contact-7']]);
 });
 
+test('offers Settings when a revoked permission hides the chosen people', async () => {
+  const { services } = await openContexts({}, ({ permissions, contacts }) => {
+    permissions.setStatus('contacts', 'granted');
+    contacts.contacts = [{ id: 'contact-7', name: 'Dana', emails: [] }];
+  });
+  await pressButton('New context');
+  await act(async () => chooseType('With someone'));
+  await pressButton('Add a person');
+  await pressButton('Dana');
+
+  await act(async () => services.permissions.setStatus('contacts', 'denied'));
+
+  expect(screen.getByRole('button', { name: 'Enable in Settings' })).toBeOnTheScreen();
+});
+
 test('a place picked on the map becomes the place of the context being edited', async () => {
   const { store, services } = await openContexts({});
   await pressButton('New context');

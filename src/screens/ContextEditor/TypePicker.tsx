@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card/Card';
 import { CONTEXT_ICONS } from '../../components/ContextSheet/contextIcons';
 import { IconTile } from '../../components/IconTile/IconTile';
@@ -9,6 +9,9 @@ import { CONTEXT_TYPES } from '../../domain/contexts/contextForm';
 import type { Context } from '../../domain/records';
 import { styles } from './ContextEditor.styles';
 
+/** Beyond this, a word no longer fits in half a row. */
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
+
 interface TypePickerProps {
   value: Context['type'];
   onChange: (type: Context['type']) => void;
@@ -16,6 +19,7 @@ interface TypePickerProps {
 
 export function TypePicker({ value, onChange }: TypePickerProps) {
   const { t } = useTranslation('contexts');
+  const isSingleColumn = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
   return (
     <View style={styles.section}>
       <SectionHeader title={t('editor.type')} />
@@ -27,7 +31,7 @@ export function TypePicker({ value, onChange }: TypePickerProps) {
             aria-checked={type === value}
             isSelected={type === value}
             onPress={() => onChange(type)}
-            style={styles.type}
+            style={[styles.type, isSingleColumn && styles.fullWidthType]}
           >
             <IconTile icon={CONTEXT_ICONS[type]} tone={type === value ? 'tint' : 'neutral'} />
             <Text variant="chip" style={styles.typeLabel}>

@@ -39,12 +39,12 @@ export function useContextForm(context: Context | undefined, newPlaceId: string 
     updateForm({ placeId: newPlace.id, name: form.name || newPlace.label });
   }
 
-  /** Shows the errors of `submittedForm`, and returns true if it has none. */
-  function checkForm(submittedForm: ContextForm): boolean {
+  /** Shows and returns the errors of `submittedForm`. */
+  function checkForm(submittedForm: ContextForm): ContextFormErrors {
     const otherContexts = contexts.filter(({ id }) => id !== context?.id);
     const newErrors = validateContextForm(submittedForm, otherContexts);
     setErrors(newErrors);
-    return Object.keys(newErrors).length === 0;
+    return newErrors;
   }
 
   return { form, errors, hasChanges: !shallowEqual(values, initialForm), updateForm, checkForm };

@@ -1,28 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
 import { PermissionBanner } from '../../components/Permission/PermissionBanner';
 import { Screen } from '../../components/Screen/Screen';
+import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
 import { CONTEXT_TYPES } from '../../domain/contexts/contextForm';
 import { getRequiredPermissions } from '../../domain/contexts/suggestContexts';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { RootScreenProps } from '../../navigation/routes';
 import { selectContexts } from '../../redux/selectors/contexts';
-import { selectIsFirstSync } from '../../redux/selectors/sync';
 import { SPACING } from '../../theme';
 import { ContextRow } from './ContextRow';
 import { styles } from './ContextsScreen.styles';
 
 export function ContextsScreen({ navigation }: RootScreenProps<'Contexts'>) {
-  const { t } = useTranslation(['contexts', 'common', 'permissions']);
+  const { t } = useTranslation(['contexts', 'permissions']);
   const insets = useSafeAreaInsets();
   const contexts = useAppSelector(selectContexts);
-  const isFirstSync = useAppSelector(selectIsFirstSync);
   const openEditor = (contextId?: string) => navigation.navigate('ContextEditor', { contextId });
   const groups = CONTEXT_TYPES.map((type) => ({
     type,
@@ -41,18 +39,15 @@ export function ContextsScreen({ navigation }: RootScreenProps<'Contexts'>) {
       <ScrollView
         contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
       >
-        {contexts.length === 0 &&
-          (isFirstSync ? (
-            <ActivityIndicator aria-label={t('common:loading')} style={styles.empty} />
-          ) : (
-            <EmptyState
-              icon="at-sign"
-              title={t('empty.title')}
-              message={t('empty.message')}
-              action={{ label: t('empty.action'), icon: 'plus', onPress: () => openEditor() }}
-              style={styles.empty}
-            />
-          ))}
+        {contexts.length === 0 && (
+          <SyncedEmptyState
+            icon="at-sign"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={{ label: t('empty.action'), icon: 'plus', onPress: () => openEditor() }}
+            style={styles.empty}
+          />
+        )}
         {getRequiredPermissions(contexts).map((name) => (
           <PermissionBanner key={name} name={name} />
         ))}

@@ -4,6 +4,7 @@ import { PERMISSION_ICONS } from '../../components/Permission/permissionIcons';
 import { PermissionSheet } from '../../components/Permission/PermissionSheet';
 import { usePermissionPrompt } from '../../components/Permission/usePermissionPrompt';
 import { Text } from '../../components/Text/Text';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useServices } from '../../hooks/useServices';
 import type { PermissionName } from '../../services/permissions';
 import { styles } from './PermissionsScreen.styles';
@@ -20,6 +21,17 @@ export function PermissionRow({ name }: { name: PermissionName }) {
   const { permissions } = useServices();
   const { status, askPermission, sheetProps } = usePermissionPrompt(name);
   const label = status && STATUS_LABELS[status];
+  const isNarrow = useIsNarrowWindow();
+  const statusText = label && (
+    <Text
+      variant="chip"
+      color={label.color}
+      align={isNarrow ? undefined : 'end'}
+      style={!isNarrow && styles.status}
+    >
+      {t(label.key)}
+    </Text>
+  );
   return (
     <>
       <ListRow
@@ -27,13 +39,8 @@ export function PermissionRow({ name }: { name: PermissionName }) {
         tone={status === 'denied' ? 'warning' : 'tint'}
         title={t(`${name}.name`)}
         subtitle={t(`${name}.purpose`)}
-        endAccessory={
-          label && (
-            <Text variant="chip" color={label.color} align="end" style={styles.status}>
-              {t(label.key)}
-            </Text>
-          )
-        }
+        footer={isNarrow && statusText}
+        endAccessory={!isNarrow && statusText}
         onPress={() =>
           status === 'undetermined' ? askPermission() : void permissions.openSettings(name)
         }

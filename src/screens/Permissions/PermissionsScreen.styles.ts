@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingHorizontal: SPACING.gutter },
   status: { maxWidth: '24%' },
   explanation: { flexDirection: 'row', gap: SPACING.md, paddingVertical: SPACING.md },
   explanationText: { flex: 1, gap: 2 },

@@ -17,17 +17,20 @@ export function LocateButton({ onPosition }: { onPosition: (position: Coordinate
   const { location } = useServices();
   const { askPermission, sheetProps } = usePermissionPrompt('location');
   const [isLocating, setIsLocating] = useState(false);
-  // A fix can take seconds, during which the user may go on editing.
-  const onPositionRef = useRef(onPosition);
+  // A fix can take seconds, during which the user may go on editing or leave the map.
+  const onPositionRef = useRef<typeof onPosition>(null);
   useEffect(() => {
     onPositionRef.current = onPosition;
+    return () => {
+      onPositionRef.current = null;
+    };
   });
 
   async function readPosition() {
     setIsLocating(true);
     try {
       const position = await location.getPosition();
-      onPositionRef.current(position);
+      onPositionRef.current?.(position);
     } catch {
       showToast({ message: t('noPosition') });
     } finally {
@@ -37,18 +40,18 @@ export function LocateButton({ onPosition }: { onPosition: (position: Coordinate
 
   return (
     <>
-      {isLocating ? (
-        <View style={styles.locating}>
+      <View style={styles.locateButton}>
+        {isLocating ? (
           <ActivityIndicator aria-label={t('locating')} color={colors.primary} />
-        </View>
-      ) : (
-        <IconButton
-          icon="locate-fixed"
-          size="large"
-          label={t('usePosition')}
-          onPress={() => askPermission(() => void readPosition())}
-        />
-      )}
+        ) : (
+          <IconButton
+            icon="locate-fixed"
+            variant="plain"
+            label={t('usePosition')}
+            onPress={() => askPermission(() => void readPosition())}
+          />
+        )}
+      </View>
       <PermissionSheet {...sheetProps} />
     </>
   );

@@ -1,20 +1,18 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Banner } from '../../components/Banner/Banner';
 import { Card } from '../../components/Card/Card';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { SearchField } from '../../components/SearchField/SearchField';
+import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
 import { createTextMatcher } from '../../domain/inbox/createTextMatcher';
 import type { Place } from '../../domain/records';
-import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormatDistance } from '../../hooks/useFormatDistance';
 import { useServices } from '../../hooks/useServices';
-import { selectIsFirstSync } from '../../redux/selectors/sync';
 import { useStyles } from '../../theme';
 import { createStyles } from './Places.styles';
 
@@ -26,12 +24,11 @@ interface PlaceListProps {
 
 /** The saved places, searched on the device. */
 export function PlaceList({ places, onOpen, onAdd }: PlaceListProps) {
-  const { t } = useTranslation(['places', 'common']);
+  const { t } = useTranslation('places');
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { map } = useServices();
   const formatDistance = useFormatDistance();
-  const isFirstSync = useAppSelector(selectIsFirstSync);
   const [query, setQuery] = useState('');
   const matchesQuery = createTextMatcher(query);
 
@@ -61,6 +58,7 @@ export function PlaceList({ places, onOpen, onAdd }: PlaceListProps) {
         data={places.filter((place) => matchesQuery(place, `${place.label} ${place.address}`))}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom }}
         renderItem={({ item: place }) => (
@@ -75,16 +73,12 @@ export function PlaceList({ places, onOpen, onAdd }: PlaceListProps) {
           </Card>
         )}
         ListEmptyComponent={
-          isFirstSync ? (
-            <ActivityIndicator aria-label={t('common:loading')} style={styles.empty} />
-          ) : (
-            <EmptyState
-              icon={places.length > 0 ? 'search' : 'map-pin'}
-              message={t(places.length > 0 ? 'list.noMatch' : 'list.empty')}
-              action={{ label: t('list.add'), icon: 'plus', onPress: onAdd }}
-              style={styles.empty}
-            />
-          )
+          <SyncedEmptyState
+            icon={places.length > 0 ? 'search' : 'map-pin'}
+            message={t(places.length > 0 ? 'list.noMatch' : 'list.empty')}
+            action={{ label: t('list.add'), icon: 'plus', onPress: onAdd }}
+            style={styles.empty}
+          />
         }
       />
     </>

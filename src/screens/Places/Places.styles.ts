@@ -1,8 +1,14 @@
 import { StyleSheet } from 'react-native';
 import { RADII, SHADOWS, SIZES, SPACING, type Theme } from '../../theme';
 
-export const createStyles = ({ colors }: Theme) =>
-  StyleSheet.create({
+export const createStyles = ({ colors }: Theme) => {
+  // In the dark theme a shadow does not separate a surface from the map.
+  const mapControl = {
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  };
+  return StyleSheet.create({
     views: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.md },
     pane: {
       flex: 1,
@@ -28,32 +34,33 @@ export const createStyles = ({ colors }: Theme) =>
       pointerEvents: 'box-none',
     },
     hint: {
+      ...mapControl,
       alignSelf: 'center',
       // Clears the map provider's logo and legal link.
       marginBottom: SPACING.xl,
       paddingVertical: SPACING.sm,
       paddingHorizontal: SPACING.lg,
       borderRadius: RADII.card,
-      backgroundColor: colors.surface,
       boxShadow: SHADOWS.control,
       pointerEvents: 'none',
     },
     search: { flexShrink: 1, gap: SPACING.sm },
     searchRow: { flexDirection: 'row', gap: SPACING.sm },
     searchField: { flex: 1 },
-    locating: {
+    locateButton: {
+      ...mapControl,
+      alignItems: 'center',
       width: SIZES.button,
       height: SIZES.button,
       justifyContent: 'center',
       borderRadius: RADII.pill,
-      backgroundColor: colors.surface,
     },
     results: {
+      ...mapControl,
       flexShrink: 1,
       paddingVertical: SPACING.xs,
       paddingHorizontal: SPACING.lg,
       borderRadius: RADII.card,
-      backgroundColor: colors.surface,
       boxShadow: SHADOWS.floating,
     },
     resultList: { flexGrow: 0 },
@@ -70,7 +77,8 @@ export const createStyles = ({ colors }: Theme) =>
       paddingHorizontal: SPACING.md,
     },
     radiusControls: { flexDirection: 'row', alignItems: 'center' },
-    // The platforms disagree on mirroring a slider, so it stays left-to-right and is `inverted`.
+    // Android mirrors a slider by its layout direction, and iOS by `I18nManager.isRTL`, which is
+    // always false here. So the layout stays left-to-right, and `inverted` mirrors it on both.
     slider: { flex: 1, height: SIZES.touchTarget, direction: 'ltr' },
     listHeader: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
     row: {
@@ -80,3 +88,4 @@ export const createStyles = ({ colors }: Theme) =>
     },
     empty: { paddingTop: 64 },
   });
+};

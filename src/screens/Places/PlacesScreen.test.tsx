@@ -3,6 +3,7 @@ import { getOutboxRequests } from '../../../test/createTestStore';
 import { pressButton } from '../../../test/interactions';
 import { openContexts } from '../../../test/openContexts';
 import { createTestContext, createTestPlace } from '../../../test/records';
+import type { PositionFix } from '../../domain/contexts/deviceData';
 import { selectRecord } from '../../redux/selectors/records';
 
 async function openPlaces(...parameters: Parameters<typeof openContexts>) {
@@ -113,6 +114,32 @@ test('Undo restores a deleted place to its context', async () => {
   await pressButton('Undo');
 
   expect(getPlaceId()).toBe(place.id);
+});
+
+test('says that a place has no context when another place’s context has its name', async () => {
+  const place = createTestPlace({ label: 'Office' });
+  const context = createTestContext({ name: 'Office', type: 'place', placeId: place.id });
+  const { services } = await openPlaces({ place: [place], context: [context] });
+  act(() => services.map.props?.onLongPress({ lat: 1, lng: 2 }));
+
+  typeInto('Place name', 'Office');
+  await pressButton('Save');
+
+  expect(screen.getByText(/is already in use/)).toBeOnTheScreen();
+});
+
+test('a fix that arrives after the map is left drops no pin', async () => {
+  const { services } = await openPlaces({}, ({ permissions }) =>
+    permissions.setStatus('location', 'granted'),
+  );
+  let resolveFix: (fix: PositionFix) => void;
+  services.location.getPosition = () => new Promise((resolve) => (resolveFix = resolve));
+  await pressButton('Use my position');
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'List' })));
+
+  await act(async () => resolveFix({ lat: 1, lng: 2, accuracyM: 5, timestamp: 0 }));
+
+  expect(screen.queryByLabelText('Place name')).toBeNull();
 });
 
 test('a place needs a name', async () => {

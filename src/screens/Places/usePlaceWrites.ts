@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../components/Toast/showToast';
 import type { Place } from '../../domain/records';
 import { useAppDispatch, useAppStore } from '../../hooks/useAppStore';
+import { selectContexts } from '../../redux/selectors/contexts';
 import { selectRecord } from '../../redux/selectors/records';
 import { createPlace, deletePlace, updatePlace } from '../../redux/thunks/places';
 import type { PlaceDraft } from './usePlaceDraft';
@@ -19,7 +20,12 @@ export function usePlaceWrites(isForContextEditor: boolean) {
     }
     const placeId = await dispatch(createPlace(fields, { hasOwnContext: !isForContextEditor }));
     if (placeId && !isForContextEditor) {
-      showToast({ message: t('created', { name: fields.label }) });
+      const hasContext = selectContexts(store.getState()).some(
+        (context) => context.placeId === placeId,
+      );
+      showToast({
+        message: t(hasContext ? 'created' : 'createdWithoutContext', { name: fields.label }),
+      });
     }
     return placeId;
   }

@@ -11,7 +11,7 @@ import { Sheet } from '../../components/Sheet/Sheet';
 import { WrapRow } from '../../components/WrapRow/WrapRow';
 import { getMemberName } from '../../domain/conversation/participants';
 import { parseAddressList } from '../../domain/sharing/parseAddressList';
-import { ContactPicker } from './ContactPicker';
+import { ContactAddressList } from './ContactAddressList';
 import type { PeopleInput } from './usePeopleInput';
 
 const MAX_ROW_COUNT = 8;
@@ -80,7 +80,7 @@ export function PeopleSuggestions({ input, isCompact }: PeopleSuggestionsProps) 
         onClose={() => setIsPickerOpen(false)}
         title={t('contacts.title')}
       >
-        <ContactPicker
+        <ContactAddressList
           onSelect={(contact) => {
             setIsPickerOpen(false);
             input.addContact(contact);

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import ClusteredMapView from 'react-native-map-clustering';
 import type MapView from 'react-native-maps';
@@ -43,20 +43,16 @@ export function NativeMapView({
   }, [isReady, visibleArea]);
 
   // The library clusters only direct children that have a `coordinate` prop.
-  const markers = useMemo(
-    () =>
-      pins.map((pin) => (
-        <Marker
-          key={pin.id}
-          coordinate={toLatLng(pin)}
-          title={pin.label}
-          titleVisibility="adaptive"
-          pinColor={colors.primary}
-          onPress={() => onPinPress(pin.id)}
-        />
-      )),
-    [pins, colors, onPinPress],
-  );
+  const markers = pins.map((pin) => (
+    <Marker
+      key={pin.id}
+      coordinate={toLatLng(pin)}
+      title={pin.label}
+      titleVisibility="adaptive"
+      pinColor={colors.primary}
+      onPress={() => onPinPress(pin.id)}
+    />
+  ));
 
   return (
     <ClusteredMapView

@@ -1,31 +1,42 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
-import { Avatar } from '../../components/Avatar/Avatar';
-import { Banner } from '../../components/Banner/Banner';
-import { ListRow } from '../../components/ListRow/ListRow';
-import { SearchField } from '../../components/SearchField/SearchField';
-import { Text } from '../../components/Text/Text';
 import type { DeviceContact } from '../../domain/contexts/deviceData';
 import { createTextMatcher } from '../../domain/inbox/createTextMatcher';
 import type { DeviceContactsState } from '../../hooks/useDeviceContacts';
+import { useTheme } from '../../theme';
+import { Banner } from '../Banner/Banner';
+import { SearchField } from '../SearchField/SearchField';
+import { PersonRow } from '../Sharing/PersonRow';
+import { Text } from '../Text/Text';
 
 /** A sheet mounts all its rows, so the rest of a large address book is reached by searching. */
 const MAX_ROW_COUNT = 30;
 
-interface ContactListProps extends DeviceContactsState {
+export interface ContactListProps extends DeviceContactsState {
+  emptyMessage: string;
+  failureMessage: string;
   onSelect: (contact: DeviceContact) => void;
 }
 
-export function ContactList({ contacts, hasFailed, onSelect }: ContactListProps) {
+/** The content of a sheet that picks one of `contacts`. */
+export function ContactList({
+  contacts,
+  hasFailed,
+  emptyMessage,
+  failureMessage,
+  onSelect,
+}: ContactListProps) {
   const { t } = useTranslation(['contexts', 'common']);
+  const { colors } = useTheme();
   const [query, setQuery] = useState('');
   if (hasFailed) {
-    return <Banner tone="danger" icon="circle-alert" message={t('contacts.failed')} />;
+    return <Banner tone="danger" icon="circle-alert" message={failureMessage} />;
   }
   if (!contacts) {
-    return <ActivityIndicator aria-label={t('common:loading')} />;
+    return <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />;
   }
+
   const matchesQuery = createTextMatcher(query);
   const matches = contacts.filter((contact) =>
     matchesQuery(contact, [contact.name, ...contact.emails].join(' ')),
@@ -35,18 +46,19 @@ export function ContactList({ contacts, hasFailed, onSelect }: ContactListProps)
       <SearchField label={t('contacts.search')} value={query} onChangeText={setQuery} />
       <View>
         {matches.slice(0, MAX_ROW_COUNT).map((contact) => (
-          <ListRow
+          <PersonRow
             key={contact.id}
-            title={contact.name}
+            name={contact.name}
             subtitle={contact.emails[0]}
-            startAccessory={<Avatar name={contact.name} />}
-            hasChevron={false}
             onPress={() => onSelect(contact)}
           />
         ))}
       </View>
-      {matches.length === 0 && <Text color="textMuted">{t('contacts.none')}</Text>}
-      {matches.length > MAX_ROW_COUNT && <Text color="textMuted">{t('contacts.more')}</Text>}
+      {(matches.length === 0 || matches.length > MAX_ROW_COUNT) && (
+        <Text color="textMuted" align="center">
+          {matches.length === 0 ? emptyMessage : t('contacts.more')}
+        </Text>
+      )}
     </>
   );
 }
