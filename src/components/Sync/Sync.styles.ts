@@ -9,7 +9,7 @@ export const createStyles = ({ colors }: Theme) =>
       boxShadow: SHADOWS.control,
     },
     ringBadge: { position: 'absolute', top: -4, end: -4 },
-    spinner: { paddingVertical: 96 },
+    spinner: { paddingTop: 96, paddingBottom: 96 },
     banners: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
     status: {
       flexDirection: 'row',

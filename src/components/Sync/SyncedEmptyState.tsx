@@ -16,7 +16,7 @@ export function SyncedEmptyState(props: EmptyStateProps) {
       aria-label={t('loading')}
       size="large"
       color={colors.accent}
-      style={[styles.spinner, props.style]}
+      style={[props.style, styles.spinner]}
     />
   ) : (
     <EmptyState {...props} />

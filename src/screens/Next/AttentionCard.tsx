@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import type { IconName } from '../../components/Icon/Icon';
@@ -9,6 +9,9 @@ import { Touchable } from '../../components/Touchable/Touchable';
 import { UserText } from '../../components/UserText/UserText';
 import type { Tone } from '../../theme';
 import { styles } from './NextScreen.styles';
+
+/** At the default text size. The button wraps to its own line rather than leave the body less. */
+const MIN_BODY_WIDTH = 140;
 
 interface AttentionCardProps {
   icon: IconName;
@@ -23,9 +26,14 @@ interface AttentionCardProps {
 
 export function AttentionCard({ icon, tone, title, reason, ...props }: AttentionCardProps) {
   const { t } = useTranslation('next');
+  const flexBasis = MIN_BODY_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card style={styles.attentionCard}>
-      <Touchable feedback="dim" onPress={props.onPress} style={styles.attentionBody}>
+      <Touchable
+        feedback="dim"
+        onPress={props.onPress}
+        style={[styles.attentionBody, { flexBasis }]}
+      >
         <IconTile icon={icon} tone={tone} />
         <View style={styles.attentionText}>
           <UserText variant="row" numberOfLines={2}>

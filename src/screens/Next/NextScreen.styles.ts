@@ -41,11 +41,9 @@ export const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     paddingHorizontal: SPACING.md,
   },
-  // The button wraps to its own line when it would leave the text less than flexBasis.
   attentionBody: {
     flexDirection: 'row',
     flexGrow: 1,
-    flexBasis: 140,
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: 44,

@@ -66,6 +66,7 @@ export function TaskSummary({ task, onOpenSheet }: TaskSummaryProps) {
             <UserText
               role="heading"
               weight="extraBold"
+              maxFontSizeMultiplier={1.4}
               variant={task.title.length > LONG_TITLE_LENGTH ? 'subtitle' : 'heading'}
             >
               {task.title}

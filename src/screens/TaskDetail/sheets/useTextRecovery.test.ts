@@ -1,12 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
+import { enterText, pressControl } from '../../../../test/interactions';
 import { createTestComment } from '../../../../test/records';
 import { flushPromises } from '../../../../test/renderApp';
-import {
-  createSharedTestTask,
-  enterText,
-  pressControl,
-  renderConversation,
-} from '../../../../test/renderConversation';
+import { createSharedTestTask, renderConversation } from '../../../../test/renderConversation';
 import { commentDrafts } from '../../../redux/commentDrafts';
 import { syncNow } from '../../../redux/thunks/sync';
 
