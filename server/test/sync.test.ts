@@ -86,6 +86,27 @@ describe('/sync', () => {
     expect(await creator.getRecords('comment')).toMatchObject([{ authorName: 'Noa Levi' }]);
     expect(await creator.getRecords('notification')).toMatchObject([{ authorName: 'Noa Levi' }]);
   });
+
+  test("a creator's new name and their address reach the members", async () => {
+    const { creator, reader } = await createSharedTask(server);
+    await reader.pullChanges();
+
+    await creator.patch('/me', { displayName: 'Maya Cohen' });
+
+    expect(await reader.getRecords('task')).toMatchObject([
+      { creatorName: 'Maya Cohen', creatorEmail: creator.email },
+    ]);
+  });
+
+  test('a new name resends no unshared task or private comment', async () => {
+    const user = await server.createUser();
+    await createComment(user, await createTask(user), { visibility: 'private' });
+    await user.pullChanges();
+
+    await user.patch('/me', { displayName: 'Maya Cohen' });
+
+    expect(await user.pullChanges()).toMatchObject([{ type: 'user' }]);
+  });
 });
 
 describe('a cursor gets 410', () => {

@@ -29,18 +29,16 @@ export async function lockTasks(write: Write, condition: SQL | undefined): Promi
     .where(and(condition, isTaskVisible(userId)))
     .orderBy(tasks.id)
     .for('update');
+  const membersByTaskId = new Map<string, MemberRow[]>(rows.map(({ id }) => [id, []]));
   // A separate statement sees the members that the previous holder of the lock committed.
   const allMembers = await db
     .select()
     .from(taskMembers)
-    .where(
-      isAnyOf(
-        taskMembers.taskId,
-        rows.map(({ id }) => id),
-      ),
-    );
+    .where(isAnyOf(taskMembers.taskId, [...membersByTaskId.keys()]));
+  for (const member of allMembers) membersByTaskId.get(member.taskId)?.push(member);
+
   return rows.flatMap((task): TaskAccess[] => {
-    const members = allMembers.filter((member) => member.taskId === task.id);
+    const members = membersByTaskId.get(task.id) ?? [];
     const role =
       task.creatorId === userId
         ? 'creator'

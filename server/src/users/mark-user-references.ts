@@ -1,20 +1,27 @@
 import { sql } from 'drizzle-orm';
 import type { RecordChange, Write } from '../sync/write.js';
 
-/** Marks as changed every record that shows the actor's name, for each user who sees it. */
+/**
+ * Marks as changed every shared record that shows the actor's name, for each user who sees it.
+ * Unshared tasks and private comments are skipped, so that a new name does not resync the whole
+ * account: the app shows no name on them, and sharing one syncs it again.
+ */
 export async function markUserReferencesChanged(write: Write): Promise<void> {
   const { userId } = write;
   const { rows } = await write.db.execute<Pick<RecordChange, keyof RecordChange>>(sql`
     with audience (task_id, user_id) as not materialized (
       select id, creator_id from tasks union all select task_id, user_id from task_members
+    ), shared_task as (
+      select task_id from task_members where user_id = ${userId}
+      union
+      select task_id from task_members join tasks on id = task_id where creator_id = ${userId}
     )
-    select 'task' as "recordType", task_id as "recordId", viewer.user_id as "userId"
-    from audience own join audience viewer using (task_id)
-    where own.user_id = ${userId}
+    select 'task' as "recordType", task_id as "recordId", user_id as "userId"
+    from shared_task join audience using (task_id)
     union all
     select 'comment', id, user_id
     from comments join audience using (task_id)
-    where author_id = ${userId} and (visibility = 'shared' or user_id = author_id)
+    where author_id = ${userId} and visibility = 'shared'
     union all
     select 'notification', id, recipient_id from notifications where author_id = ${userId}
     union all

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Card } from '../../components/Card/Card';
 import { Checkbox } from '../../components/Checkbox/Checkbox';
@@ -5,19 +6,23 @@ import { UserText } from '../../components/UserText/UserText';
 import type { Comment } from '../../domain/records';
 import { buildExcerpt } from '../../domain/search/buildExcerpt';
 import { useRecord } from '../../hooks/useRecord';
+import { getAuthorName } from '../../i18n/describeNotification';
 import { styles } from './NewReport.styles';
 import type { SourceSelection } from './useSourceSelection';
 
 interface CommentOptionProps {
   comment: Comment;
   text: string;
-  caption: string;
+  /** Follows the author in the caption. */
+  taskTitle?: string;
   selection: SourceSelection;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The comment of a selected task is included with it, and cannot be left out. */
-export function CommentOption({ comment, text, caption, selection, style }: CommentOptionProps) {
+export function CommentOption({ comment, text, taskTitle, selection, style }: CommentOptionProps) {
+  const { t } = useTranslation('conversation');
+  const author = comment.visibility === 'private' ? t('comment.onlyYou') : getAuthorName(comment);
   const isIncluded = selection.selectedIds.includes(comment.taskId);
   const isSelected = selection.selectedIds.includes(comment.id);
   return (
@@ -35,7 +40,7 @@ export function CommentOption({ comment, text, caption, selection, style }: Comm
           {text}
         </UserText>
         <UserText variant="caption" color="textMuted" numberOfLines={1}>
-          {caption}
+          {taskTitle ? `${author} · ${taskTitle}` : author}
         </UserText>
       </View>
     </Checkbox>
@@ -56,13 +61,12 @@ export function CommentHit({ commentId, query, selection }: CommentHitProps) {
     return null;
   }
   const { before, match, after } = buildExcerpt(comment.body, query);
-  const caption = [comment.authorName, task?.title].filter(Boolean).join(' · ');
   return (
     <Card isSelected={selection.selectedIds.includes(commentId)} style={styles.card}>
       <CommentOption
         comment={comment}
         text={before + match + after}
-        caption={caption}
+        taskTitle={task?.title}
         selection={selection}
       />
     </Card>

@@ -99,7 +99,6 @@ export function TaskOption({ taskId, selection }: { taskId: string; selection: S
           key={comment.id}
           comment={comment}
           text={comment.body}
-          caption={comment.authorName}
           selection={selection}
           style={styles.nestedOption}
         />

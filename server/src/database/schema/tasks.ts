@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   date,
@@ -35,7 +36,10 @@ export const tasks = pgTable(
   },
   (table) => [
     index().on(table.goalId, table.sortIndex),
-    index().on(table.creatorId, table.sortIndex),
+    index().on(table.creatorId),
+    index('tasks_without_goal')
+      .on(table.creatorId, table.sortIndex)
+      .where(sql`goal_id is null`),
   ],
 );
 
