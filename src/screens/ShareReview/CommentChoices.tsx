@@ -7,6 +7,7 @@ import { ListGroup, type ListGroupProps } from '../../components/ListGroup/ListG
 import { Tag } from '../../components/Tag/Tag';
 import { UserText } from '../../components/UserText/UserText';
 import type { Comment } from '../../domain/records';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getAuthorName } from '../../i18n/describeNotification';
 import { useStyles } from '../../theme';
 import { createStyles } from './ShareReview.styles';
@@ -26,6 +27,7 @@ interface CommentChoicesProps {
 export function CommentChoices({ comments, tickedIds, lockedIds, onChange }: CommentChoicesProps) {
   const { t } = useTranslation('sharing');
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const isShared = ({ id, visibility }: Comment) =>
     visibility === 'shared' || lockedIds.includes(id);
 
@@ -42,11 +44,20 @@ export function CommentChoices({ comments, tickedIds, lockedIds, onChange }: Com
         }
         style={styles.comment}
       >
-        {/* A ticked comment shows in full, so that nothing is shared unread. */}
-        <UserText numberOfLines={isTicked ? undefined : 3} style={styles.commentBody}>
-          {body}
-        </UserText>
-        {!isTicked && <Tag tone="warning" icon="lock" label={t('comments.onlyYou')} />}
+        <View style={isLargeText ? styles.commentStack : styles.commentLine}>
+          {/* A ticked comment shows in full, so that nothing is shared unread. */}
+          <UserText numberOfLines={isTicked ? undefined : 3} style={styles.commentBody}>
+            {body}
+          </UserText>
+          {!isTicked && (
+            <Tag
+              tone="warning"
+              icon="lock"
+              label={t('comments.onlyYou')}
+              style={isLargeText && styles.stackedTag}
+            />
+          )}
+        </View>
       </Checkbox>
     );
   }

@@ -1,11 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { Chip } from '../../components/Chip/Chip';
 import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { OptionSheet } from '../../components/OptionSheet/OptionSheet';
 import { PersonRow } from '../../components/Sharing/PersonRow';
 import { setMemberRole, type MemberChoice } from '../../domain/sharing/shareChoices';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useStyles } from '../../theme';
+import { createStyles } from './ShareReview.styles';
 
 const ROLE_OPTIONS = [
   { value: 'delegate', icon: 'user-check' },
@@ -40,25 +44,14 @@ export function MemberChoices({ members, getName, onChange }: MemberChoicesProps
   return (
     <>
       <ListGroup title={t('people.title')}>
-        {members.map((member) => {
-          const name = getName(member.email);
-          const role = t(`roles.${member.role}`);
-          return (
-            <PersonRow
-              key={member.email}
-              name={name}
-              subtitle={member.email}
-              control={
-                <Chip
-                  label={role}
-                  accessibilityLabel={t('people.roleLabel', { name, role })}
-                  tone={member.role === 'delegate' ? 'primary' : undefined}
-                  onPress={() => editMember(member)}
-                />
-              }
-            />
-          );
-        })}
+        {members.map((member) => (
+          <MemberRow
+            key={member.email}
+            member={member}
+            name={getName(member.email)}
+            onEdit={() => editMember(member)}
+          />
+        ))}
       </ListGroup>
       <OptionSheet
         isOpen={isSheetOpen}
@@ -80,5 +73,33 @@ export function MemberChoices({ members, getName, onChange }: MemberChoicesProps
         />
       </OptionSheet>
     </>
+  );
+}
+
+interface MemberRowProps {
+  member: MemberChoice;
+  name: string;
+  onEdit: () => void;
+}
+
+function MemberRow({ member, name, onEdit }: MemberRowProps) {
+  const { t } = useTranslation('sharing');
+  const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
+  const role = t(`roles.${member.role}`);
+  const chip = (
+    <Chip
+      label={role}
+      accessibilityLabel={t('people.roleLabel', { name, role })}
+      tone={member.role === 'delegate' ? 'primary' : undefined}
+      onPress={onEdit}
+      style={isLargeText && styles.stackedChip}
+    />
+  );
+  return (
+    <View>
+      <PersonRow name={name} subtitle={member.email} control={!isLargeText && chip} />
+      {isLargeText && chip}
+    </View>
   );
 }

@@ -10,6 +10,7 @@ import { showToast } from '../../components/Toast/showToast';
 import type { Task } from '../../domain/records';
 import { summarizeShare } from '../../domain/sharing/summarizeShare';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRequest } from '../../hooks/useRequest';
 import { selectIsOnline } from '../../redux/selectors/sync';
 import { useStyles } from '../../theme';
@@ -33,6 +34,9 @@ export function ShareForm({ task, noticeId }: { task: Task; noticeId: string | u
   const isSearching = input.text.trim() !== '';
   // A list with a mistake in it adds its valid addresses, which must be visible beside the error.
   const showsMembers = members.length > 0 && (!isSearching || input.errorMessage !== null);
+  const showsConfirmation = !isSearching && !isKeyboardVisible;
+  // A pinned summary in large text would leave no room for the choices, so it scrolls with them.
+  const isLargeText = useIsLargeText();
   const discardGuard = useDiscardGuard(hasChanges || isSearching);
   const { runRequest } = useRequest();
 
@@ -44,6 +48,21 @@ export function ShareForm({ task, noticeId }: { task: Task; noticeId: string | u
       }
     }
   }
+
+  const summary = (
+    <SummaryText
+      title={task.title}
+      summary={summarizeShare(savedChoices.members, choices, comments)}
+      getName={input.getName}
+    />
+  );
+  const confirmButton = (
+    <Button
+      label={t('common:actions.confirm')}
+      isDisabled={!hasChanges}
+      onPress={() => runRequest(confirmChoices)}
+    />
+  );
 
   return (
     <>
@@ -79,21 +98,19 @@ export function ShareForm({ task, noticeId }: { task: Task; noticeId: string | u
             onChange={(sharedCommentIds) => changeChoices({ sharedCommentIds })}
           />
         )}
+        {showsConfirmation && isLargeText && (
+          <>
+            <View style={[styles.summary, styles.summaryContent]}>{summary}</View>
+            {confirmButton}
+          </>
+        )}
       </ScrollView>
-      {!isSearching && !isKeyboardVisible && (
+      {showsConfirmation && !isLargeText && (
         <View style={styles.footer}>
           <ScrollView style={styles.summary} contentContainerStyle={styles.summaryContent}>
-            <SummaryText
-              title={task.title}
-              summary={summarizeShare(savedChoices.members, choices, comments)}
-              getName={input.getName}
-            />
+            {summary}
           </ScrollView>
-          <Button
-            label={t('common:actions.confirm')}
-            isDisabled={!hasChanges}
-            onPress={() => runRequest(confirmChoices)}
-          />
+          {confirmButton}
         </View>
       )}
       <ConfirmSheet

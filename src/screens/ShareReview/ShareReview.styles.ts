@@ -11,7 +11,11 @@ export const createStyles = ({ colors }: Theme) =>
       paddingBottom: SPACING.lg,
     },
     comment: { minHeight: 54, alignItems: 'center', gap: SPACING.md, paddingVertical: 10 },
-    commentBody: { flex: 1 },
+    commentLine: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+    commentStack: { flex: 1, gap: SPACING.xs },
+    commentBody: { flexGrow: 1, flexShrink: 1 },
+    stackedTag: { alignSelf: 'flex-start' },
+    stackedChip: { alignSelf: 'flex-start', marginBottom: SPACING.md },
     sharedComment: { gap: 2, paddingVertical: 10 },
     footer: {
       maxHeight: '45%',
