@@ -4,6 +4,8 @@ import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import type { AccountExport } from '../src/account/account.schemas.js';
 import { purchases } from '../src/database/schema/index.js';
+import { WriteService } from '../src/sync/write.service.js';
+import { insertTask } from '../src/tasks/insert-task.js';
 import { requireSuccess } from './support/api-client.js';
 import {
   createComment,
@@ -53,6 +55,17 @@ async function getSyncedRecords(user: TestUser) {
 }
 
 describe('the export', () => {
+  test('holds more records than one batch', async () => {
+    const user = await server.createUser();
+    await server.app.get(WriteService).run({ userId: user.id }, async (write) => {
+      for (let index = 0; index < 1001; index++) {
+        await insertTask(write, { id: randomUUID(), title: 'Task', sortIndex: 'a0' });
+      }
+    });
+
+    expect((await getExport(user)).records.task).toHaveLength(1001);
+  });
+
   test('holds the user’s own records', async () => {
     const user = await server.createUser();
     const task = await createTask(user, { goalId: (await createGoal(user)).id });
@@ -125,7 +138,18 @@ describe('deleting an account', () => {
     await requireSuccess(user.post('/passkeys/options'));
     await requireSuccess(server.client.post('/auth/codes', { email: user.email }));
     const now = server.clock.getNow();
-    await server.db.insert(purchases).values({ store: 'apple', purchaseId: 'purchase', subscriptionId: 'subscription', ownerId: user.id, plan: 'yearly', expiresAt: now, isActive: true, statedAt: now });
+    await server.db
+      .insert(purchases)
+      .values({
+        store: 'apple',
+        purchaseId: 'purchase',
+        subscriptionId: 'subscription',
+        ownerId: user.id,
+        plan: 'yearly',
+        expiresAt: now,
+        isActive: true,
+        statedAt: now,
+      });
     const texts = [user.id, user.email, name, privateText];
     expect(await findTablesContaining(texts)).toContain('sign_in_codes');
 
