@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import {
+  createDatabaseIfAbsent,
+  createTemporaryDatabaseUrl,
+  dropDatabase,
+} from '../dev/databases.js';
 import { DAY_MS, MINUTE_MS } from '../src/common/clock.js';
 import { useDatabase } from '../src/database/database.js';
+import { migrateDatabase } from '../src/database/migrate-database.js';
 import { MailQueue } from '../src/mail/mail-queue.js';
 import { DatabaseProxy } from './support/database-proxy.js';
 import { createTask, setMembers } from './support/fixtures.js';
@@ -70,6 +76,20 @@ describe('while PostgreSQL is down', () => {
 
     await expect.poll(() => events).toEqual([{ type: 'sync.required' }]);
   });
+});
+
+test('health answers 503 until the database is migrated', async () => {
+  const databaseUrl = createTemporaryDatabaseUrl('test');
+  await createDatabaseIfAbsent(databaseUrl);
+  onTestFinished(() => dropDatabase(databaseUrl));
+  const { client } = await server.startApp({
+    environment: { DATABASE_URL: databaseUrl, LOG_LEVEL: 'fatal' },
+  });
+  expect((await client.get('/health')).status).toBe(503);
+
+  await migrateDatabase(databaseUrl);
+
+  expect((await client.get('/health')).status).toBe(200);
 });
 
 describe('while the SMTP server is down', () => {

@@ -19,16 +19,16 @@ const INSTANTS = [
   '1900-01-01T00:00:00Z',
   '9998-12-31T23:59:59.999Z',
 ];
-const LIMIT_VALUES = [
-  ...[null, true, [], [null], {}, { id: null }],
-  ...[0, -1, 1.5, 2 ** 31, 2 ** 53, 1e300, -1e300, 1e-300],
-  ...['', ' ', '\0', 'a\0b', '\ud83d', 'a'.repeat(40_000), '🌱'.repeat(2001), 'constructor'],
-  ...['2027-02-31', '0000-01-01', '2027-03-10T24:00:60Z', '00000000-0000-0000-0000-000000000000'],
+const LIMIT_VALUE_GROUPS: unknown[][] = [
+  [null, true, [], [null], {}, { id: null }],
+  [0, -1, 1.5, 2 ** 31, 2 ** 53, 1e300, -1e300, 1e-300],
+  ['', ' ', '\0', 'a\0b', '\ud83d', 'a'.repeat(40_000), '🌱'.repeat(2001), 'constructor'],
+  ['2027-02-31', '0000-01-01', '2027-03-10T24:00:60Z', '00000000-0000-0000-0000-000000000000'],
 ];
 
 /** Values of the wrong type, or at and past the limits of JSON, the schemas and PostgreSQL. */
 export const LIMIT_ARBITRARY = fc.oneof(
-  { weight: 5, arbitrary: fc.constantFrom<unknown>(...LIMIT_VALUES) },
+  { weight: 5, arbitrary: fc.constantFrom(...LIMIT_VALUE_GROUPS.flat()) },
   { weight: 1, arbitrary: fc.jsonValue({ maxDepth: 2 }) },
 );
 
