@@ -11,7 +11,8 @@ import { SimulatedServer } from './SimulatedServer';
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 12);
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const CONCURRENCY = 6;
-const UPTIME_MS = 3000;
+/** A long run restarts the server less often, so that it is not spent on start-up. */
+const UPTIME_MS = SEED_COUNT > 100 ? 20_000 : 3000;
 
 const server = new SimulatedServer();
 let isRunning = true;
