@@ -2,9 +2,18 @@ import { launchStore } from '../../test/createTestStore';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import fixture from '../../test/fixtures/device-storage-v1.json';
 import { waitUntilIdle } from '../../test/launchTestDevice';
+import { feedbackDraft } from '../redux/accountValues';
 import { inboxDraft } from '../redux/captureDrafts';
 import { commentDrafts } from '../redux/commentDrafts';
-import { appearancePreference } from '../redux/preferences';
+import { contextContactIds } from '../redux/contextValues';
+import { selectCurrentContext } from '../redux/currentContext';
+import {
+  appearancePreference,
+  languagePreference,
+  widgetWindowPreference,
+} from '../redux/preferences';
+import { morningReminderPreference } from '../redux/reminderPreferences';
+import { selectSavedReports } from '../redux/savedReports';
 import { selectNotices } from '../redux/selectors/sync';
 import { getNoticeTexts } from './notice';
 
@@ -66,11 +75,38 @@ describe('storage written in format version 1', () => {
     ]);
   });
 
-  test('the drafts and preferences load', async () => {
+  test('the drafts load', async () => {
     const { state } = await launchFixture();
 
     expect(inboxDraft.selectValue(state).text).toBe('Renew passport');
     expect(commentDrafts.getEntry(TASK_ID).selectValue(state).text).toBe('Two quotes are in');
-    expect(appearancePreference.selectValue(state)).toBe('dark');
+    expect(feedbackDraft.selectValue(state).text).toBe('The widget');
+  });
+
+  test('the saved report loads with all its fields', async () => {
+    const [, storedReport] = Object.entries(fixture).find(([key]) =>
+      key.startsWith('user/report/'),
+    )!;
+
+    expect(selectSavedReports((await launchFixture()).state)).toMatchObject([storedReport]);
+  });
+
+  test('the current context keeps its contacts', async () => {
+    const { state } = await launchFixture();
+
+    const contactIds = contextContactIds.getEntry(selectCurrentContext(state)!.id);
+
+    expect(contactIds.selectValue(state)).toEqual(['contact-1']);
+  });
+
+  test('the preferences load', async () => {
+    const { state } = await launchFixture();
+
+    expect([
+      languagePreference.selectValue(state),
+      appearancePreference.selectValue(state),
+      widgetWindowPreference.selectValue(state),
+      morningReminderPreference.selectValue(state),
+    ]).toEqual(['he', 'dark', '30', { isEnabled: true, time: 450 }]);
   });
 });
