@@ -31,7 +31,8 @@ function buildTransaction(user: TestUser | null, fields = {}) {
   };
 }
 
-const postProof = (user: TestUser, proof: string) => user.post('/purchases', { store: 'apple', proof });
+const postProof = (user: TestUser, proof: string) =>
+  user.post('/purchases', { store: 'apple', proof });
 
 const postTransaction = async (user: TestUser, transaction: object) =>
   postProof(user, await signPayload(transaction));
@@ -60,7 +61,11 @@ async function createSubscriber() {
 test.each(['Production', 'Sandbox'])('accepts a transaction signed in %s', async (environment) => {
   const user = await server.createUser();
   const expiresDate = Date.UTC(2100, 0, 1);
-  const transaction = buildTransaction(user, { environment, expiresDate, productId: 'app.tendril.yearly' });
+  const transaction = buildTransaction(user, {
+    environment,
+    expiresDate,
+    productId: 'app.tendril.yearly',
+  });
 
   expect((await postTransaction(user, transaction)).body).toEqual({
     id: user.id,
@@ -76,15 +81,26 @@ test.each([
   ['a product that never expires', { expiresDate: undefined }],
 ])('refuses a transaction of %s', async (_name, fields) => {
   const user = await server.createUser();
-  expect((await postTransaction(user, buildTransaction(user, fields))).code).toBe('purchase_invalid');
+  expect((await postTransaction(user, buildTransaction(user, fields))).code).toBe(
+    'purchase_invalid',
+  );
 });
 
 test.each([
   ['a root of the same name', async () => createAppleSigner(await createCertificate('Root', null))],
   ['a leaf without the marker', () => createAppleSigner(root, { leaf: { markerOid: undefined } })],
-  ['an intermediate without the marker', () => createAppleSigner(root, { intermediate: { markerOid: undefined } })],
-  ['an intermediate that is no CA', () => createAppleSigner(root, { intermediate: { isAuthority: false } })],
-  ['an expired leaf', () => createAppleSigner(root, { leaf: { notAfter: new Date(getTimeInDays(-1)) } })],
+  [
+    'an intermediate without the marker',
+    () => createAppleSigner(root, { intermediate: { markerOid: undefined } }),
+  ],
+  [
+    'an intermediate that is no CA',
+    () => createAppleSigner(root, { intermediate: { isAuthority: false } }),
+  ],
+  [
+    'an expired leaf',
+    () => createAppleSigner(root, { leaf: { notAfter: new Date(getTimeInDays(-1)) } }),
+  ],
 ])('refuses a chain with %s', async (_name, createSigner) => {
   const user = await server.createUser();
   const sign = await createSigner();
@@ -95,14 +111,22 @@ test('refuses a payload that was changed after signing', async () => {
   const user = await server.createUser();
   const [header, , signature] = (await signPayload(buildTransaction(user))).split('.');
   const [, payload] = (await signPayload(buildTransaction(user))).split('.');
-  expect((await postProof(user, `${header}.${payload}.${signature}`)).code).toBe('purchase_invalid');
+  expect((await postProof(user, `${header}.${payload}.${signature}`)).code).toBe(
+    'purchase_invalid',
+  );
 });
 
-test.each(['apple', 'google'])('refuses the dev fake’s proof as a purchase from %s', async (store) => {
-  const user = await server.createUser();
-  const response = await user.post('/purchases', { store, proof: 'sandbox:app.tendril.yearly:1' });
-  expect([response.status, response.code]).toEqual([422, 'purchase_invalid']);
-});
+test.each(['apple', 'google'])(
+  'refuses the dev fake’s proof as a purchase from %s',
+  async (store) => {
+    const user = await server.createUser();
+    const response = await user.post('/purchases', {
+      store,
+      proof: 'sandbox:app.tendril.yearly:1',
+    });
+    expect([response.status, response.code]).toEqual([422, 'purchase_invalid']);
+  },
+);
 
 test.each([
   ['expired', { expiresDate: getTimeInDays(-1) }],
@@ -133,8 +157,14 @@ test('a purchase can be restored after its account is deleted', async () => {
 
 test('a renewal extends the entitlement', async () => {
   const { user, transaction } = await createSubscriber();
-  await postNotification({ ...transaction, transactionId: randomUUID(), expiresDate: Date.UTC(2100, 0, 1) });
-  expect((await user.getRecord('entitlement', user.id))?.expiresAt).toBe('2100-01-01T00:00:00.000Z');
+  await postNotification({
+    ...transaction,
+    transactionId: randomUUID(),
+    expiresDate: Date.UTC(2100, 0, 1),
+  });
+  expect((await user.getRecord('entitlement', user.id))?.expiresAt).toBe(
+    '2100-01-01T00:00:00.000Z',
+  );
 });
 
 test('a refund ends the entitlement, and the earlier proof does not bring it back', async () => {
@@ -142,6 +172,20 @@ test('a refund ends the entitlement, and the earlier proof does not bring it bac
   await postNotification({ ...transaction, revocationDate: Date.now() });
   await postProof(user, proof);
   expect(await getSyncedPlan(user)).toBe('none');
+});
+
+test('without a notification, the device’s revoked transaction ends the entitlement', async () => {
+  const { user, transaction } = await createSubscriber();
+  await postTransaction(user, { ...transaction, revocationDate: Date.now() });
+  expect(await getSyncedPlan(user)).toBe('none');
+});
+
+test('a TEST notification, which has no transaction, is acknowledged', async () => {
+  const data = { bundleId: 'app.tendril', environment: 'Sandbox' };
+  const signedPayload = await signPayload({ notificationType: 'TEST', version: '2.0', data });
+  expect((await server.client.post('/store-notifications/apple', { signedPayload })).status).toBe(
+    204,
+  );
 });
 
 test('a grace period outlasts the paid period and a later proof from the device', async () => {

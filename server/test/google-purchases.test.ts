@@ -1,18 +1,24 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { jwtVerify } from 'jose';
 import { afterAll, expect, test } from 'vitest';
+import { DAY_MS } from '../src/common/clock.js';
+import { SubscriptionsService } from '../src/subscriptions/subscriptions.service.js';
 import { startMockHttpServer, type MockResponse } from './support/mock-http-server.js';
 import { useTemporaryFile } from './support/temporary-file.js';
 import { useTestServer } from './support/test-server.js';
 import type { TestUser } from './support/test-user.js';
 
-const TOKENS_PATH = '/androidpublisher/v3/applications/app.tendril/purchases/subscriptionsv2/tokens/';
+const TOKENS_PATH =
+  '/androidpublisher/v3/applications/app.tendril/purchases/subscriptionsv2/tokens/';
 const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 const responsesByPath = new Map<string, MockResponse>();
 
 const google = await startMockHttpServer(async ({ path, headers, body }) => {
   if (path === '/token') {
-    const { payload } = await jwtVerify(new URLSearchParams(body).get('assertion') ?? '', publicKey);
+    const { payload } = await jwtVerify(
+      new URLSearchParams(body).get('assertion') ?? '',
+      publicKey,
+    );
     const hasScope = payload.scope === 'https://www.googleapis.com/auth/androidpublisher';
     return { body: { access_token: hasScope ? 'access-token' : '', expires_in: 3599 } };
   }
@@ -38,7 +44,12 @@ const buildLineItems = (plan: string, year: number) => [
 ];
 
 /** Sets Google's answer for `purchaseToken`, and returns the token. */
-function setSubscription(user: TestUser, state: string, fields = {}, purchaseToken: string = randomUUID()) {
+function setSubscription(
+  user: TestUser,
+  state: string,
+  fields = {},
+  purchaseToken: string = randomUUID(),
+) {
   responsesByPath.set(TOKENS_PATH + purchaseToken, {
     body: {
       subscriptionState: `SUBSCRIPTION_STATE_${state}`,
@@ -50,7 +61,8 @@ function setSubscription(user: TestUser, state: string, fields = {}, purchaseTok
   return purchaseToken;
 }
 
-const postToken = (user: TestUser, proof: string) => user.post('/purchases', { store: 'google', proof });
+const postToken = (user: TestUser, proof: string) =>
+  user.post('/purchases', { store: 'google', proof });
 
 function postNotification(notification: object) {
   const data = Buffer.from(JSON.stringify(notification)).toString('base64');
@@ -99,7 +111,9 @@ test('a renewal extends the entitlement', async () => {
   const { user, purchaseToken } = await createSubscriber();
   setSubscription(user, 'ACTIVE', { lineItems: buildLineItems('yearly', 2101) }, purchaseToken);
   await postNotification({ subscriptionNotification: { notificationType: 2, purchaseToken } });
-  expect((await user.getRecord('entitlement', user.id))?.expiresAt).toBe('2101-01-01T00:00:00.123Z');
+  expect((await user.getRecord('entitlement', user.id))?.expiresAt).toBe(
+    '2101-01-01T00:00:00.123Z',
+  );
 });
 
 test('a refund that revokes the subscription ends the entitlement', async () => {
@@ -124,5 +138,38 @@ test('a notification about an unknown token makes no request to Google', async (
 test('a change of plan supersedes the linked purchase', async () => {
   const { user, purchaseToken } = await createSubscriber();
   const fields = { linkedPurchaseToken: purchaseToken, lineItems: buildLineItems('monthly', 2099) };
-  expect((await postToken(user, setSubscription(user, 'ACTIVE', fields))).body.plan).toBe('monthly');
+  expect((await postToken(user, setSubscription(user, 'ACTIVE', fields))).body.plan).toBe(
+    'monthly',
+  );
+});
+
+test('a notification about a token that Google has dropped is acknowledged', async () => {
+  const { purchaseToken } = await createSubscriber();
+  responsesByPath.set(TOKENS_PATH + purchaseToken, { status: 410, body: {} });
+  expect((await postNotification({ subscriptionNotification: { purchaseToken } })).status).toBe(
+    204,
+  );
+});
+
+test('without a notification, a refund ends the entitlement within a day', async () => {
+  const { user, purchaseToken } = await createSubscriber();
+  setSubscription(user, 'EXPIRED', {}, purchaseToken);
+  server.clock.offsetMs = DAY_MS;
+  await server.app.get(SubscriptionsService).runScheduledUpdates();
+  expect((await user.getRecord('entitlement', user.id))?.plan).toBe('none');
+});
+
+test('without a notification, a renewal is found when the period ends', async () => {
+  const user = await server.createUser();
+  const expiryTime = new Date(Date.now() + DAY_MS / 4).toISOString();
+  const purchaseToken = setSubscription(user, 'ACTIVE', {
+    lineItems: [{ productId: 'app.tendril.yearly', expiryTime }],
+  });
+  await postToken(user, purchaseToken);
+  setSubscription(user, 'ACTIVE', {}, purchaseToken);
+  server.clock.offsetMs = DAY_MS / 2;
+  await server.app.get(SubscriptionsService).runScheduledUpdates();
+  expect((await user.getRecord('entitlement', user.id))?.expiresAt).toBe(
+    '2100-01-01T00:00:00.123Z',
+  );
 });

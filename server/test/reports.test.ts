@@ -82,7 +82,10 @@ test('what is overdue follows the device’s date, and is written as in its regi
 
 test('reports beyond the hourly limit get 429', async () => {
   const { client } = await server.startApp({ environment: { REPORTS_PER_USER_PER_HOUR: '1' } });
-  const user = await server.createDevice(await subscribeUser(await server.createUser()), client.baseUrl);
+  const user = await server.createDevice(
+    await subscribeUser(await server.createUser()),
+    client.baseUrl,
+  );
   const task = await createTask(user);
   await requireSuccess(postReport(user, [task]));
   expect((await postReport(user, [task])).status).toBe(429);
@@ -111,7 +114,13 @@ describe('with a language model', async () => {
   const ACTION = { text: 'Say hi', reason: 'It is open', sourceIds: ['t1'] };
   const buildCompletion = (content: unknown) => ({ body: { choices: [{ message: { content } }] } });
   const buildAnswer = (fields = {}) =>
-    buildCompletion(JSON.stringify({ nextActions: [ACTION], delegated: [{ taskId: 't2', text: 'On track' }], ...fields }));
+    buildCompletion(
+      JSON.stringify({
+        nextActions: [ACTION],
+        delegated: [{ taskId: 't2', text: 'On track' }],
+        ...fields,
+      }),
+    );
 
   test('the report has the model’s lines under real ids, and names its author', async () => {
     modelResponse = buildAnswer();
@@ -128,16 +137,30 @@ describe('with a language model', async () => {
     const request = model.requests.at(-1);
     const { messages, response_format: responseFormat } = JSON.parse(request?.body ?? '');
 
-    expect(request).toMatchObject({ path: '/v1/chat/completions', headers: { authorization: 'Bearer key' } });
+    expect(request).toMatchObject({
+      path: '/v1/chat/completions',
+      headers: { authorization: 'Bearer key' },
+    });
     expect(responseFormat.json_schema.schema.properties.nextActions.maxItems).toBe(5);
     expect(messages[0].content).toContain('Write in Hebrew');
     expect(messages[0].content).not.toContain('say hi');
     expect(JSON.parse(messages[1].content).tasks[0].title).toBe(TITLE);
   });
 
+  test('a finished task is not sent to the model', async () => {
+    const task = await createTask(user, { title: 'Finished work' });
+    await requireSuccess(user.patch(`/tasks/${task.id}`, { version: 1, status: 'done' }));
+    modelResponse = buildAnswer();
+    await requireSuccess(postReport(user, [...sources, task]));
+    expect(model.requests.at(-1)?.body).not.toContain('Finished work');
+  });
+
   test.each<[string, MockResponse]>([
     ['an unknown source id', buildAnswer({ nextActions: [{ ...ACTION, sourceIds: ['t9'] }] })],
-    ['a delegated task as an action', buildAnswer({ nextActions: [{ ...ACTION, sourceIds: ['t2'] }] })],
+    [
+      'a delegated task as an action',
+      buildAnswer({ nextActions: [{ ...ACTION, sourceIds: ['t2'] }] }),
+    ],
     ['an action without a source', buildAnswer({ nextActions: [{ ...ACTION, sourceIds: [] }] })],
     ['a blank action', buildAnswer({ nextActions: [{ ...ACTION, text: ' ' }] })],
     ['six actions', buildAnswer({ nextActions: Array(6).fill(ACTION) })],
@@ -155,7 +178,9 @@ describe('with a language model', async () => {
 
   test('a model that exceeds the timeout gives 503', async () => {
     modelResponse = null;
-    const { client } = await server.startApp({ environment: { ...environment, LANGUAGE_MODEL_TIMEOUT_MS: '50' } });
+    const { client } = await server.startApp({
+      environment: { ...environment, LANGUAGE_MODEL_TIMEOUT_MS: '50' },
+    });
     const device = await server.createDevice(user, client.baseUrl);
     expect((await postReport(device, sources)).code).toBe('summary_unavailable');
   });

@@ -1,9 +1,9 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { Cron, CronExpression } from '@nestjs/schedule';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, lte, or } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.js';
 import { ApiError } from '../common/api-error.js';
-import { Clock } from '../common/clock.js';
+import { Clock, DAY_MS } from '../common/clock.js';
 import { describeError } from '../common/describe-error.js';
 import { DatabaseService } from '../database/database.service.js';
 import { purchases } from '../database/schema/index.js';
@@ -69,13 +69,42 @@ export class SubscriptionsService {
     if (purchaseToken === undefined) return;
     const rowCount = await this.database.db.$count(purchases, isPurchase('google', purchaseToken));
     if (rowCount === 0) return;
-    const purchase = await this.google.verifyPurchaseToken(purchaseToken);
-    await this.writes.run(SYSTEM_ACTOR, (write) => storePurchase(write, purchase, null));
+    await this.refreshGooglePurchase(purchaseToken);
   }
 
   @Cron(CronExpression.EVERY_10_MINUTES, { waitForCompletion: true })
-  async runScheduledExpiry(): Promise<void> {
-    await this.expirePurchases().catch((error) => this.logger.error(describeError(error)));
+  async runScheduledUpdates(): Promise<void> {
+    const logError = (error: unknown) => this.logger.error(describeError(error));
+    await this.refreshGooglePurchases().catch(logError);
+    await this.expirePurchases().catch(logError);
+  }
+
+  /** Finds the refunds and renewals whose notification was lost or is not configured. */
+  async refreshGooglePurchases(): Promise<void> {
+    const now = this.clock.getNow();
+    const staleAt = new Date(Date.parse(now) - DAY_MS).toISOString();
+    const stalePurchases = await this.database.db
+      .select({ purchaseId: purchases.purchaseId })
+      .from(purchases)
+      .where(
+        and(
+          eq(purchases.store, 'google'),
+          eq(purchases.isActive, true),
+          or(lte(purchases.expiresAt, now), lte(purchases.statedAt, staleAt)),
+        ),
+      )
+      .orderBy(purchases.expiresAt);
+    for (const { purchaseId } of stalePurchases) await this.refreshGooglePurchase(purchaseId);
+  }
+
+  /** A token that Google no longer accepts keeps its stored state, since a retry cannot help. */
+  private async refreshGooglePurchase(purchaseToken: string): Promise<void> {
+    try {
+      const purchase = await this.google.verifyPurchaseToken(purchaseToken);
+      await this.writes.run(SYSTEM_ACTOR, (write) => storePurchase(write, purchase, null));
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === 'purchase_invalid')) throw error;
+    }
   }
 
   expirePurchases(): Promise<void> {

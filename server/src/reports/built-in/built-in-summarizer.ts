@@ -1,5 +1,6 @@
 import { REPORT_PHRASES, type ReportPhrases } from '../phrases.js';
 import { MAX_NEXT_ACTION_COUNT } from '../reports.schemas.js';
+import { shortenText } from '../shorten-text.js';
 import {
   getDelegateName,
   isDelegated,
@@ -9,114 +10,129 @@ import {
   type SummaryRequest,
   type TaskThread,
 } from '../summarizer.js';
-import { findOpenItems, isAssignee, type OpenItem } from './find-open-items.js';
+import { findOpenItems, findTeammateUpdate, isAssignee, type OpenItem } from './find-open-items.js';
 import { getTaskSignals, SCORES, sumScores, type Signal } from './get-task-signals.js';
-import { getDuplicateKey } from './words.js';
+import { needsAntecedent } from './parse-requests.js';
+import { URGENCY_PATTERN } from './patterns.js';
+import { compareScores, rankCandidates, type Candidate } from './rank-candidates.js';
 
 const MAX_REASON_COUNT = 3;
+const MAX_QUOTATION_LENGTH = 90;
 
-/** The share of a task's score that its comments inherit, so that one task cannot fill the list. */
+/** The share of a task's score that its comments inherit. */
 const INHERITED_SCORE_RATIO = 0.25;
 
-interface Candidate {
-  text: string;
-  score: number;
-  reasons: string[];
-  /** The goal or task that the candidate belongs to. */
-  parentTitle: string | null;
-  sourceIds: string[];
-}
-
-function getItemSignal({ kind, comment }: OpenItem, phrases: ReportPhrases): Signal {
+function getItemSignals({ kind, comment }: OpenItem, phrases: ReportPhrases): Signal[] {
   const reasons = {
     checkbox: phrases.openCheckbox,
+    commitment: phrases.committed,
     request: phrases.requestedBy(comment.authorName),
+    indirectRequest: phrases.requestedBy(comment.authorName),
     question: phrases.awaitsAnswer(comment.authorName),
   };
-  return { score: SCORES[kind], reason: reasons[kind] };
+  const signal = { score: SCORES[kind], reason: reasons[kind] };
+  return URGENCY_PATTERN.test(comment.body)
+    ? [signal, { score: SCORES.urgentWording, reason: phrases.soundsUrgent }]
+    : [signal];
 }
 
-function listCandidates(thread: TaskThread, request: SummaryRequest): Candidate[] {
+function getItemText({ kind, text, comment }: OpenItem, phrases: ReportPhrases): string {
+  const isQuotation = kind === 'question' || kind === 'indirectRequest';
+  return isQuotation ? phrases.answer(comment.authorName, text) : text;
+}
+
+function buildItemCandidate(
+  item: OpenItem,
+  { task }: TaskThread,
+  request: SummaryRequest,
+): Candidate {
+  const phrases = REPORT_PHRASES[request.locale];
+  const signals = getItemSignals(item, phrases);
+  return {
+    taskId: task.id,
+    text: getItemText(item, phrases),
+    isTaskSpecific: item.kind === 'question' || needsAntecedent(item.text),
+    score: sumScores(signals) + sumScores(getTaskSignals(task, request)) * INHERITED_SCORE_RATIO,
+    reasons: signals.map(({ reason }) => reason),
+    parentTitle: task.title,
+    sourceIds: [item.comment.id],
+  };
+}
+
+/** Returns null when the task's open items say all there is to say about it. */
+function buildTaskCandidate(
+  items: OpenItem[],
+  thread: TaskThread,
+  request: SummaryRequest,
+): Candidate | null {
   const { task } = thread;
-  const { user, today } = request;
   const phrases = REPORT_PHRASES[request.locale];
   const signals = getTaskSignals(task, request);
+  const sourceIds = [task.id];
 
-  const itemCandidates = findOpenItems(thread, user).map((item): Candidate => {
-    const { score, reason } = getItemSignal(item, phrases);
-    return {
-      text:
-        item.kind === 'question' ? phrases.answer(item.comment.authorName, item.text) : item.text,
-      score: score + sumScores(signals) * INHERITED_SCORE_RATIO,
-      reasons: [reason],
-      parentTitle: task.title,
-      sourceIds: [item.comment.id],
-    };
-  });
-  if (!thread.isTaskSelected || task.status !== 'open' || !isAssignee(task, user.id)) {
-    return itemCandidates;
-  }
-
-  const isFromTeammate = task.creatorId !== user.id;
-  if (isFromTeammate && task.nextUpdateAt !== null && task.nextUpdateAt <= today) {
+  const isFromTeammate = task.creatorId !== request.user.id;
+  if (isFromTeammate && task.nextUpdateAt !== null && task.nextUpdateAt <= request.today) {
     signals.push({ score: SCORES.update, reason: phrases.updateDue });
+  }
+  // The quotation also surfaces a request that no pattern recognizes.
+  const update = findTeammateUpdate(thread, request);
+  if (update && items.every(({ comment }) => comment !== update)) {
+    const reason = phrases.quote(update.authorName, shortenText(update.body, MAX_QUOTATION_LENGTH));
+    signals.push({ score: SCORES.teammateUpdate, reason });
+    sourceIds.push(update.id);
   }
   if (isFromTeammate) {
     signals.push({ score: SCORES.open, reason: phrases.delegatedBy(task.creatorName) });
   }
-  const taskCandidate = {
+  if (signals.length === 0 && items.length > 0) return null;
+  return {
+    taskId: task.id,
     text: task.title,
+    isTaskSpecific: false,
     score: sumScores(signals) + (task.urgency === 'low' ? 0 : SCORES.open),
     reasons: signals.length > 0 ? signals.map(({ reason }) => reason) : [phrases.openTask],
     parentTitle: thread.goalTitle,
-    sourceIds: [task.id],
+    sourceIds,
   };
-  return [taskCandidate, ...itemCandidates];
 }
 
-const compareScores = (first: { score: number }, second: { score: number }) =>
-  second.score - first.score;
-
-/** Returns the best candidate of each wording, with its duplicates' reasons and sources. */
-function mergeDuplicates(candidates: Candidate[]): Candidate[] {
-  const candidatesByKey = new Map<string, Candidate>();
-  for (const candidate of candidates.toSorted(compareScores)) {
-    const key = getDuplicateKey(candidate.text);
-    const best = candidatesByKey.get(key) ?? candidate;
-    candidatesByKey.set(key, {
-      ...best,
-      reasons: [...new Set([...best.reasons, ...candidate.reasons])],
-      sourceIds: [...new Set([...best.sourceIds, ...candidate.sourceIds])],
-    });
-  }
-  return [...candidatesByKey.values()];
+function listCandidates(thread: TaskThread, request: SummaryRequest): Candidate[] {
+  const { task, isTaskSelected } = thread;
+  const items = findOpenItems(thread, request);
+  const isTaskActionable =
+    isTaskSelected && task.status === 'open' && isAssignee(task, request.user.id);
+  const taskCandidate = isTaskActionable ? buildTaskCandidate(items, thread, request) : null;
+  const itemCandidates = items.map((item) => buildItemCandidate(item, thread, request));
+  return taskCandidate ? [taskCandidate, ...itemCandidates] : itemCandidates;
 }
 
 function describeDelegatedTask(thread: TaskThread, request: SummaryRequest) {
   const { task } = thread;
   const phrases = REPORT_PHRASES[request.locale];
   const delegateName = getDelegateName(task);
-  const isSuggested = task.status === 'suggested';
-  const items = findOpenItems(thread, request.user).slice(-MAX_REASON_COUNT);
+  const items = findOpenItems(thread, request).slice(-MAX_REASON_COUNT);
 
-  const signals: Signal[] = [
-    isSuggested
-      ? { score: SCORES.suggestion, reason: phrases.suggested(delegateName) }
-      : { score: SCORES.open, reason: phrases.inProgress(delegateName) },
-    ...(isSuggested ? [] : getTaskSignals(task, request)),
-    ...items.map((item) =>
-      item.kind === 'question'
-        ? getItemSignal(item, phrases)
-        : { score: SCORES[item.kind], reason: phrases.toDo(item.text) },
-    ),
-  ];
-  if (!isSuggested && task.nextUpdateAt !== null && task.nextUpdateAt < request.today) {
-    signals.push({ score: SCORES.update, reason: phrases.updateLate });
+  const signals: Signal[] = [];
+  if (task.status === 'suggested') {
+    const isCreator = task.creatorId === request.user.id;
+    signals.push({ score: SCORES.open, reason: phrases.suggested(delegateName) });
+    if (isCreator) signals.push({ score: SCORES.suggestion, reason: phrases.decideSuggestion });
+  } else {
+    signals.push(...getTaskSignals(task, request));
+    if (task.nextUpdateAt !== null && task.nextUpdateAt < request.today) {
+      signals.push({ score: SCORES.update, reason: phrases.updateLate });
+    }
   }
+  for (const item of items) {
+    const isQuestion = item.kind === 'question' || item.kind === 'indirectRequest';
+    const reason = isQuestion ? getItemText(item, phrases) : phrases.toDo(item.text);
+    signals.push({ score: SCORES[item.kind], reason });
+  }
+  const reasons = [...new Set(signals.map(({ reason }) => reason))];
   return {
     taskId: task.id,
     score: sumScores(signals),
-    text: [...new Set(signals.map(({ reason }) => reason))].join(' · '),
+    text: reasons.join(' · ') || phrases.inProgress(delegateName),
     sourceIds: items.map(({ comment }) => comment.id),
   };
 }
@@ -131,7 +147,7 @@ export class BuiltInSummarizer implements Summarizer {
       .filter(({ task }) => !isDelegated(task, request.user.id))
       .flatMap((thread) => listCandidates(thread, request));
     return {
-      nextActions: mergeDuplicates(candidates)
+      nextActions: rankCandidates(candidates)
         .slice(0, MAX_NEXT_ACTION_COUNT)
         .map(({ text, reasons, parentTitle, sourceIds }) => ({
           text,

@@ -14,12 +14,16 @@ export const SCORES = {
   dueToday: 80,
   critical: 70,
   request: 55,
+  indirectRequest: 50,
   question: 50,
   dueTomorrow: 50,
   update: 45,
   high: 35,
+  urgentWording: 35,
   checkbox: 30,
+  commitment: 28,
   dueThisWeek: 25,
+  teammateUpdate: 15,
   dueLater: 2,
   open: 1,
 };
@@ -31,17 +35,23 @@ function getDueScore(dayCount: number): number {
 }
 
 /** Returns the signals of a task's due date and urgency. */
-export function getTaskSignals(task: Task, { locale, regionCode, today }: SummaryRequest): Signal[] {
+export function getTaskSignals(
+  task: Task,
+  { locale, regionCode, today }: SummaryRequest,
+): Signal[] {
   const phrases = REPORT_PHRASES[locale];
   const signals: Signal[] = [];
   if (task.dueAt !== null) {
     const dayCount = (Date.parse(task.dueAt) - Date.parse(today)) / DAY_MS;
-    const date = new Date(task.dueAt).toLocaleDateString(regionCode ? `${locale}-${regionCode}` : locale, {
-      day: 'numeric',
-      month: 'short',
-      year: task.dueAt.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric',
-      timeZone: 'UTC',
-    });
+    const date = new Date(task.dueAt).toLocaleDateString(
+      regionCode ? `${locale}-${regionCode}` : locale,
+      {
+        day: 'numeric',
+        month: 'short',
+        year: task.dueAt.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric',
+        timeZone: 'UTC',
+      },
+    );
     signals.push(
       dayCount < 0
         ? { score: SCORES.overdue, reason: phrases.overdue(date) }

@@ -3,6 +3,12 @@ const wordSegmenter = new Intl.Segmenter(undefined, { granularity: 'word' });
 /** Articles and particles, without diacritics. */
 const STOP_WORDS = new Set('a an the our my el la los las un una את を の する'.split(' '));
 
+const MIN_INFORMATIVE_WORD_COUNT = 3;
+
+const THANKS =
+  /thanks?(?: you)?|(?:so|very) much|(?:muchas )?gracias|תודה(?: רבה)?|ありがとう(?:ございま(?:す|した))?|お疲れ様です/giu;
+const GREETING = /^(?:hi|hey|hello|hola|oye|היי|שלום) /i;
+
 function splitWords(text: string): string[] {
   const foldedText = text
     .normalize('NFKD')
@@ -15,11 +21,17 @@ function splitWords(text: string): string[] {
 }
 
 /** Equal for texts that differ only in case, accents, punctuation, articles and particles. */
-export function getDuplicateKey(text: string): string {
-  const words = splitWords(text).filter((word) => !STOP_WORDS.has(word));
+export function listContentWords(text: string): string[] {
+  const words = splitWords(text);
   // "Plan A" and "Plan" differ: a final "a" is a label, not an article.
-  const label = /\sa\W*$/i.test(text) ? 'a' : '';
-  return words.join('') + label || text;
+  return words.filter(
+    (word, index) => !STOP_WORDS.has(word) || (word === 'a' && index === words.length - 1),
+  );
+}
+
+/** False for a greeting or a thank-you. */
+export function isInformative(text: string): boolean {
+  return listContentWords(text.replace(THANKS, '')).length >= MIN_INFORMATIVE_WORD_COUNT;
 }
 
 /** Whether `sentence` speaks to `name`: "Noa, …", "Hi Noa: …", "…, Noa?", "@Noa" or "Noaさん、…". */
@@ -27,7 +39,7 @@ export function isAddressedTo(sentence: string, name: string): boolean {
   const [firstName] = splitWords(name);
   if (firstName === undefined) return false;
   const vocatives = [
-    /^([^,:、]{1,30})[,:、]/u.exec(sentence)?.[1]?.replace(/^(?:hi|hey|hola|היי) /i, ''),
+    /^¡?([^,:!、\n]{1,30}?)(?:[,:!、\n]| [-–—] )/u.exec(sentence)?.[1]?.replace(GREETING, ''),
     /^(\S+) (?:can|could|please|puedes|תוכלי?) /iu.exec(sentence)?.[1],
     /,([^,]{1,30})$/u.exec(sentence)?.[1],
     ...(sentence.match(/(?<!\S)@\S+/gu) ?? []),

@@ -67,7 +67,10 @@ export class LanguageModelSummarizer implements Summarizer {
     const { messages, idsByAlias, personalAliases, delegatedAliases } = buildPrompt(request);
     const AnswerSchema = createAnswerSchema(personalAliases, delegatedAliases);
     // Without `definitions`, the schema would include the API's global components.
-    const schema = toJsonSchema(AnswerSchema, { definitions: {}, ignoreActions: ['trim', 'check'] });
+    const schema = toJsonSchema(AnswerSchema, {
+      definitions: {},
+      ignoreActions: ['trim', 'check'],
+    });
 
     const response = await fetch(`${url}/chat/completions`, {
       method: 'POST',
