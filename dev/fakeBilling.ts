@@ -8,9 +8,13 @@ export const PURCHASE_SCENARIOS = [
   'pending',
   'failure',
   'unavailable',
+  'unresponsive',
 ] as const;
 
-/** `unavailable` fails every call to the store, and `failure` only the purchase. */
+/**
+ * `unavailable` fails every call to the store, and `failure` only the purchase. `unresponsive`
+ * never returns the plans.
+ */
 export type PurchaseScenario = (typeof PURCHASE_SCENARIOS)[number];
 
 const OFFERS: PlanOffer[] = [
@@ -49,7 +53,7 @@ export function createFakeBilling() {
     managementUrl: 'https://apps.apple.com/account/subscriptions',
     async getPlans() {
       assertAvailable();
-      return OFFERS;
+      return scenario === 'unresponsive' ? new Promise<never>(() => {}) : OFFERS;
     },
     async purchase(plan, accountId) {
       switch (scenario) {

@@ -1,4 +1,4 @@
-import type { Route } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import type { PurchaseScenario } from '../../dev/fakeBilling';
 import { createAccount, expect, saveScreenshot, test } from '../harness';
 import { createTask } from '../nextData';
@@ -7,21 +7,22 @@ import { createReportAccount, subscribeAccount } from '../reportData';
 const LONG_TITLE =
   'Ask the caterer whether the vegetarian menu can be served in the garden if it does not rain';
 
+const setScenario = (page: Page, scenario: PurchaseScenario) =>
+  page.evaluate((value) => window.tendrilPreview.billing.setScenario(value), scenario);
+
 test('the paywall', async ({ openDevice, t }) => {
   const { page } = await openDevice(await createAccount(), { initialUrl: 'tendril://reports' });
   const getButton = (name: string) => page.getByRole('button', { name, exact: true });
-  const setScenario = (scenario: PurchaseScenario) =>
-    page.evaluate((value) => window.tendrilPreview.billing.setScenario(value), scenario);
 
   await expect(page.getByText(t('reports:list.emptyTitle'))).toBeVisible();
   await saveScreenshot(page, 'empty');
 
-  await setScenario('unavailable');
+  await setScenario(page, 'unavailable');
   await getButton(t('reports:list.generate')).tap();
   await expect(page.getByText(t('paywall:plansUnavailable'))).toBeVisible();
   await saveScreenshot(page, 'paywallUnavailable');
 
-  await setScenario('success');
+  await setScenario(page, 'success');
   await getButton(t('common:actions.retry')).tap();
   await expect(page.getByRole('radio')).toHaveCount(2);
   await saveScreenshot(page, 'paywall');
@@ -31,7 +32,7 @@ test('the paywall', async ({ openDevice, t }) => {
     ['failure', t('paywall:failed')],
     ['pending', t('paywall:outcomes.pending')],
   ] as const) {
-    await setScenario(scenario);
+    await setScenario(page, scenario);
     await getButton(t('paywall:subscribe')).tap();
     await expect(page.getByText(message)).toBeVisible();
     await saveScreenshot(page, `paywall-${scenario}`);
@@ -44,6 +45,30 @@ test('the paywall', async ({ openDevice, t }) => {
   await getButton(t('paywall:privacy.title')).tap();
   await expect(page.getByRole('dialog')).toBeVisible();
   await saveScreenshot(page, 'privacy');
+});
+
+test('the paywall without a connection', async ({ openDevice, t }) => {
+  const device = await openDevice(await createAccount(), { initialUrl: 'tendril://reports' });
+  const { page } = device;
+  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
+
+  await setScenario(page, 'unresponsive');
+  await getButton(t('reports:list.generate')).tap();
+  await page.getByLabel(t('common:loading')).scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'paywall-loading');
+
+  await getButton(t('common:actions.close')).tap();
+  await setScenario(page, 'success');
+  await getButton(t('reports:list.generate')).tap();
+  await device.goOffline();
+  await expect(page.getByText(t('paywall:offline'))).toBeInViewport();
+  await saveScreenshot(page, 'paywall-offline');
+
+  await device.goOnline();
+  await page.route('**/purchases', (route) => route.abort());
+  await getButton(t('paywall:subscribe')).tap();
+  await expect(page.getByText(t('paywall:outcomes.unconfirmed'))).toBeInViewport();
+  await saveScreenshot(page, 'paywall-unconfirmed');
 });
 
 test('a report', async ({ openDevice, t }) => {
@@ -79,6 +104,11 @@ test('a report', async ({ openDevice, t }) => {
 
   await expect(getButton(t('reports:report.save'))).toBeVisible();
   await saveScreenshot(page, 'report');
+
+  await page
+    .getByRole('button', { name: /^Print the posters.*200 copies/ })
+    .scrollIntoViewIfNeeded();
+  await saveScreenshot(page, 'delegated');
 
   await page.getByRole('button', { name: /^Launch/ }).tap();
   await page.getByText(t('reports:report.summarizer.builtIn')).scrollIntoViewIfNeeded();

@@ -24,6 +24,26 @@ function recordPurchase(purchase: Purchase): AppThunk<Promise<void>> {
   };
 }
 
+/** Rejects with the server's first refusal, unless another purchase may give an entitlement. */
+function recordPurchases(purchases: Purchase[]): AppThunk<Promise<PurchaseOutcome>> {
+  return async (dispatch, getState) => {
+    const errors: unknown[] = [];
+    for (const purchase of purchases) {
+      await dispatch(recordPurchase(purchase)).catch((error: unknown) => errors.push(error));
+    }
+    if (selectIsSubscribed(getState())) {
+      return 'subscribed';
+    }
+    if (errors.some((error) => toRequestError(error).kind !== 'refusal')) {
+      return 'unconfirmed';
+    }
+    if (errors.length > 0) {
+      throw errors[0];
+    }
+    return 'notFound';
+  };
+}
+
 /** Rejects when the store fails, or with a `RequestError` when the server refuses the purchase. */
 export function purchasePlan(plan: Plan): AppThunk<Promise<PurchaseOutcome>> {
   return async (dispatch, getState, { services }) => {
@@ -31,33 +51,22 @@ export function purchasePlan(plan: Plan): AppThunk<Promise<PurchaseOutcome>> {
     if (result.status !== 'purchased') {
       return result.status === 'alreadyOwned' ? dispatch(restorePurchases()) : result.status;
     }
-    try {
-      await dispatch(recordPurchase(result.purchase));
-    } catch (error) {
-      if (toRequestError(error).kind === 'refusal') {
-        throw error;
-      }
-      return 'unconfirmed';
-    }
-    return selectIsSubscribed(getState()) ? 'subscribed' : 'notFound';
+    return dispatch(recordPurchases([result.purchase]));
   };
 }
 
-/** Rejects with the first failure, unless another purchase gave an entitlement. */
 export function restorePurchases(): AppThunk<Promise<PurchaseOutcome>> {
-  return async (dispatch, getState, { services }) => {
-    const errors: unknown[] = [];
-    for (const purchase of await services.billing.restore()) {
-      await dispatch(recordPurchase(purchase)).catch((error: unknown) => errors.push(error));
-    }
-    if (selectIsSubscribed(getState())) {
-      return 'subscribed';
-    }
-    if (errors.length > 0) {
-      throw errors[0];
-    }
-    return 'notFound';
-  };
+  return async (dispatch, _getState, { services }) =>
+    dispatch(recordPurchases(await services.billing.restore()));
+}
+
+/** Retries an `unconfirmed` purchase. Unlike a restore, it never prompts for the store account. */
+export function confirmPurchases(): AppThunk<Promise<PurchaseOutcome>> {
+  return async (dispatch, _getState, { services }) =>
+    services.billing.getEntitlement().then(
+      (purchases) => dispatch(recordPurchases(purchases)),
+      () => 'unconfirmed',
+    );
 }
 
 /** Records a purchase in the background. After a failure it stays unfinished, and is retried. */

@@ -4,7 +4,7 @@ import { SIZES, SPACING } from '../../theme';
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  progress: { flex: 1, justifyContent: 'center' },
+  progress: { flexGrow: 1, justifyContent: 'center' },
   search: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
   list: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.xs },
   groupHeader: {

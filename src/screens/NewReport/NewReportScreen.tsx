@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import { Banner } from '../../components/Banner/Banner';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
@@ -47,7 +47,7 @@ export function NewReportScreen({ navigation }: RootScreenProps<'NewReport'>) {
         }
       />
       {isPending ? (
-        <View aria-live="polite" style={styles.progress}>
+        <ScrollView aria-live="polite" contentContainerStyle={styles.progress}>
           <EmptyState
             title={t('picker.generatingTitle')}
             message={t('picker.generatingMessage')}
@@ -57,7 +57,7 @@ export function NewReportScreen({ navigation }: RootScreenProps<'NewReport'>) {
               onPress: cancelGeneration,
             }}
           />
-        </View>
+        </ScrollView>
       ) : (
         <>
           <View style={styles.search}>

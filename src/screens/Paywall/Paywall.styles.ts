@@ -16,6 +16,7 @@ export const createStyles = ({ colors }: Theme) =>
     fill: { flex: 1 },
     plans: { gap: 10 },
     saving: { alignSelf: 'center' },
+    stackedSaving: { alignSelf: 'flex-start', marginTop: SPACING.xs },
     placeholder: {
       minHeight: 200,
       alignItems: 'center',

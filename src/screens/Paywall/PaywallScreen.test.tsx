@@ -85,6 +85,37 @@ test('a purchase that the server missed stays unfinished, and a retry does not b
   expect(await getFinishedFlags(services)).toEqual([true]);
 });
 
+test('a retry that fails still says that the payment went through, and offers no second purchase', async () => {
+  await openPaywall(({ server }) => server.handleRoute('POST /purchases', () => null));
+  await pressButton('Subscribe');
+  await pressButton('Try again');
+  expect(screen.getByText(/Your payment went through/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
+});
+
+test('offline, the reason for the disabled buttons replaces an earlier notice', async () => {
+  const { network } = await openPaywall(({ billing }) => billing.setScenario('cancel'));
+  await pressButton('Subscribe');
+
+  act(() => network.setOnline(false));
+
+  expect(screen.getByText('You’re offline. Connect to subscribe.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Restore' })).toBeDisabled();
+});
+
+test('reconnecting loads the plans that could not be loaded offline', async () => {
+  const { billing, network } = await openPaywall((services) => {
+    services.billing.setScenario('unavailable');
+    act(() => services.network.setOnline(false));
+  });
+  billing.setScenario('success');
+
+  act(() => network.setOnline(true));
+
+  expect(await screen.findAllByRole('radio')).toHaveLength(2);
+});
+
 test('an unfinished purchase is recorded and finished at the next launch', async () => {
   const services = await createSignedInServices({});
   services.billing.addPurchase('yearly', TEST_USER.id);

@@ -1,3 +1,4 @@
+import { useRef, type ComponentRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../components/Button/Button';
@@ -31,6 +32,14 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   );
   const entitlement = useAppSelector(selectActiveEntitlement);
   const purchase = usePurchase();
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
+
+  // On a small screen or with large text, the notice is below the visible area.
+  function revealNotice() {
+    if (purchase.notice && !entitlement) {
+      scrollViewRef.current?.scrollToEnd();
+    }
+  }
 
   function leavePaywall() {
     if (route.params?.opensNewReport) {
@@ -50,13 +59,18 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
               variant="text"
               size="medium"
               label={t('restore')}
-              isDisabled={purchase.isPending}
+              isDisabled={purchase.isPending || !purchase.isOnline}
               onPress={purchase.startRestore}
             />
           )
         }
       />
-      <ScrollView contentContainerStyle={styles.content}>
+      <ScrollView
+        key={entitlement ? 'subscribed' : 'plans'}
+        ref={scrollViewRef}
+        onContentSizeChange={revealNotice}
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.artwork}>
           <PlantRow size={artworkSize} />
         </View>

@@ -5,6 +5,7 @@ import { Tag } from '../../components/Tag/Tag';
 import { Text } from '../../components/Text/Text';
 import { CheckboxIndicator } from '../../components/Checkbox/CheckboxIndicator';
 import type { PlanOffer } from '../../domain/subscriptions/plans';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useStyles } from '../../theme';
 import { createStyles } from './Paywall.styles';
@@ -20,6 +21,14 @@ export function PlanCard({ offer, savingRatio, isSelected, onPress }: PlanCardPr
   const { t } = useTranslation('paywall');
   const { formatPercent } = useFormatters();
   const styles = useStyles(createStyles);
+  const isNarrow = useIsNarrowWindow();
+  const savingTag = savingRatio !== null && (
+    <Tag
+      tone="tint"
+      label={t('saving', { percent: formatPercent(savingRatio) })}
+      style={isNarrow ? styles.stackedSaving : styles.saving}
+    />
+  );
   return (
     <Card
       role="radio"
@@ -34,14 +43,9 @@ export function PlanCard({ offer, savingRatio, isSelected, onPress }: PlanCardPr
         <Text variant="caption" color="textMuted">
           {t(`prices.${offer.plan}`, { price: offer.displayPrice })}
         </Text>
+        {isNarrow && savingTag}
       </View>
-      {savingRatio !== null && (
-        <Tag
-          tone="tint"
-          label={t('saving', { percent: formatPercent(savingRatio) })}
-          style={styles.saving}
-        />
-      )}
+      {!isNarrow && savingTag}
     </Card>
   );
 }

@@ -6,8 +6,6 @@ import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { Text } from '../../components/Text/Text';
 import { getYearlySavingRatio, type Plan } from '../../domain/subscriptions/plans';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { selectIsOnline } from '../../redux/selectors/sync';
 import { useStyles, useTheme } from '../../theme';
 import { createStyles } from './Paywall.styles';
 import { PlanCard } from './PlanCard';
@@ -18,19 +16,22 @@ export function PlanPicker({ purchase }: { purchase: ReturnType<typeof usePurcha
   const { t } = useTranslation(['paywall', 'common']);
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
-  const isOnline = useAppSelector(selectIsOnline);
-  const { offers, reloadOffers } = usePlanOffers();
+  const { offers, reloadOffers } = usePlanOffers(purchase.isOnline);
   const [chosenPlan, setChosenPlan] = useState<Plan | null>(null);
+
+  const notice = purchase.notice && <Banner {...purchase.notice} />;
 
   if (offers === null) {
     return (
-      <Card style={styles.placeholder}>
-        <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />
-      </Card>
+      <>
+        {notice}
+        <Card style={styles.placeholder}>
+          <ActivityIndicator aria-label={t('common:loading')} color={colors.primary} />
+        </Card>
+      </>
     );
   }
 
-  const notice = purchase.notice && <Banner {...purchase.notice} />;
   const selectedOffer = offers.find(({ plan }) => plan === chosenPlan) ?? offers[0];
   if (!selectedOffer) {
     return (
@@ -53,7 +54,6 @@ export function PlanPicker({ purchase }: { purchase: ReturnType<typeof usePurcha
 
   return (
     <>
-      {notice ?? (!isOnline && <Banner tone="warning" icon="wifi-off" message={t('offline')} />)}
       <View role="radiogroup" style={styles.plans}>
         {offers.map((offer) => (
           <PlanCard
@@ -65,13 +65,14 @@ export function PlanPicker({ purchase }: { purchase: ReturnType<typeof usePurcha
           />
         ))}
       </View>
+      {notice}
       <Button
         label={t(purchase.isUnconfirmed ? 'common:actions.retry' : 'subscribe')}
         isLoading={purchase.isPending}
-        isDisabled={!isOnline}
+        isDisabled={!purchase.isOnline}
         onPress={
           purchase.isUnconfirmed
-            ? purchase.startRestore
+            ? purchase.startConfirmation
             : () => purchase.startPurchase(selectedOffer.plan)
         }
       />

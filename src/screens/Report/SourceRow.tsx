@@ -19,7 +19,7 @@ export function SourceRow({ source, onOpen }: SourceRowProps) {
   ];
   return (
     <ListRow
-      icon={comment ? 'message-circle' : 'circle-check'}
+      icon={comment ? 'message-circle' : 'list-checks'}
       tone={comment ? 'info' : 'tint'}
       title={comment?.excerpt ?? taskTitle}
       subtitle={details.filter(Boolean).join(' · ') || undefined}
