@@ -9,11 +9,11 @@ import {
   test,
 } from '../harness';
 import { createTask } from '../nextData';
+import { subscribeAccount } from '../reportData';
 
 test('settings and its sheets', async ({ openDevice, t }) => {
   const device = await openDevice(await signIn('maya@example.com'));
   const { page } = device;
-  await saveScreenshot(page, 'garden');
   await page.getByRole('button', { name: t('settings:title') }).tap();
   await expect(page.getByText('maya@example.com')).toBeVisible();
   await saveScreenshot(page, 'settings');
@@ -53,12 +53,15 @@ test('settings and its sheets', async ({ openDevice, t }) => {
 
 test('widgets, passkeys, licences and deletion', async ({ openDevice, t }) => {
   const account = await createAccount();
+  await subscribeAccount(account);
   const device = await openDevice(account);
   const { page } = device;
   const tapButton = (name: string) => page.getByRole('button', { name }).tap();
   const goBack = () => tapButton(t('common:actions.back'));
   await addVirtualAuthenticator(page);
   await tapButton(t('settings:title'));
+  await expect(page.getByText(account.email)).toBeVisible();
+  await saveScreenshot(page, 'subscriber');
   await tapButton(t('widgets:title'));
   await expect(page.getByText(t('widgets:empty')).first()).toBeVisible();
   await saveScreenshot(page, 'widgetsEmpty');

@@ -158,7 +158,7 @@ describe('deleting an account', () => {
     expect(await findTablesContaining(texts)).toEqual([]);
   });
 
-  test('ends every session and closes its socket', async () => {
+  test('closes every socket and refuses every token with account_deleted', async () => {
     const user = await server.createUser();
     const otherDevice = await server.createDevice(user);
     const socketClosure = once((await otherDevice.openSocket()).socket, 'close');
@@ -166,8 +166,8 @@ describe('deleting an account', () => {
     await requireSuccess(user.delete('/me'));
 
     await socketClosure;
-    expect((await user.get('/me')).code).toBe('unauthorized');
-    expect((await otherDevice.get('/me')).code).toBe('unauthorized');
+    expect(await user.get('/me')).toMatchObject({ status: 401, code: 'account_deleted' });
+    expect(await otherDevice.get('/me')).toMatchObject({ status: 401, code: 'account_deleted' });
   });
 
   test('of a delegate reopens the task and keeps their shared comment anonymously', async () => {

@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { lockTasks, type TaskAccess } from '../access/task-access.js';
-import { comments, sessions, signInCodes, users } from '../database/schema/index.js';
+import { comments, deletedAccountSessions, sessions, signInCodes, users } from '../database/schema/index.js';
 import {
   deleteMemberRecords,
   markAccessChanged,
@@ -29,6 +29,16 @@ async function withdrawSuggestions(write: Write): Promise<void> {
   for (const { id, userId } of rows) write.markChanged('suggestion', id, [userId]);
 }
 
+/** Ends the actor's sessions. Until they would have expired, they get `account_deleted`. */
+async function endSessions(write: Write): Promise<void> {
+  const { db, userId } = write;
+  const endedSessions = await db.delete(sessions).where(eq(sessions.userId, userId)).returning();
+  for (const { id, tokenHash, expiresAt } of endedSessions) {
+    await db.insert(deletedAccountSessions).values({ tokenHash, expiresAt });
+    write.closeSockets(id);
+  }
+}
+
 /**
  * Deletes the actor. Foreign keys cascade to the rows that they own; their shared comments on
  * others' tasks stay, without an author.
@@ -53,8 +63,7 @@ export async function deleteAccountRows(write: Write): Promise<void> {
   }
   await withdrawSuggestions(write);
 
-  const endedSessions = await db.delete(sessions).where(eq(sessions.userId, userId)).returning();
-  for (const { id } of endedSessions) write.closeSockets(id);
+  await endSessions(write);
   await db
     .delete(comments)
     .where(and(eq(comments.authorId, userId), eq(comments.visibility, 'private')));

@@ -35,7 +35,11 @@ export class AuthGuard implements CanActivate {
     const session = token ? await this.sessions.findSession(token) : undefined;
     await this.limiter.countRequest(session?.userId ?? request.ip);
     if (isPublic) return true;
-    if (!session) throw new ApiError('unauthorized', 'The bearer token is missing or invalid.');
+    if (!session) {
+      throw token && (await this.sessions.isTokenOfDeletedAccount(token))
+        ? new ApiError('account_deleted', 'The account of the bearer token was deleted.')
+        : new ApiError('unauthorized', 'The bearer token is missing or invalid.');
+    }
     request.actor = { ...session, idempotencyKey: getIdempotencyKey(request) };
     return true;
   }

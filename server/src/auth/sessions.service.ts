@@ -5,7 +5,7 @@ import { addMilliseconds, Clock, DAY_MS } from '../common/clock.js';
 import { hashSha256 } from '../common/hash.js';
 import { defineStatement, isAnyOf } from '../database/database.js';
 import { DatabaseService } from '../database/database.service.js';
-import { sessions } from '../database/schema/index.js';
+import { deletedAccountSessions, sessions } from '../database/schema/index.js';
 import { WriteService } from '../sync/write.service.js';
 import type { SessionActor } from './actor.js';
 import type { Session } from './auth.schemas.js';
@@ -60,6 +60,11 @@ export class SessionsService {
         .where(eq(sessions.id, session.sessionId));
     }
     return { sessionId: session.sessionId, userId: session.userId };
+  }
+
+  async isTokenOfDeletedAccount(token: string): Promise<boolean> {
+    const hasToken = eq(deletedAccountSessions.tokenHash, hashSha256(token));
+    return (await this.database.db.$count(deletedAccountSessions, hasToken)) > 0;
   }
 
   async filterActiveSessionIds(sessionIds: string[]): Promise<Set<string>> {

@@ -7,6 +7,7 @@ import { isAnyOf } from '../database/database.js';
 import { DatabaseService } from '../database/database.service.js';
 import {
   clarifications,
+  deletedAccountSessions,
   inboxItems,
   passkeyChallenges,
   quotas,
@@ -64,7 +65,7 @@ export class CleanupService {
   async deleteExpiredData(): Promise<void> {
     const { db } = this.database;
     const now = this.clock.getNow();
-    for (const table of [signInCodes, passkeyChallenges, sessions, quotas]) {
+    for (const table of [signInCodes, passkeyChallenges, sessions, deletedAccountSessions, quotas]) {
       await db.delete(table).where(lte(table.expiresAt, now));
     }
 

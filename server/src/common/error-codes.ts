@@ -2,6 +2,7 @@
 export const ERROR_STATUSES = {
   invalid_request: 400,
   unauthorized: 401,
+  account_deleted: 401,
   forbidden: 403,
   subscription_required: 403,
   not_found: 404,

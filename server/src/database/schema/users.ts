@@ -29,6 +29,12 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId)],
 );
 
+/** The sessions of deleted accounts, kept so that each device is told to remove its copy. */
+export const deletedAccountSessions = pgTable('deleted_account_sessions', {
+  tokenHash: text().primaryKey(),
+  expiresAt: instant().notNull(),
+});
+
 export const signInCodes = pgTable('sign_in_codes', {
   email: text().primaryKey(),
   codeHash: text().notNull(),
