@@ -117,6 +117,38 @@ test('the three highest-ranked tasks are listed', () => {
   ]);
 });
 
+test('each entry counts and ranks the tasks for its own date', () => {
+  const tasks = [
+    createTestTask({ title: 'Undated', urgency: 'critical' }),
+    ...['A', 'B', 'C', 'D'].map((title, index) =>
+      createTestTask({ title, dueAt: TODAY, urgency: 'low', sortIndex: `a${index}` }),
+    ),
+    createTestTask({ title: 'Tomorrow', dueAt: '2027-03-11', urgency: 'high' }),
+  ];
+
+  const entries = buildSnapshot({ tasks }).entries.slice(0, 3);
+
+  expect(
+    entries.map(({ summary, tasks: topTasks }) => [
+      summary.urgencyCounts.map(({ count }) => count),
+      topTasks.map(({ title }) => title),
+    ]),
+  ).toEqual([
+    [
+      [1, 0, 0, 4],
+      ['A', 'B', 'C'],
+    ],
+    [
+      [1, 1, 0, 4],
+      ['A', 'B', 'C'],
+    ],
+    [
+      [1, 1, 0, 4],
+      ['Tomorrow', 'A', 'B'],
+    ],
+  ]);
+});
+
 test('a wilted plant displaces the last healthy one', () => {
   const goals = ['A', 'B', 'C', 'D'].map((title) =>
     createTestGoal({ title, lastActivityAt: NOON }),

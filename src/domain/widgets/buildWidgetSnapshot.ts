@@ -1,25 +1,13 @@
 import { URGENCIES } from '../capture/urgencyWords';
 import { addDays, type CalendarDate } from '../dates/calendarDate';
-import { getNextWeekStart } from '../dates/workingWeek';
 import { getLanguageDirection, type Language } from '../languages';
-import {
-  DEFAULT_NEXT_FILTER,
-  filterTasks,
-  type NextFilter,
-  type TaskWindow,
-} from '../next/nextFilter';
+import { DEFAULT_NEXT_FILTER, type NextFilter, type TaskWindow } from '../next/nextFilter';
 import { buildNextUrl } from '../next/nextLink';
-import { findNextActionIds, findTopTasks } from '../next/rankTasks';
 import type { Context, Goal, Task, Urgency } from '../records';
 import { buildTaskUrl } from '../tasks/taskLink';
 import { createPlantChooser, type ChosenPlant } from './createPlantChooser';
-import {
-  WIDGET_TASK_LIMIT,
-  type WidgetEntry,
-  type WidgetPlant,
-  type WidgetSnapshot,
-  type WidgetSummary,
-} from './widgetSnapshot';
+import { createTaskCounter } from './createTaskCounter';
+import type { WidgetEntry, WidgetPlant, WidgetSnapshot, WidgetSummary } from './widgetSnapshot';
 
 /** Today and the next seven midnights. */
 const ENTRY_COUNT = 8;
@@ -68,7 +56,7 @@ export function buildWidgetSnapshot(input: WidgetInput, texts: WidgetTexts): Wid
 }
 
 function buildSignedOutEntry(date: CalendarDate, texts: WidgetTexts): WidgetEntry {
-  const summary = buildSummary([], DEFAULT_NEXT_FILTER, texts);
+  const summary = buildSummary(() => 0, DEFAULT_NEXT_FILTER, texts);
   return {
     date,
     summary: { ...summary, state: 'signedOut', message: texts.signedOutMessage },
@@ -80,20 +68,17 @@ function buildSignedOutEntry(date: CalendarDate, texts: WidgetTexts): WidgetEntr
 function buildEntries(input: WidgetInput, userId: string, texts: WidgetTexts): WidgetEntry[] {
   const { tasks, goals, context, window, today, regionCode } = input;
   const filter = { ...DEFAULT_NEXT_FILTER, contextId: context?.id ?? null, window };
-  const nextActionIds = findNextActionIds(tasks);
   const choosePlants = createPlantChooser(goals, tasks, today);
-  // A task that is counted on one date is also counted on every later date.
-  const candidateTasks = filterTasks(tasks, filter, userId, addDays(today, ENTRY_COUNT - 1));
+  const lastDate = addDays(today, ENTRY_COUNT - 1);
+  const countTasks = createTaskCounter(tasks, { filter, userId, regionCode, lastDate });
 
   return Array.from({ length: ENTRY_COUNT }, (_, dayOffset) => {
     const date = addDays(today, dayOffset);
-    const countedTasks = filterTasks(candidateTasks, filter, userId, date);
-    const dates = { today: date, nextWeekStart: getNextWeekStart(date, regionCode) };
-    const topTasks = findTopTasks(countedTasks, nextActionIds, dates, WIDGET_TASK_LIMIT);
+    const { getCount, topTasks } = countTasks(date);
     const plants = choosePlants(date).map((plant) => buildPlant(plant, texts));
     return {
       date,
-      summary: buildSummary(countedTasks, filter, texts),
+      summary: buildSummary(getCount, filter, texts),
       plants: plants.length > 0 ? plants : [buildSeedling(texts)],
       tasks: topTasks.map(({ id, title }) => ({ title, url: buildTaskUrl(id) })),
     };
@@ -101,20 +86,21 @@ function buildEntries(input: WidgetInput, userId: string, texts: WidgetTexts): W
 }
 
 function buildSummary(
-  tasks: readonly Task[],
+  getCount: (urgency: Urgency) => number,
   filter: NextFilter,
   texts: WidgetTexts,
 ): WidgetSummary {
-  const isEmpty = tasks.length === 0;
+  const totalCount = URGENCIES.reduce((sum, urgency) => sum + getCount(urgency), 0);
+  const isEmpty = totalCount === 0;
   return {
     state: isEmpty ? 'empty' : 'tasks',
     message: isEmpty ? texts.emptyMessage : null,
-    totalCount: tasks.length,
+    totalCount,
     totalLabel: texts.totalLabel,
     url: buildNextUrl(filter),
     urgencyCounts: URGENCIES.map((urgency) => ({
       urgency,
-      count: tasks.filter((task) => task.urgency === urgency).length,
+      count: getCount(urgency),
       label: texts.formatUrgency(urgency),
       url: buildNextUrl({ ...filter, urgency }),
     })),
