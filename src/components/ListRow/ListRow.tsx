@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View, type AccessibilityProps } from 'react-native';
+import { useWindowDimensions, View, type AccessibilityProps } from 'react-native';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { Tone } from '../../theme';
 import { Icon, type IconName } from '../Icon/Icon';
@@ -31,6 +31,9 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   onPress?: () => void;
 }
 
+/** From this font scale a `value` at the end would break the title's words. */
+const MIN_STACKED_FONT_SCALE = 1.3;
+
 /** A row of a `ListGroup` or a sheet. Its parent supplies the horizontal padding. */
 export function ListRow({
   title,
@@ -48,7 +51,8 @@ export function ListRow({
   isDisabled,
   ...accessibilityProps
 }: ListRowProps) {
-  const isValueStacked = useIsNarrowWindow() && subtitle !== undefined;
+  const hasLargeText = useWindowDimensions().fontScale >= MIN_STACKED_FONT_SCALE;
+  const isValueStacked = (useIsNarrowWindow() && subtitle !== undefined) || hasLargeText;
   const content = (
     <>
       {startAccessory ?? (icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />)}

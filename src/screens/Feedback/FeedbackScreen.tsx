@@ -9,6 +9,7 @@ import { showToast } from '../../components/Toast/showToast';
 import { TEXT_LIMITS } from '../../domain/limits';
 import { isValidText } from '../../domain/text/isValidText';
 import { useAppStore } from '../../hooks/useAppStore';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import type { RootScreenProps } from '../../navigation/routes';
 import { feedbackDraft } from '../../redux/accountValues';
@@ -20,6 +21,7 @@ import { styles } from './Feedback.styles';
 export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>) {
   const { t } = useTranslation(['settings', 'common']);
   const store = useAppStore();
+  const isNarrow = useIsNarrowWindow();
   const [draft, saveDraft] = useLocalValue(feedbackDraft);
 
   async function sendFeedback() {
@@ -43,7 +45,7 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>) {
           <Text variant="section">{t('feedback.heading')}</Text>
           <Text color="textMuted">{t('feedback.message')}</Text>
         </View>
-        <Plant species="tulip" stage={4} size={104} />
+        {!isNarrow && <Plant species="tulip" stage={4} size={104} />}
       </View>
       <TextField
         multiline

@@ -1,7 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
-import { Fragment, useState } from 'react';
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
@@ -10,7 +11,7 @@ import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { UserText } from '../../components/UserText/UserText';
 import type { RootScreenProps } from '../../navigation/routes';
-import { useStyles } from '../../theme';
+import { SPACING, useStyles } from '../../theme';
 import licences from './licences.generated.json';
 import { createStyles } from './Licences.styles';
 
@@ -19,6 +20,7 @@ type Notice = (typeof licences.packages)[number];
 export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>) {
   const { t } = useTranslation('settings');
   const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
   // `notice` outlives `isSheetOpen`, so that the sheet keeps its text while it closes.
   const [notice, setNotice] = useState<Notice>();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -29,21 +31,31 @@ export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>) {
       setIsSheetOpen(true);
     }
     return (
-      <ListRow title={item.name} subtitle={item.licence} onPress={openNotice} />
+      <ListRow key={item.name} title={item.name} subtitle={item.licence} onPress={openNotice} />
+    );
+  }
+
+  function renderPackage({ item, index }: ListRenderItemInfo<Notice>) {
+    const isLast = index === licences.packages.length - 1;
+    return (
+      <View style={[styles.row, index === 0 && styles.firstRow, isLast && styles.lastRow]}>
+        {renderRow(item)}
+        {!isLast && <View style={styles.separator} />}
+      </View>
     );
   }
 
   return (
-    <Screen edges={['top', 'bottom']}>
+    <Screen>
       <NavigationHeader title={t('licences.title')} onBack={navigation.goBack} />
       <FlashList
         data={licences.packages}
         keyExtractor={({ name }) => name}
-        renderItem={({ item, index }) => (<View style={[styles.row, index === 0 && styles.firstRow, index === licences.packages.length - 1 && styles.lastRow]}>{renderRow(item)}</View>)}
-        contentContainerStyle={styles.content}
+        renderItem={renderPackage}
+        contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.xl }]}
         ListHeaderComponent={
           <View style={styles.header}>
-            <ListGroup title={t('licences.credits')}>{licences.credits.map((item) => (<Fragment key={item.name}>{renderRow(item)}</Fragment>))}</ListGroup>
+            <ListGroup title={t('licences.credits')}>{licences.credits.map(renderRow)}</ListGroup>
             <SectionHeader title={t('licences.packages')} />
           </View>
         }

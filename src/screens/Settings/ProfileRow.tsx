@@ -2,19 +2,16 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar/Avatar';
 import { ListRow } from '../../components/ListRow/ListRow';
-import { Tag } from '../../components/Tag/Tag';
 import { TextFormSheet } from '../../components/TextFormSheet/TextFormSheet';
 import { TEXT_LIMITS } from '../../domain/limits';
 import type { User } from '../../domain/records';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useAppDispatch } from '../../hooks/useAppStore';
 import { buildUpdateUserMutation } from '../../redux/mutations/user';
-import { selectActiveEntitlement } from '../../redux/selectors/entitlement';
 import { enqueueMutations } from '../../redux/thunks/outbox';
 
 export function ProfileRow({ user }: { user: User }) {
-  const { t } = useTranslation(['settings', 'signIn', 'common', 'paywall']);
+  const { t } = useTranslation(['settings', 'signIn', 'common']);
   const dispatch = useAppDispatch();
-  const plan = useAppSelector((state) => selectActiveEntitlement(state)?.plan ?? 'none');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const name = user.displayName ?? '';
   return (
@@ -23,10 +20,6 @@ export function ProfileRow({ user }: { user: User }) {
         title={name}
         subtitle={user.email}
         startAccessory={<Avatar name={name} tone="tint" />}
-        endAccessory={
-          plan !== 'none' && <Tag icon="sparkles" tone="tint" label={t(`paywall:plans.${plan}`)} />
-        }
-        hasChevron={plan === 'none'}
         onPress={() => setIsSheetOpen(true)}
       />
       <TextFormSheet

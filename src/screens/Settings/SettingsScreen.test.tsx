@@ -3,6 +3,7 @@ import { createSignedInServices, getOutboxRequests } from '../../../test/createT
 import type { FakeServices } from '../../../test/fakes/createFakeServices';
 import { createTestTask } from '../../../test/records';
 import { flushPromises, launchApp } from '../../../test/renderApp';
+import { TEST_ENTITLEMENT } from '../../../test/reports';
 import { vAccountExport } from '../../api/generated/valibot.gen';
 
 async function pressButton(name: string | RegExp) {
@@ -34,6 +35,14 @@ test('a new name is saved without surrounding spaces', async () => {
   expect(getOutboxRequests(store)).toEqual([
     { operation: 'updateUser', body: { displayName: 'Ada' } },
   ]);
+});
+
+test('the subscription row names a subscriber’s plan', async () => {
+  await openSettings(
+    await createSignedInServices({ entitlement: [{ ...TEST_ENTITLEMENT, plan: 'yearly' }] }),
+  );
+
+  expect(screen.getByRole('button', { name: 'Subscription' })).toHaveTextContent(/Yearly/);
 });
 
 test('a feedback draft survives a restart, and a double tap sends it once', async () => {

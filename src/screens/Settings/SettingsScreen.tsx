@@ -7,6 +7,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
 import { widgetWindowPreference } from '../../redux/preferences';
+import { selectActiveEntitlement } from '../../redux/selectors/entitlement';
 import { selectUser } from '../../redux/selectors/session';
 import { AppearanceRow } from './AppearanceRow';
 import { ExportRow } from './ExportRow';
@@ -17,9 +18,10 @@ import { ProfileRow } from './ProfileRow';
 import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen({ navigation: { navigate } }: RootScreenProps<'Settings'>) {
-  const { t } = useTranslation(['settings', 'widgets', 'passkeys', 'sharing']);
+  const { t } = useTranslation(['settings', 'widgets', 'passkeys', 'sharing', 'paywall']);
   const { widgets } = useServices();
   const user = useAppSelector(selectUser);
+  const plan = useAppSelector((state) => selectActiveEntitlement(state)?.plan ?? 'none');
   const widgetWindow = useAppSelector(widgetWindowPreference.selectValue);
   return (
     <SettingsLayout title={t('title')}>
@@ -44,7 +46,12 @@ export function SettingsScreen({ navigation: { navigate } }: RootScreenProps<'Se
         <PermissionsRow />
       </ListGroup>
       <ListGroup title={t('groups.account')}>
-        <ListRow icon="sparkles" title={t('subscription')} onPress={() => navigate('Paywall')} />
+        <ListRow
+          icon="sparkles"
+          title={t('subscription')}
+          value={plan === 'none' ? undefined : t(`paywall:plans.${plan}`)}
+          onPress={() => navigate('Paywall')}
+        />
         <ListRow
           icon="key-round"
           title={t('passkeys:title')}

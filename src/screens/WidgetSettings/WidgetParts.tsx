@@ -8,14 +8,20 @@ import { UserText } from '../../components/UserText/UserText';
 import type { WidgetHeader, WidgetPlant, WidgetSummary } from '../../domain/widgets/widgetSnapshot';
 import { useFormatters } from '../../i18n';
 import { TONES, useStyles, useTheme } from '../../theme';
-import { createStyles } from './WidgetPreview.styles';
+import { createStyles, MAX_WIDGET_FONT_SCALE } from './WidgetPreview.styles';
 
 export function HeaderRow({ header: { title, contextType } }: { header: WidgetHeader }) {
   const styles = useStyles(createStyles);
   return (
     <View style={styles.row}>
       <Icon name={contextType ? CONTEXT_ICONS[contextType] : 'leaf'} size={14} color="primary" />
-      <UserText variant="label" color="primary" numberOfLines={1} style={styles.fill}>
+      <UserText
+        variant="label"
+        color="primary"
+        maxFontSizeMultiplier={MAX_WIDGET_FONT_SCALE}
+        numberOfLines={1}
+        style={styles.fill}
+      >
         {title}
       </UserText>
       <Icon name="circle-plus" color="primary" />
@@ -41,7 +47,7 @@ export function SummaryRow({ summary }: { summary: WidgetSummary }) {
   const { formatNumber } = useFormatters();
   if (summary.message !== null) {
     return (
-      <Text variant="bodySmall" color="textMuted">
+      <Text variant="bodySmall" color="textMuted" maxFontSizeMultiplier={MAX_WIDGET_FONT_SCALE}>
         {summary.message}
       </Text>
     );
@@ -54,7 +60,7 @@ export function SummaryRow({ summary }: { summary: WidgetSummary }) {
           color: foreground,
           align: 'center',
           numberOfLines: 1,
-          maxFontSizeMultiplier: 1.2,
+          maxFontSizeMultiplier: MAX_WIDGET_FONT_SCALE,
         } as const;
         return (
           <View key={urgency} style={[styles.tile, { backgroundColor: colors[background] }]}>

@@ -1,6 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { RADII, SHADOWS, SPACING, type Theme } from '../../theme';
 
+/** A widget has a fixed size, so its text follows the system's size only this far. */
+export const MAX_WIDGET_FONT_SCALE = 1.2;
+
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     wallpaper: {
@@ -18,6 +21,8 @@ export const createStyles = ({ colors }: Theme) =>
     },
     small: { width: 158, minHeight: 148, justifyContent: 'space-between' },
     smallContent: { flexDirection: 'row', alignItems: 'flex-end' },
+    // Overlaps the transparent margin of the plant's artwork.
+    total: { flex: 1, marginEnd: -20 },
     medium: { flexDirection: 'row' },
     mediumContent: { flex: 1, justifyContent: 'space-evenly', gap: SPACING.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -8,7 +8,7 @@ import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useFormatters } from '../../i18n';
 import { ThemeProvider, useStyles, useTheme } from '../../theme';
 import { HeaderRow, PlantImages, SummaryRow } from './WidgetParts';
-import { createStyles } from './WidgetPreview.styles';
+import { createStyles, MAX_WIDGET_FONT_SCALE } from './WidgetPreview.styles';
 
 /** Draws the layouts of ios/TendrilWidgets from one entry of the snapshot. */
 export function WidgetPreview({ header, entry }: { header: WidgetHeader; entry: WidgetEntry }) {
@@ -31,13 +31,13 @@ export function WidgetPreview({ header, entry }: { header: WidgetHeader; entry: 
       <WidgetFrame size="small" entry={entry} style={styles.small}>
         <HeaderRow header={header} />
         <View style={styles.smallContent}>
-          <View style={styles.fill}>
+          <View style={summary.message === null ? styles.total : styles.fill}>
             {summary.message === null && (
               <Text variant="title" numberOfLines={1} maxFontSizeMultiplier={1}>
                 {formatNumber(summary.totalCount)}
               </Text>
             )}
-            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.2}>
+            <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1}>
               {summary.message ?? summary.totalLabel}
             </Text>
           </View>
@@ -62,7 +62,12 @@ export function WidgetPreview({ header, entry }: { header: WidgetHeader; entry: 
         {tasks.map(({ title, url }) => (
           <View key={url} style={styles.row}>
             <View style={styles.taskCircle} />
-            <UserText variant="bodySmall" numberOfLines={1} style={styles.fill}>
+            <UserText
+              variant="bodySmall"
+              maxFontSizeMultiplier={MAX_WIDGET_FONT_SCALE}
+              numberOfLines={1}
+              style={styles.fill}
+            >
               {title}
             </UserText>
           </View>
