@@ -10,8 +10,10 @@ import {
   expect,
   MAIL_URL,
   receiveCode,
+  signIn,
   test,
 } from './harness';
+import { createSharedTask } from './harness/sharedTask';
 import { createTask, getDate } from './nextData';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
@@ -130,6 +132,43 @@ test('a user exports their data, then deletes their account', async ({ openDevic
   expect(await getWidgetSnapshot(page)).toMatchObject({
     entries: [{ summary: { state: 'signedOut' } }],
   });
+});
+
+test('deleting the account signs the user’s other phone out and removes its copy', async ({
+  openDevice,
+}) => {
+  const account = await createAccount();
+  await createTask(account, 'Book venue');
+  const device = await openDevice(await signIn(account.email));
+  const { page } = device;
+  await device.waitUntilSynced();
+
+  await account.api.call('deleteAccount', {});
+
+  await expect(page.getByText('Your account was deleted.')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'E-mail address' })).toBeEmpty();
+  expect(
+    JSON.stringify(await page.evaluate(() => window.tendrilPreview.storage.getAll())),
+  ).not.toContain('Book venue');
+});
+
+test('F24: a delegate’s widgets hold nothing of the goal, context or other tasks', async ({
+  openDevice,
+}) => {
+  const creator = await createAccount();
+  const [goalId, contextId] = [randomUUID(), randomUUID()];
+  await creator.api.call('createGoal', { body: { id: goalId, title: 'Job search' } });
+  await creator.api.call('createContext', { body: { id: contextId, name: 'Home' } });
+  const otherTask = await createTask(creator, 'Resign', { goalId });
+  const { delegate } = await createSharedTask({ goalId, contextIds: [contextId] }, creator);
+
+  const { page } = await openDevice(delegate);
+
+  const getSnapshotJson = async () => JSON.stringify(await getWidgetSnapshot(page));
+  await expect.poll(getSnapshotJson).toContain('Print the posters');
+  expect(await getSnapshotJson()).not.toMatch(
+    new RegExp(`Job search|Home|Resign|${goalId}|${contextId}|${otherTask.id}`),
+  );
 });
 
 test('a widget’s count opens exactly its tasks in Next', async ({ openDevice }) => {

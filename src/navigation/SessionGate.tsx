@@ -1,5 +1,6 @@
 import { LoadFailedScreen } from '../components/ErrorScreen/LoadFailedScreen';
 import { useAppSelector } from '../hooks/useAppStore';
+import { useDeletedAccountSignOut } from '../hooks/useDeletedAccountSignOut';
 import { useNotificationCleanup } from '../hooks/useReminders';
 import { useWidgetUpdates } from '../hooks/useWidgetUpdates';
 import { passkeyOffer } from '../redux/accountValues';
@@ -11,6 +12,7 @@ import { SignedInApp } from './SignedInApp';
 
 /** Shows what the session allows. While it loads, the empty background continues the launch screen. */
 export function SessionGate() {
+  useDeletedAccountSignOut();
   useNotificationCleanup();
   useWidgetUpdates();
   const status = useAppSelector((state) => state.session.status);

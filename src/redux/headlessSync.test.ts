@@ -1,6 +1,6 @@
 import { createSignedInServices } from '../../test/createTestStore';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
-import type { FakeResponse } from '../../test/fakes/FakeServer';
+import { buildErrorResponse, type FakeResponse } from '../../test/fakes/FakeServer';
 import { createTestNotification } from '../../test/notifications';
 import { createTestTask, toChanges } from '../../test/records';
 import { scriptChanges } from '../../test/scriptChanges';
@@ -27,6 +27,27 @@ test('displays a new notification in the language of the device', async () => {
   expect(services.notifications.displayed).toMatchObject([
     { title: 'Book venue', body: 'Noa compartió esta tarea contigo' },
   ]);
+});
+
+test('writes a widget snapshot that counts the pulled tasks', async () => {
+  const { services, publishRecords } = await createClosedDevice();
+  publishRecords({ task: [createTestTask()] });
+
+  await runHeadlessSync(services);
+
+  expect(services.widgets.writtenSnapshots.at(-1)?.entries[0]?.summary.totalCount).toBe(2);
+});
+
+test('removes the data and the notifications of a deleted account', async () => {
+  const { services, publishRecords } = await createClosedDevice();
+  publishRecords({ notification: [createTestNotification(task)] });
+  await runHeadlessSync(services);
+  services.server.handleRoute('GET /sync', () => buildErrorResponse(401, 'account_deleted'));
+
+  await runHeadlessSync(services);
+
+  expect(JSON.stringify(await services.storage.getAll())).not.toContain('Book venue');
+  expect(services.notifications.displayed).toEqual([]);
 });
 
 test('leaves no socket open', async () => {

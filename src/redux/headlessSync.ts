@@ -2,11 +2,12 @@ import { i18n } from '../i18n/i18n';
 import { resolveLanguagePreference } from '../i18n/resolveLanguage';
 import type { Services } from '../services';
 import { languagePreference } from './preferences';
+import { selectIsAccountDeleted } from './selectors/sync';
 import { createAppStore } from './store';
 import { updateSystemNotifications } from './thunks/notifications';
 import { commitChange } from './thunks/outbox';
 import { reconcileReminders } from './thunks/reminders';
-import { restoreSession } from './thunks/session';
+import { restoreSession, signOut } from './thunks/session';
 import { stopSync, syncNow } from './thunks/sync';
 import { WidgetPublisher } from './WidgetPublisher';
 
@@ -26,7 +27,7 @@ export function releaseStorage(): void {
   isAppRunning = false;
 }
 
-/** Syncs and updates the system's notifications on a temporary store, unless the app is running. */
+/** Syncs and updates the notifications and widgets on a temporary store, unless the app is running. */
 export async function runHeadlessSync(services: Services): Promise<void> {
   if (isAppRunning || headlessRun) {
     return;
@@ -45,6 +46,9 @@ async function syncTemporaryStore(services: Services, interruption: Promise<void
   dispatch(stopSync());
   // Storage operations run in order, so an empty commit waits for any that is in progress.
   await dispatch(commitChange(() => ({})));
+  if (selectIsAccountDeleted(getState())) {
+    await dispatch(signOut());
+  }
 
   const preference = languagePreference.selectValue(getState());
   await i18n.changeLanguage(

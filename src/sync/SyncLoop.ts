@@ -6,7 +6,8 @@ import { pullChanges } from './pullChanges';
 import type { Replica } from './replica';
 import { sendOutbox } from './sendOutbox';
 
-export type SyncFailure = 'network' | 'server' | 'rateLimit' | 'storage' | 'unauthorized';
+export type SyncFailure =
+  'network' | 'server' | 'rateLimit' | 'storage' | 'unauthorized' | 'accountDeleted';
 
 /** Sends the outbox and pulls changes. One cycle runs at a time, and a failed one is retried. */
 export class SyncLoop {
@@ -102,6 +103,12 @@ function getFailure(error: unknown): SyncFailure {
   if (error instanceof StorageError) {
     return 'storage';
   }
-  const kind = error instanceof RequestError ? error.kind : 'server';
+  if (!(error instanceof RequestError)) {
+    return 'server';
+  }
+  const { kind, code } = error;
+  if (code === 'account_deleted') {
+    return 'accountDeleted';
+  }
   return kind === 'conflict' || kind === 'refusal' ? 'server' : kind;
 }

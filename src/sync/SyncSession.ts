@@ -19,7 +19,7 @@ export class SyncSession {
   ) {
     this.api = createApi(server, token);
     this.loop = new SyncLoop(this.api, replica, (failure) => {
-      if (failure === 'unauthorized') {
+      if (failure === 'unauthorized' || failure === 'accountDeleted') {
         this.stop();
       }
       onCycleEnd(failure);

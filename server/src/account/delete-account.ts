@@ -1,6 +1,12 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { lockTasks, type TaskAccess } from '../access/task-access.js';
-import { comments, deletedAccountSessions, sessions, signInCodes, users } from '../database/schema/index.js';
+import {
+  comments,
+  deletedAccountSessions,
+  sessions,
+  signInCodes,
+  users,
+} from '../database/schema/index.js';
 import {
   deleteMemberRecords,
   markAccessChanged,

@@ -65,7 +65,13 @@ export class CleanupService {
   async deleteExpiredData(): Promise<void> {
     const { db } = this.database;
     const now = this.clock.getNow();
-    for (const table of [signInCodes, passkeyChallenges, sessions, deletedAccountSessions, quotas]) {
+    for (const table of [
+      signInCodes,
+      passkeyChallenges,
+      sessions,
+      deletedAccountSessions,
+      quotas,
+    ]) {
       await db.delete(table).where(lte(table.expiresAt, now));
     }
 

@@ -4,6 +4,8 @@ import type { RootState } from '../store';
 
 export const selectIsOnline = (state: RootState) => state.sync.isOnline;
 
+export const selectIsAccountDeleted = (state: RootState) => state.sync.failure === 'accountDeleted';
+
 export const selectNotices = (state: RootState) => state.outbox.notices;
 
 export const selectPendingItems = createSelector(
