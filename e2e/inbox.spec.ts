@@ -80,10 +80,8 @@ test('two offline devices give one result, which the other’s Undo does not rem
 }) => {
   const account = await createAccount();
   await seedItem(account, 'Book venue');
-  const [first, second] = await Promise.all([
-    openDevice(account, OPEN_INBOX),
-    openDevice(account, OPEN_INBOX),
-  ]);
+  const first = await openDevice(account, OPEN_INBOX);
+  const second = await openDevice(account, OPEN_INBOX);
   await Promise.all([first.goOffline(), second.goOffline()]);
   await swipe(getRow(first.page, 'Book venue'), 'start', FULL_SWIPE_DISTANCE);
   await expect(first.page.getByText('Inbox zero')).toBeVisible();
@@ -132,10 +130,8 @@ test('F2: a dismissed date stays dismissed when a second device clarifies the it
   openDevice,
 }) => {
   const account = await createAccount();
-  const [{ page }, second] = await Promise.all([
-    openDevice(account, OPEN_INBOX),
-    openDevice(account, OPEN_INBOX),
-  ]);
+  const { page } = await openDevice(account, OPEN_INBOX);
+  const second = await openDevice(account, OPEN_INBOX);
   const field = page.getByRole('textbox', { name: 'What’s on your mind?' });
   await field.fill('Print the Friday menu');
   await page.getByRole('button', { name: /^Remove / }).tap();

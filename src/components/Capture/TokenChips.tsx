@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { getLinkHost } from '../../domain/capture/findLinks';
 // Unlike React Native's, this ScrollView scrolls inside a sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
+import { getLinkHost } from '../../domain/capture/findLinks';
 import type { CaptureToken } from '../../domain/capture/types';
 import { isUrgency } from '../../domain/capture/urgencyWords';
 import { useAppSelector } from '../../hooks/useAppStore';

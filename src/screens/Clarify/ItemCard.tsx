@@ -7,6 +7,7 @@ import { LengthCounter } from '../../components/LengthCounter/LengthCounter';
 import { Text } from '../../components/Text/Text';
 import { TextInput, type TextInputProps } from '../../components/TextInput/TextInput';
 import { WrapRow } from '../../components/WrapRow/WrapRow';
+import { findLinks } from '../../domain/capture/findLinks';
 import type { ItemFields } from '../../domain/clarify/itemFields';
 import { getItemCapture } from '../../domain/inbox/inboxItem';
 import { TEXT_LIMITS } from '../../domain/limits';
@@ -35,6 +36,8 @@ export function ItemCard({ item, fields, drafted, hasNextItem, onChange }: ItemC
   const { formatDateTime } = useFormatters();
   const storedTitle = getItemCapture(item).title;
   const { links } = getItemCapture(drafted);
+  // The stored title decides, so that the font does not change while it is edited.
+  const isTitleLong = storedTitle.length > MAX_HEADING_LENGTH || findLinks(storedTitle).length > 0;
   return (
     <View style={styles.stack}>
       {hasNextItem && <View style={styles.nextCard} />}
@@ -45,7 +48,7 @@ export function ItemCard({ item, fields, drafted, hasNextItem, onChange }: ItemC
           </Text>
           <GrowingInput
             aria-label={t('clarify.titleLabel')}
-            variant={storedTitle.length > MAX_HEADING_LENGTH ? 'subtitle' : 'heading'}
+            variant={isTitleLong ? 'subtitle' : 'heading'}
             placeholder={storedTitle}
             returnKeyType="done"
             submitBehavior="blurAndSubmit"

@@ -14,6 +14,7 @@ export const createStyles = ({ colors }: Theme) =>
       gap: SPACING.md,
       paddingVertical: 14,
       paddingHorizontal: SPACING.lg,
+      borderRadius: RADII.card,
     },
     proposal: {
       alignSelf: 'flex-start',

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text/Text';
 import { Touchable } from '../../components/Touchable/Touchable';
 import { UserText } from '../../components/UserText/UserText';
 import { getItemCapture } from '../../domain/inbox/inboxItem';
+import { summarizeCapture } from '../../domain/inbox/summarizeCapture';
 import type { Clarification } from '../../domain/records';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useFiling } from '../../hooks/useFiling';
@@ -51,7 +52,7 @@ export const ClarificationRow = memo(function ClarificationRow(props: { clarific
     return null;
   }
   const { outcome } = clarification;
-  const { title } = getItemCapture(item);
+  const { title } = summarizeCapture(getItemCapture(item));
 
   function describeResult() {
     if (outcome === 'task' && goal) return t('recent.taskInGoal', { goal: goal.title });
