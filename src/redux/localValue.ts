@@ -29,8 +29,11 @@ export function defineLocalValue<Value>(options: LocalValueOptions<Value>): Loca
   const defaultJson = JSON.stringify(options.defaultValue);
   return {
     key,
-    selectValue: createSelector([(state: RootState) => state.localValues[key]], (value) =>
-      v.is(options.schema, value) ? value : options.defaultValue,
+    selectValue: createSelector(
+      [(state: RootState) => state.localValues[key]],
+      (value) => (v.is(options.schema, value) ? value : options.defaultValue),
+      // Returning a valid input unchanged is intended: the memoised work is the validation.
+      { devModeChecks: { identityFunctionCheck: 'never' } },
     ),
     // The default needs no key, so an emptied draft leaves none.
     saveValue: (value) => saveLocalValue(key, JSON.stringify(value) === defaultJson ? null : value),
