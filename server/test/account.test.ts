@@ -138,18 +138,16 @@ describe('deleting an account', () => {
     await requireSuccess(user.post('/passkeys/options'));
     await requireSuccess(server.client.post('/auth/codes', { email: user.email }));
     const now = server.clock.getNow();
-    await server.db
-      .insert(purchases)
-      .values({
-        store: 'apple',
-        purchaseId: 'purchase',
-        subscriptionId: 'subscription',
-        ownerId: user.id,
-        plan: 'yearly',
-        expiresAt: now,
-        isActive: true,
-        statedAt: now,
-      });
+    await server.db.insert(purchases).values({
+      store: 'apple',
+      purchaseId: 'purchase',
+      subscriptionId: 'subscription',
+      ownerId: user.id,
+      plan: 'yearly',
+      expiresAt: now,
+      isActive: true,
+      statedAt: now,
+    });
     const texts = [user.id, user.email, name, privateText];
     expect(await findTablesContaining(texts)).toContain('sign_in_codes');
 
