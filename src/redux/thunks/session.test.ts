@@ -34,6 +34,15 @@ test('signing out leaves only the preferences of the device', async () => {
   expect(await services.keychain.getCredentials()).toBeNull();
 });
 
+test('signing out removes the last export', async () => {
+  const { store, services } = await launchDeviceWithData();
+  await services.fileSharing.shareFile({ name: 'tendril.json', json: '{}' });
+
+  await store.dispatch(signOut());
+
+  expect(services.fileSharing.sharedFiles).toEqual([]);
+});
+
 test('the next launch completes an interrupted sign-out', async () => {
   const { store, services, storage } = await launchDeviceWithData();
   await interruptRemoval(storage, () => store.dispatch(signOut()), { completedRemovalCount: 1 });

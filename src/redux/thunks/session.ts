@@ -130,6 +130,9 @@ function switchOwner(userId: string): AppThunk<Promise<void>> {
 }
 
 function removeUserData(): AppThunk<Promise<void>> {
-  return (dispatch, _getState, { storage }) =>
-    storage.removeUserData().finally(() => dispatch(userDataRemoved()));
+  return async (dispatch, _getState, { storage, services }) => {
+    // A cached export that cannot be removed must not fail a sign-out, a sign-in or a launch.
+    services.fileSharing.removeSharedFiles().catch(() => undefined);
+    await storage.removeUserData().finally(() => dispatch(userDataRemoved()));
+  };
 }
