@@ -86,6 +86,7 @@ test('lists a street’s houses in numeric order', async () => {
 
 test.each([
   ['a lone "street"', 'street'],
+  ['the start of a lone "street"', 'stre'],
   ['an unknown word', 'qzxwvk'],
   ['punctuation', '???'],
   ['query syntax', "x') | !(y:* & \\"],

@@ -7,7 +7,7 @@ import {
   buildNameTerm,
   buildOwnNameTerm,
   extractTerms,
-  hasSynonyms,
+  isGenericPrefix,
   isJapanese,
   isWord,
 } from './search-terms.js';
@@ -77,8 +77,8 @@ async function findRows(db: Database, spellings: string[][]): Promise<AddressRow
     order by terms @@ ${nameQuery} desc, terms @@ (${nameQuery} || ${ownNameQuery}) desc,
       terms @@ ${wholeWordQuery} desc, population desc
     limit ${RESULT_COUNT}`);
-  // A lone "street" or "road" matches much of the table and identifies no address.
-  if (terms.length === 1 && hasSynonyms(lastTerm)) return towns.rows;
+  // A lone "street" or "str" matches much of the table and identifies no address.
+  if (terms.length === 1 && isGenericPrefix(lastTerm)) return towns.rows;
 
   const streets = await db.execute<AddressRow>(sql`
     select id, name, aliases, locality, lat, lng from (

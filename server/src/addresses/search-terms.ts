@@ -102,6 +102,11 @@ export function hasSynonyms(term: string): boolean {
   return SYNONYMS.has(term);
 }
 
+/** True for a word such as "street" or "north", and for any prefix of one. */
+export function isGenericPrefix(term: string): boolean {
+  return [...SYNONYMS.keys()].some((word) => word.startsWith(term));
+}
+
 /** Returns the one term that stands for a town's whole name, so that an exact name ranks first. */
 export function buildNameTerm(terms: string[]): string {
   return `=${terms.join('')}`;
