@@ -20,7 +20,7 @@ describe.each([
       'Confirm the deposit',
     ],
     expectedReason: 'Overdue since Mar 9 · Not ticked yet',
-    expectedStatus: 'Noa says this is done · Accept or reject it',
+    expectedStatus: 'Noa says this is done · Accept or reject',
   },
   {
     locale: 'es',
@@ -143,7 +143,7 @@ test('what waits for the user on a delegated task stays under Delegated', async 
   ]);
   expect(await summarizeThreads([thread])).toMatchObject({
     nextActions: [],
-    delegated: [{ text: 'Update is late · Answer Noa: Matte or glossy?' }],
+    delegated: [{ text: 'Update is late\nAnswer Noa: Matte or glossy?' }],
   });
 });
 

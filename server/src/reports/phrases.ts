@@ -9,7 +9,7 @@ const ENGLISH_PHRASES = {
   openCheckbox: 'Not ticked yet',
   committed: 'You said you would',
   soundsUrgent: 'Sounds urgent',
-  decideSuggestion: 'Accept or reject it',
+  decideSuggestion: 'Accept or reject',
   updateDue: 'Your update is due',
   updateLate: 'Update is late',
   overdue: (date: string) => `Overdue since ${date}`,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar/Avatar';
 import { Icon } from '../../components/Icon/Icon';
 import { Tag } from '../../components/Tag/Tag';
+import { Text } from '../../components/Text/Text';
 import { Touchable } from '../../components/Touchable/Touchable';
 import { UserText } from '../../components/UserText/UserText';
 import { WrapRow } from '../../components/WrapRow/WrapRow';
@@ -46,10 +47,9 @@ export function DelegatedRow({ task, latestComment, onPress }: DelegatedRowProps
       <WrapRow style={styles.tags}>
         <Tag icon="user-check" tone="info" label={task.delegateName} />
         {task.nextUpdateAt !== null && (
-          <Tag
-            icon="calendar-clock"
-            label={t('report.nextUpdate', { date: formatDate(task.nextUpdateAt) })}
-          />
+          <Text variant="caption" color="textMuted" style={styles.nextUpdate}>
+            {t('report.nextUpdate', { date: formatDate(task.nextUpdateAt) })}
+          </Text>
         )}
       </WrapRow>
     </Touchable>

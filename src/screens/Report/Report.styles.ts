@@ -27,6 +27,7 @@ export const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.surfaceMuted,
     },
     tags: { marginStart: DELEGATED_INDENT },
+    nextUpdate: { flexShrink: 1, alignSelf: 'center' },
     groupHeader: { minHeight: 50, paddingVertical: SPACING.sm },
     count: { alignSelf: 'center' },
   });

@@ -36,9 +36,12 @@ function getItemSignals({ kind, comment }: OpenItem, phrases: ReportPhrases): Si
     : [signal];
 }
 
-function getItemText({ kind, text, comment }: OpenItem, phrases: ReportPhrases): string {
-  const isQuotation = kind === 'question' || kind === 'indirectRequest';
-  return isQuotation ? phrases.answer(comment.authorName, text) : text;
+function isQuotation({ kind }: OpenItem): boolean {
+  return kind === 'question' || kind === 'indirectRequest';
+}
+
+function getItemText(item: OpenItem, phrases: ReportPhrases): string {
+  return isQuotation(item) ? phrases.answer(item.comment.authorName, item.text) : item.text;
 }
 
 function buildItemCandidate(
@@ -123,16 +126,15 @@ function describeDelegatedTask(thread: TaskThread, request: SummaryRequest) {
       signals.push({ score: SCORES.update, reason: phrases.updateLate });
     }
   }
-  for (const item of items) {
-    const isQuestion = item.kind === 'question' || item.kind === 'indirectRequest';
-    const reason = isQuestion ? getItemText(item, phrases) : phrases.toDo(item.text);
-    signals.push({ score: SCORES[item.kind], reason });
-  }
-  const reasons = [...new Set(signals.map(({ reason }) => reason))];
+  const statusLine = signals.map(({ reason }) => reason).join(' · ');
+  const itemLines = items.map((item) =>
+    isQuotation(item) ? getItemText(item, phrases) : phrases.toDo(item.text),
+  );
+  const lines = new Set([statusLine, ...itemLines].filter(Boolean));
   return {
     taskId: task.id,
-    score: sumScores(signals),
-    text: reasons.join(' · ') || phrases.inProgress(delegateName),
+    score: sumScores([...signals, ...items.flatMap((item) => getItemSignals(item, phrases))]),
+    text: [...lines].join('\n') || phrases.inProgress(delegateName),
     sourceIds: items.map(({ comment }) => comment.id),
   };
 }
