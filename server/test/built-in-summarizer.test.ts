@@ -42,7 +42,7 @@ describe.each([
       'Confirmar la señal',
     ],
     expectedReason: 'Venció el 9 mar · Aún sin marcar',
-    expectedStatus: 'Noa dice que ya está · Acéptalo o recházalo',
+    expectedStatus: 'Noa dice que está hecha · Acéptalo o recházalo',
   },
   {
     locale: 'he',
@@ -59,7 +59,7 @@ describe.each([
       'לאשר את המקדמה',
     ],
     expectedReason: 'באיחור מאז 9 במרץ · עוד לא סומן',
-    expectedStatus: 'לדברי \u2068Noa\u2069 זה בוצע · נשאר לאשר או לדחות',
+    expectedStatus: 'לדברי \u2068Noa\u2069, המשימה הושלמה · נשאר לאשר או לדחות',
   },
   {
     locale: 'ja',
@@ -76,7 +76,7 @@ describe.each([
       '手付金を確認',
     ],
     expectedReason: '期限切れ（3月9日） · 未チェック',
-    expectedStatus: 'Noaさんが完了を報告しました · 承認するか差し戻してください',
+    expectedStatus: 'Noaさんが完了を提案しました · 承認するか差し戻してください',
   },
 ] as const)(
   'a selection in $locale',

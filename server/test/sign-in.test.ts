@@ -82,8 +82,8 @@ describe('signing in', () => {
 
   test.each([
     ['en', 'Your Tendril sign-in code'],
-    ['he', 'קוד הכניסה שלך ל-Tendril'],
-    ['es', 'Tu código para entrar en Tendril'],
+    ['he', 'קוד הכניסה שלך ל־Tendril'],
+    ['es', 'Tu código para iniciar sesión en Tendril'],
     ['ja', 'Tendrilのサインインコード'],
   ])('the mail for the locale %s is in that language', async (locale, expectedSubject) => {
     const { email } = await requestCode(createEmail(), locale);

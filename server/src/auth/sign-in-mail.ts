@@ -8,13 +8,13 @@ const TEXTS = {
     closing: "It works once, for 10 minutes. If you didn't ask for it, you can ignore this e-mail.",
   },
   he: {
-    subject: 'קוד הכניסה שלך ל-Tendril',
-    introduction: 'כדי להיכנס, יש להזין את הקוד הזה ב-Tendril:',
-    closing: 'הקוד חד-פעמי ותקף ל-10 דקות. אם לא ביקשת אותו, אפשר להתעלם מההודעה.',
+    subject: 'קוד הכניסה שלך ל־Tendril',
+    introduction: 'כדי להיכנס, יש להזין את הקוד הזה ב־Tendril:',
+    closing: 'הקוד חד־פעמי ותקף ל־10 דקות. אם לא ביקשת אותו, אפשר להתעלם מההודעה.',
   },
   es: {
-    subject: 'Tu código para entrar en Tendril',
-    introduction: 'Escribe este código en Tendril para entrar:',
+    subject: 'Tu código para iniciar sesión en Tendril',
+    introduction: 'Escribe este código en Tendril para iniciar sesión:',
     closing: 'Sirve una sola vez y caduca en 10 minutos. Si no lo pediste, ignora este correo.',
   },
   ja: {

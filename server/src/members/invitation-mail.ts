@@ -8,14 +8,14 @@ const TEXTS = {
       "Sign in to the Tendril app with this address and you'll find it there. If you weren't expecting it, you can ignore this e-mail.",
   },
   he: {
-    createSubject: (name: string) => `משימה מאת ${name} מחכה לך ב-Tendril`,
+    createSubject: (name: string) => `משימה מאת ${name} מחכה לך ב־Tendril`,
     closing:
       'כדי לראות אותה, יש להיכנס לאפליקציית Tendril עם הכתובת הזו. אם לא ציפית להודעה, אפשר להתעלם ממנה.',
   },
   es: {
     createSubject: (name: string) => `${name} ha compartido una tarea contigo en Tendril`,
     closing:
-      'Entra en la app de Tendril con esta dirección y la encontrarás allí. Si no la esperabas, ignora este correo.',
+      'Inicia sesión en la app de Tendril con esta dirección y la encontrarás allí. Si no la esperabas, ignora este correo.',
   },
   ja: {
     createSubject: (name: string) => `${name}さんがTendrilでタスクを共有しました`,
