@@ -2,12 +2,7 @@ import { eq } from 'drizzle-orm';
 import { lockTask, lockTasks } from '../access/task-access.js';
 import { deleteCommentRow } from '../comments/comments.writes.js';
 import { ApiError } from '../common/api-error.js';
-import {
-  comments,
-  followUps,
-  tasks,
-  type clarifications,
-} from '../database/schema/index.js';
+import { comments, followUps, tasks, type clarifications } from '../database/schema/index.js';
 import { recordGoalActivity, removeGoalIfEmpty } from '../goals/goals.writes.js';
 import type { Write } from '../sync/write.js';
 

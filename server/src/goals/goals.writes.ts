@@ -45,4 +45,3 @@ export async function removeGoalIfEmpty(write: Write, goalId: string): Promise<b
   }
   return isEmpty;
 }
-

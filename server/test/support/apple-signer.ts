@@ -17,7 +17,11 @@ export type Issuer = { name: string; keys: webcrypto.CryptoKeyPair; der: Buffer 
 export async function createCertificate(
   name: string,
   issuer: Issuer | null,
-  { markerOid, isAuthority = true, notAfter = new Date(Date.now() + 900 * DAY_MS) }: CertificateOptions = {},
+  {
+    markerOid,
+    isAuthority = true,
+    notAfter = new Date(Date.now() + 900 * DAY_MS),
+  }: CertificateOptions = {},
 ): Promise<Issuer> {
   const keys = await webcrypto.subtle.generateKey(ALGORITHM, false, ['sign', 'verify']);
   const certificate = await X509CertificateGenerator.create({

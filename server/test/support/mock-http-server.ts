@@ -18,7 +18,11 @@ export async function startMockHttpServer(
 ) {
   const requests: MockRequest[] = [];
   const server = createServer(async (message, reply) => {
-    const request = { path: message.url ?? '', headers: message.headers, body: await text(message) };
+    const request = {
+      path: message.url ?? '',
+      headers: message.headers,
+      body: await text(message),
+    };
     requests.push(request);
     const response = await handleRequest(request);
     if (response === null) return;
