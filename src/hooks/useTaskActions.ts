@@ -2,7 +2,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getTaskRole } from '../domain/permissions/taskPermissions';
 import type { Task } from '../domain/records';
+import { selectRecord } from '../redux/selectors/records';
 import { selectUserId } from '../redux/selectors/session';
+import { reopenTaskWithGoal, undoReopenTaskWithGoal } from '../redux/thunks/goals';
 import { decideSuggestion, suggestCompletion, updateTask } from '../redux/thunks/tasks';
 import { useAppStore } from './useAppStore';
 import { useServices } from './useServices';
@@ -25,7 +27,7 @@ export interface TaskActions {
 
 /** Returns the changes of a task's status. Each shows a toast with Undo. */
 export function useTaskActions(): TaskActions {
-  const { t } = useTranslation('conversation');
+  const { t } = useTranslation(['conversation', 'garden']);
   const store = useAppStore();
   const { haptics } = useServices();
   const writeWithUndo = useUndoableWrite();
@@ -42,12 +44,24 @@ export function useTaskActions(): TaskActions {
       );
     }
 
+    /** An archived goal has no open tasks, so opening one also restores the goal. */
+    function openTask(task: Task, message: string) {
+      const goal = selectRecord(store.getState(), 'goal', task.goalId);
+      return goal?.archived
+        ? writeWithUndo(
+            t('garden:toasts.restored', { title: goal.title }),
+            reopenTaskWithGoal(task, goal.id),
+            undoReopenTaskWithGoal(task, goal.id),
+          )
+        : setStatus(task, 'open', message);
+    }
+
     const actions: TaskActions = {
       completeTask: (task) => setStatus(task, 'done', t('toasts.completed', { title: task.title })),
-      reopenTask: (task) => setStatus(task, 'open', t('toasts.reopened', { title: task.title })),
+      reopenTask: (task) => openTask(task, t('toasts.reopened', { title: task.title })),
       archiveTask: (task) =>
         setStatus(task, 'archived', t('toasts.archived', { title: task.title })),
-      restoreTask: (task) => setStatus(task, 'open', t('toasts.restored', { title: task.title })),
+      restoreTask: (task) => openTask(task, t('toasts.restored', { title: task.title })),
       suggestCompletion: ({ id, creatorName }) =>
         writeWithUndo(
           t('toasts.suggested', { name: creatorName }),

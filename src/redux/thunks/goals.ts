@@ -44,6 +44,24 @@ export function setGoalArchived(goalId: string, archived: boolean): AppThunk<Pro
   };
 }
 
+/** Reopens a task of the archived goal with `goalId`, after restoring that goal. */
+export function reopenTaskWithGoal(task: Task, goalId: string): AppThunk<Promise<boolean>> {
+  return async (dispatch) =>
+    (await dispatch(setGoalArchived(goalId, false))) &&
+    (task.archivedWithGoal || dispatch(updateTask(task.id, { status: 'open' })));
+}
+
+/** Reverses `reopenTaskWithGoal`. `task` is the record from before that call. */
+export function undoReopenTaskWithGoal(task: Task, goalId: string): AppThunk<Promise<boolean>> {
+  return async (dispatch) => {
+    const status = task.status === 'done' ? 'done' : 'archived';
+    return (
+      (task.archivedWithGoal || (await dispatch(updateTask(task.id, { status })))) &&
+      dispatch(setGoalArchived(goalId, true))
+    );
+  };
+}
+
 /** Moves a task to `toIndex`, clamped to its goal's open tasks. Only that task is written. */
 export function reorderTask(taskId: string, toIndex: number): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {

@@ -98,6 +98,41 @@ test('an archived task can be found and restored', async () => {
   expect(listTaskLabels()).toEqual(['Complete Book venue', 'Complete Print posters']);
 });
 
+describe.each([
+  ['archived with it', { status: 'archived', archivedWithGoal: true }, 'Restore', 'button'],
+  ['archived earlier', { status: 'archived' }, 'Restore', 'button'],
+  ['done', { status: 'done' }, 'Complete', 'checkbox'],
+] as const)('in an archived goal, opening a task that was %s', (_, fields, action, role) => {
+  async function openTask() {
+    const { store } = await renderGoal({
+      goal: [{ ...goal, archived: true }],
+      task: [{ ...venueTask, ...fields }],
+    });
+    if (fields.status === 'done') {
+      await pressControl('Done · 1');
+    }
+    await pressControl(`${action} Book venue`, role);
+    return () => ({
+      isGoalArchived: selectRecord(store.getState(), 'goal', goal.id)?.archived,
+      status: selectRecord(store.getState(), 'task', venueTask.id)?.status,
+    });
+  }
+
+  test('restores the goal', async () => {
+    const getResult = await openTask();
+
+    expect(getResult()).toEqual({ isGoalArchived: false, status: 'open' });
+  });
+
+  test('can be undone together with the goal', async () => {
+    const getResult = await openTask();
+
+    await pressControl('Undo');
+
+    expect(getResult()).toEqual({ isGoalArchived: true, status: fields.status });
+  });
+});
+
 test('editing a goal sends only the changed fields', async () => {
   const { store } = await renderGoal();
   await pressControl('More options');
