@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RequestError } from '../../api/RequestError';
 import { useAppDispatch } from '../../hooks/useAppStore';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useServices } from '../../hooks/useServices';
 import { applyOwnChange, resolveNotice, sendNoticeToInbox } from '../../redux/thunks/notices';
 import { getNoticeTexts, type Notice } from '../../sync/notice';
 import { useStyles } from '../../theme';
@@ -14,21 +14,20 @@ import { Text } from '../Text/Text';
 import { showToast } from '../Toast/showToast';
 import { UserText } from '../UserText/UserText';
 import { WrapRow } from '../WrapRow/WrapRow';
+import { ConflictingFields } from './ConflictingFields';
 import { createStyles } from './Sync.styles';
 
 export function NoticeCard({ notice }: { notice: Notice }) {
   const { t } = useTranslation(['sync', 'common']);
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
-  const { clipboard } = useServices();
+  const copyText = useCopyText();
   const getErrorMessage = useErrorMessage();
   const { kind, code, mutation } = notice;
   const texts = getNoticeTexts(notice);
-
-  function copyTexts() {
-    clipboard.copyText(texts.join('\n\n'));
-    showToast({ message: t('copied') });
-  }
+  const conflictingEdit = kind === 'conflict' ? mutation.edit : undefined;
+  const comparedValues: unknown[] = Object.values(conflictingEdit?.fields ?? {});
+  const otherTexts = texts.filter((text) => !comparedValues.includes(text));
 
   async function sendTextsToInbox() {
     if (await dispatch(sendNoticeToInbox(notice))) {
@@ -62,7 +61,8 @@ export function NoticeCard({ notice }: { notice: Notice }) {
           style={styles.noticeDismiss}
         />
       </View>
-      {texts.map((text) => (
+      {conflictingEdit && <ConflictingFields edit={conflictingEdit} />}
+      {otherTexts.map((text) => (
         <View key={text} style={styles.noticeText}>
           <UserText selectable align="natural" numberOfLines={6}>
             {text}
@@ -93,7 +93,7 @@ export function NoticeCard({ notice }: { notice: Notice }) {
                 variant="tint"
                 icon="copy"
                 label={t('common:actions.copy')}
-                onPress={copyTexts}
+                onPress={() => copyText(texts.join('\n\n'))}
               />
             </>
           )}

@@ -2,11 +2,14 @@ import { act, screen } from '@testing-library/react-native';
 import { createSignedInServices, getOutboxRequests } from '../../../test/createTestStore';
 import { buildErrorResponse, type FakeResponse } from '../../../test/fakes/FakeServer';
 import { pressButton } from '../../../test/interactions';
-import { createTestGoal } from '../../../test/records';
+import { createTestGoal, createTestTask } from '../../../test/records';
 import { flushPromises, launchApp } from '../../../test/renderApp';
 import { scriptChanges } from '../../../test/scriptChanges';
+import type { Task } from '../../domain/records';
 import { buildCreateGoalMutation } from '../../redux/mutations/goals';
+import type { TaskChanges } from '../../redux/mutations/tasks';
 import { enqueueMutations } from '../../redux/thunks/outbox';
+import { updateTask } from '../../redux/thunks/tasks';
 
 const createGoal = () =>
   enqueueMutations([buildCreateGoalMutation(createTestGoal({ title: 'Launch' }))]);
@@ -84,4 +87,34 @@ test('a storage failure is reported', async () => {
   await act(() => store.dispatch(createGoal()));
 
   expect(await screen.findByText(/Couldn’t save on this phone/)).toBeOnTheScreen();
+});
+
+describe('a conflict notice', () => {
+  async function openConflictNotice(ownChanges: TaskChanges, serverChanges: Partial<Task>) {
+    const task = createTestTask({ title: 'Book venue' });
+    const services = await createSignedInServices({ task: [task] });
+    const publishRecords = scriptChanges(services.server);
+    services.server.handleRoute(`PATCH /tasks/${task.id}`, () => {
+      publishRecords({ task: [{ ...task, ...serverChanges, version: 2 }] });
+      return buildErrorResponse(409, 'version_conflict');
+    });
+    const { store } = await launchApp(services);
+    await act(() => store.dispatch(updateTask(task.id, ownChanges)));
+    await flushPromises();
+    await pressButton(/^Sync:/);
+  }
+
+  test('names the field, the user’s value and the current value', async () => {
+    await openConflictNotice({ urgency: 'low' }, { urgency: 'critical' });
+
+    expect(await screen.findByText('Urgency')).toBeOnTheScreen();
+    expect(screen.getByText('Yours: Low')).toBeOnTheScreen();
+    expect(screen.getByText('Now: Critical')).toBeOnTheScreen();
+  });
+
+  test('shows typed text once', async () => {
+    await openConflictNotice({ title: 'Book hall' }, { title: 'Book park' });
+
+    expect(await screen.findByText(/Book hall/)).toHaveTextContent('Yours: Book hall');
+  });
 });

@@ -7,10 +7,10 @@ import { SyncBanner } from '../../components/Sync/SyncBanner';
 import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
 import { Text } from '../../components/Text/Text';
 import { UserText } from '../../components/UserText/UserText';
+import { useCopyText } from '../../hooks/useCopyText';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { commentDrafts } from '../../redux/commentDrafts';
 import { styles } from './TaskDetailScreen.styles';
-import { useCopyText } from './useCopyText';
 
 interface MissingTaskProps {
   taskId: string;

@@ -5,6 +5,7 @@ import { TEXT_LIMITS } from '../../../domain/limits';
 import { canEditComment } from '../../../domain/permissions/taskPermissions';
 import type { Task } from '../../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useCopyText } from '../../../hooks/useCopyText';
 import { useRecord } from '../../../hooks/useRecord';
 import {
   buildDeleteCommentMutation,
@@ -13,7 +14,6 @@ import {
 } from '../../../redux/mutations/comments';
 import { selectUserId } from '../../../redux/selectors/session';
 import { enqueueMutations } from '../../../redux/thunks/outbox';
-import { useCopyText } from '../useCopyText';
 import { useSheets } from '../useSheets';
 import { AudienceNote } from './AudienceNote';
 import { TaskTextSheet } from './TaskTextSheet';
