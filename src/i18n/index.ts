@@ -1,4 +1,3 @@
-export { createFormatters, type Formatters } from './createFormatters';
 export { getCurrentLanguage, i18n } from './i18n';
 export { resolveLanguage } from './resolveLanguage';
 export { useFormatters } from './useFormatters';

@@ -1,4 +1,4 @@
-export { TONES, type ColorName, type ColorPair, type Colors, type Tone } from './colors';
+export { TONES, type ColorName, type ColorPair, type Tone } from './colors';
 export { RADII, SHADOWS, SIZES, SPACING } from './metrics';
 export type { Appearance, Theme } from './theme';
 export { ThemeProvider, useTheme } from './ThemeProvider';

@@ -7,7 +7,7 @@ export interface Mail {
   locale: Locale;
   subject: string;
   introduction: string;
-  /** The one thing to read: a code or a task's title. */
+  /** The emphasized text: a code or a task's title. */
   highlight: string;
   closing: string;
 }

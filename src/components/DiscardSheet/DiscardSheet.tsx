@@ -3,7 +3,7 @@ import { ConfirmSheet, type ConfirmSheetProps } from '../ConfirmSheet/ConfirmShe
 
 export type DiscardSheetProps = Pick<ConfirmSheetProps, 'isOpen' | 'onClose' | 'onConfirm'>;
 
-/** Asks whether to discard unsaved changes. `useDiscardGuard` supplies the props. */
+/** Asks whether to discard unsaved changes. On a screen, `useDiscardGuard` supplies the props. */
 export function DiscardSheet(props: DiscardSheetProps) {
   const { t } = useTranslation();
   return (

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../ConfirmSheet/ConfirmSheet';
+import { DiscardSheet } from '../DiscardSheet/DiscardSheet';
 import { Sheet, type SheetStateProps } from '../Sheet/Sheet';
 
 export interface FormSheetProps extends SheetStateProps {
@@ -15,7 +14,6 @@ export function FormSheet({ isOpen, ...props }: FormSheetProps) {
 }
 
 function OpenFormSheet({ title, onClose, children }: Omit<FormSheetProps, 'isOpen'>) {
-  const { t } = useTranslation();
   const [isDirty, setIsDirty] = useState(false);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   return (
@@ -28,12 +26,8 @@ function OpenFormSheet({ title, onClose, children }: Omit<FormSheetProps, 'isOpe
       >
         {children(setIsDirty)}
       </Sheet>
-      <ConfirmSheet
+      <DiscardSheet
         isOpen={isConfirmingDiscard}
-        title={t('form.discardTitle')}
-        confirmLabel={t('actions.discard')}
-        cancelLabel={t('form.keepEditing')}
-        isDestructive
         onConfirm={onClose}
         onClose={() => setIsConfirmingDiscard(false)}
       />

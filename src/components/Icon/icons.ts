@@ -2,7 +2,6 @@ import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
@@ -25,7 +24,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleCheckBig from 'lucide-react-native/icons/circle-check-big';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
-import CircleX from 'lucide-react-native/icons/circle-x';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
@@ -43,7 +41,6 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flag from 'lucide-react-native/icons/flag';
-import Globe from 'lucide-react-native/icons/globe';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import Hash from 'lucide-react-native/icons/hash';
 import History from 'lucide-react-native/icons/history';
@@ -51,7 +48,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Inbox from 'lucide-react-native/icons/inbox';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import Languages from 'lucide-react-native/icons/languages';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Leaf from 'lucide-react-native/icons/leaf';
@@ -65,7 +61,6 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Megaphone from 'lucide-react-native/icons/megaphone';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import MessageSquareHeart from 'lucide-react-native/icons/message-square-heart';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
@@ -78,9 +73,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Search from 'lucide-react-native/icons/search';
-import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import Settings from 'lucide-react-native/icons/settings';
-import Share2 from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
@@ -95,13 +88,11 @@ import Sunrise from 'lucide-react-native/icons/sunrise';
 import Tag from 'lucide-react-native/icons/tag';
 import TextAlignStart from 'lucide-react-native/icons/text-align-start';
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import User from 'lucide-react-native/icons/user';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import UserX from 'lucide-react-native/icons/user-x';
 import Users from 'lucide-react-native/icons/users';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -113,7 +104,6 @@ export const ICONS = {
   archive: Archive,
   'archive-restore': ArchiveRestore,
   'arrow-down': ArrowDown,
-  'arrow-left': ArrowLeft,
   'arrow-right': ArrowRight,
   'arrow-up': ArrowUp,
   'arrow-up-to-line': ArrowUpToLine,
@@ -136,7 +126,6 @@ export const ICONS = {
   'circle-check': CircleCheck,
   'circle-check-big': CircleCheckBig,
   'circle-plus': CirclePlus,
-  'circle-x': CircleX,
   clock: Clock,
   'cloud-alert': CloudAlert,
   'cloud-check': CloudCheck,
@@ -154,7 +143,6 @@ export const ICONS = {
   'eye-off': EyeOff,
   'file-text': FileText,
   flag: Flag,
-  globe: Globe,
   'grip-vertical': GripVertical,
   hash: Hash,
   history: History,
@@ -162,7 +150,6 @@ export const ICONS = {
   inbox: Inbox,
   info: Info,
   'key-round': KeyRound,
-  keyboard: Keyboard,
   languages: Languages,
   'layout-grid': LayoutGrid,
   leaf: Leaf,
@@ -176,7 +163,6 @@ export const ICONS = {
   mail: Mail,
   map: MapIcon,
   'map-pin': MapPin,
-  megaphone: Megaphone,
   'message-circle': MessageCircle,
   'message-square-heart': MessageSquareHeart,
   'messages-square': MessagesSquare,
@@ -189,9 +175,7 @@ export const ICONS = {
   'refresh-cw': RefreshCw,
   'rotate-ccw': RotateCcw,
   search: Search,
-  'send-horizontal': SendHorizontal,
   settings: Settings,
-  'share-2': Share2,
   'shield-check': ShieldCheck,
   'skip-forward': SkipForward,
   'sliders-horizontal': SlidersHorizontal,
@@ -206,13 +190,11 @@ export const ICONS = {
   tag: Tag,
   'text-align-start': TextAlignStart,
   'trash-2': Trash2,
-  'triangle-alert': TriangleAlert,
   'undo-2': Undo2,
   user: User,
   'user-check': UserCheck,
   'user-minus': UserMinus,
   'user-plus': UserPlus,
-  'user-x': UserX,
   users: Users,
   'wand-sparkles': WandSparkles,
   'wifi-off': WifiOff,
@@ -223,14 +205,12 @@ export type IconName = keyof typeof ICONS;
 
 /** Icons that point along the reading direction and mirror in a right-to-left interface. */
 export const DIRECTIONAL_ICONS: ReadonlySet<IconName> = new Set<IconName>([
-  'arrow-left',
   'arrow-right',
   'chevron-left',
   'chevron-right',
   'external-link',
   'list',
   'log-out',
-  'send-horizontal',
   'skip-forward',
   'text-align-start',
   'undo-2',

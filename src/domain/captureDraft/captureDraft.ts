@@ -79,7 +79,7 @@ export function splitList(draft: CaptureDraft): CaptureDraft[] {
   );
 }
 
-export function countListItems({ text }: CaptureDraft): number {
+function countListItems({ text }: CaptureDraft): number {
   return LINE_BREAK.test(text) ? splitPastedList(text).length : 1;
 }
 

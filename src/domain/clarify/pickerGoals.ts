@@ -1,6 +1,6 @@
 import type { Goal } from '../records';
 
-export const MAX_PICKER_GOAL_COUNT = 7;
+const MAX_PICKER_GOAL_COUNT = 7;
 
 type PickerGoal = Pick<Goal, 'id' | 'lastActivityAt'>;
 

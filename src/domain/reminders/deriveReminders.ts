@@ -18,7 +18,7 @@ export interface MorningReminder {
   date: CalendarDate;
   time: TimeOfDay;
   dueCount: number;
-  /** The title of the most urgent thing that is due. */
+  /** The title of the most urgent item that is due. */
   firstTitle: string;
   /** The view of Next to open: `waiting` if only delegated tasks are due. */
   view: 'mine' | 'waiting';

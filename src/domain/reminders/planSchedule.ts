@@ -1,5 +1,5 @@
 /** iOS keeps at most this many scheduled notifications per app. */
-export const MAX_SCHEDULED_COUNT = 64;
+const MAX_SCHEDULED_COUNT = 64;
 
 interface TimedNotification {
   id: string;

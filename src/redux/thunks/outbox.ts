@@ -7,7 +7,7 @@ import { writeFailed } from '../slices/syncSlice';
 import type { AppThunk } from '../store';
 
 /**
- * Stores `mutations` in the outbox, shows their patches and wakes the sync loop. Resolves with
+ * Stores `mutations` in the outbox, shows their patches and triggers a sync. Resolves with
  * false if storage failed, which the app has then already told the user.
  */
 export function enqueueMutations(mutations: Mutation[]): AppThunk<Promise<boolean>> {

@@ -11,7 +11,7 @@ import { GoalListHeader } from './GoalListHeader';
 import { buildGoalRows, type GoalRow } from './goalRows';
 import { OpenTaskRow } from './OpenTaskRow';
 import { SectionToggle } from './SectionToggle';
-import { TaskMenu } from './TaskMenu';
+import { TaskRowMenu } from './TaskRowMenu';
 import { useDragReorder } from './useDragReorder';
 import { useScrollToAddedTask } from './useScrollToAddedTask';
 
@@ -96,7 +96,11 @@ export function GoalTaskList({ goal, onArchiveFinished }: GoalTaskListProps) {
         }
         contentContainerStyle={styles.list}
       />
-      <TaskMenu taskId={menuTaskId} openTasks={groups.open} onClose={() => setMenuTaskId(null)} />
+      <TaskRowMenu
+        taskId={menuTaskId}
+        openTasks={groups.open}
+        onClose={() => setMenuTaskId(null)}
+      />
     </>
   );
 }

@@ -19,7 +19,7 @@ interface RecordProps {
   id: string;
 }
 
-/** One thing that needs attention, with the button that handles it. */
+/** One item that needs attention, with the button that handles it. */
 export const AttentionRow = memo(function AttentionRow({
   kind,
   id,
@@ -28,7 +28,7 @@ export const AttentionRow = memo(function AttentionRow({
     case 'inboxItem':
       return <DueItemRow id={id} />;
     case 'followUp':
-      return <FollowUpRow id={id} />;
+      return <DueFollowUpRow id={id} />;
     case 'suggestion':
       return <SuggestionRow id={id} />;
     // The key keeps a recycled row from opening its sheet for another task.
@@ -62,7 +62,7 @@ function DueItemRow({ id }: RecordProps) {
   );
 }
 
-function FollowUpRow({ id }: RecordProps) {
+function DueFollowUpRow({ id }: RecordProps) {
   const { t } = useTranslation(['next', 'common']);
   const { formatDateTime } = useFormatters();
   const { completeFollowUp } = useFollowUpActions();

@@ -6,14 +6,14 @@ import type { Task } from '../../domain/records';
 import { useTaskActions } from '../../hooks/useTaskActions';
 import { useReorderActions } from './useReorderActions';
 
-interface TaskMenuProps {
+interface TaskRowMenuProps {
   /** The menu is open while this is the id of one of `openTasks`. */
   taskId: string | null;
   openTasks: readonly Task[];
   onClose: () => void;
 }
 
-export function TaskMenu({ taskId, openTasks, onClose }: TaskMenuProps) {
+export function TaskRowMenu({ taskId, openTasks, onClose }: TaskRowMenuProps) {
   const [movingTask, setMovingTask] = useState<Task | null>(null);
   const index = openTasks.findIndex(({ id }) => id === taskId);
   const task = openTasks[index];
