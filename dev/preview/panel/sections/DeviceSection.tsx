@@ -27,7 +27,7 @@ export function DeviceSection({ services: { network }, restartApp }: SectionProp
             defaultChecked={getFontScale() > 1}
             onChange={(event) => setLargeText(event.target.checked)}
           />
-          200% text
+          200%&nbsp;text
         </label>
         <button onClick={restartApp}>Restart the app</button>
       </div>
