@@ -3,6 +3,7 @@ import { restoreSession } from '../src/redux/thunks/session';
 import { setConnectivity } from '../src/redux/thunks/sync';
 import { DeviceStorage } from '../src/sync/DeviceStorage';
 import { createFakeServices, type FakeServices } from './fakes/createFakeServices';
+import { launchedStores } from './launchedStores';
 import { TEST_USER, toChanges, type TestRecords } from './records';
 
 /** Returns the services of a device on which `TEST_USER` is signed in and has pulled `records`. */
@@ -22,6 +23,7 @@ export async function createSignedInServices(records: TestRecords = {}): Promise
 /** Starts the store, without screens, as an app launch does. Call it again to model a restart. */
 export async function launchStore(services: FakeServices): Promise<AppStore> {
   const store = createAppStore(services);
+  launchedStores.push(new WeakRef(store));
   services.network.onConnectivityChange((isOnline) => store.dispatch(setConnectivity(isOnline)));
   await store.dispatch(restoreSession());
   return store;

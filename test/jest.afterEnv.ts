@@ -1,0 +1,3 @@
+import { stopLaunchedStores } from './launchedStores';
+
+afterEach(stopLaunchedStores);
