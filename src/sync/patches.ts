@@ -40,6 +40,29 @@ export function applyPatches<Row extends object>(
   return patchedTable;
 }
 
+/**
+ * Creates a memoised `applyPatches`. When `patches` only extends those of the previous call, it
+ * applies the new ones alone, so that a write does not repeat the work of the whole outbox.
+ */
+export function createPatchApplier<Row extends object>(): typeof applyPatches<Row> {
+  let previousTable: RecordTable<Row> | undefined;
+  let previousPatches: readonly Patch[] = [];
+  let result: RecordTable<Row> = {};
+  return (table, patches) => {
+    if (table === previousTable && patches === previousPatches) {
+      return result;
+    }
+    const isExtension =
+      table === previousTable && previousPatches.every((patch, index) => patch === patches[index]);
+    result = isExtension
+      ? applyPatches(result, patches.slice(previousPatches.length))
+      : applyPatches(table, patches);
+    previousTable = table;
+    previousPatches = patches;
+    return result;
+  };
+}
+
 /** Keeps a patched record's identity stable, so that its row does not render again. */
 const lastUpdateByPatch = new WeakMap<Patch, { input: object; output: object }>();
 

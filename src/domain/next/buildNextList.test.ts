@@ -1,14 +1,15 @@
 import { TEST_USER, createTestTask } from '../../../test/records';
 import type { Task } from '../records';
-import { buildNextList } from './buildNextList';
+import { buildNextList, type NextList } from './buildNextList';
 import { DEFAULT_NEXT_FILTER, type NextFilter } from './nextFilter';
-import { getDueSection } from './rankTasks';
+import { findNextActionIds, getDueSection } from './rankTasks';
 
 const DATES = { today: '2027-03-10', nextWeekStart: '2027-03-15' };
 
 function buildList(tasks: Partial<Task>[], filter: Partial<NextFilter> = {}) {
   const completeFilter = { ...DEFAULT_NEXT_FILTER, ...filter };
-  return buildNextList(tasks.map(createTestTask), completeFilter, TEST_USER.id, DATES);
+  const allTasks = tasks.map(createTestTask);
+  return buildNextList(allTasks, findNextActionIds(allTasks), completeFilter, TEST_USER.id, DATES);
 }
 
 function listIds(tasks: Partial<Task>[], filter?: Partial<NextFilter>) {
@@ -109,19 +110,42 @@ test('done tasks are listed newest first', () => {
   expect(listIds(tasks, { view: 'done' })).toEqual(['newer', 'older']);
 });
 
-test('the previous order does not affect the result', () => {
-  const high = createTestTask({ urgency: 'high' });
-  const normal = createTestTask();
-  const low = createTestTask({ urgency: 'low' });
-  const previousTasks = [low, createTestTask(), high];
+describe('with a previous list', () => {
+  function rebuildList(tasks: Task[], previousList?: NextList, dates = DATES) {
+    const nextActionIds = findNextActionIds(tasks);
+    return buildNextList(
+      tasks,
+      nextActionIds,
+      DEFAULT_NEXT_FILTER,
+      TEST_USER.id,
+      dates,
+      previousList,
+    );
+  }
 
-  const list = buildNextList(
-    [normal, low, high],
-    DEFAULT_NEXT_FILTER,
-    TEST_USER.id,
-    DATES,
-    previousTasks,
-  );
+  test('added tasks take their rank and removed ones leave', () => {
+    const high = createTestTask({ urgency: 'high' });
+    const normal = createTestTask();
+    const low = createTestTask({ urgency: 'low' });
+    const previousList = rebuildList([low, createTestTask(), high]);
 
-  expect(list.tasks).toEqual([high, normal, low]);
+    expect(rebuildList([normal, low, high], previousList).tasks).toEqual([high, normal, low]);
+  });
+
+  test('an unchanged task that becomes a next action moves up', () => {
+    const first = createTestTask({ goalId: 'goal', sortIndex: 'a0' });
+    const withoutGoal = createTestTask({ sortIndex: 'a1' });
+    const second = createTestTask({ goalId: 'goal', sortIndex: 'a2' });
+    const previousList = rebuildList([first, withoutGoal, second]);
+
+    expect(rebuildList([withoutGoal, second], previousList).tasks).toEqual([second, withoutGoal]);
+  });
+
+  test('an unchanged task changes its section on the next day', () => {
+    const tasks = [createTestTask({ dueAt: '2027-03-10' })];
+
+    const list = rebuildList(tasks, rebuildList(tasks), { ...DATES, today: '2027-03-11' });
+
+    expect(list.sections).toMatchObject([{ name: 'overdue' }]);
+  });
 });

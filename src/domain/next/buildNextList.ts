@@ -3,9 +3,9 @@ import { reusePreviousOrder } from '../reusePreviousOrder';
 import { filterTasks, type NextFilter } from './nextFilter';
 import {
   DUE_SECTIONS,
-  findNextActionIds,
   rankTasks,
   type DueSection,
+  type RankedTask,
   type ReferenceDates,
 } from './rankTasks';
 
@@ -23,46 +23,57 @@ export interface NextList {
   tasks: Task[];
   /** The tasks with status `open`, which excludes those that await a decision on a suggestion. */
   actionableCount: number;
+  /** The ranking of an open view and the dates that it holds for, which a later call can reuse. */
+  ranking?: { rankedTasks: RankedTask[]; dates: ReferenceDates };
 }
 
 /**
- * `allTasks` is unfiltered, because a goal's next action does not depend on `filter`.
- * `previousTasks`, the `tasks` of an earlier result, affects only the speed.
+ * `nextActionIds` holds each goal's next action, which does not depend on `filter`.
+ * `previousList`, an earlier result for the same view, affects only the speed.
  */
 export function buildNextList(
   allTasks: readonly Task[],
+  nextActionIds: ReadonlySet<string>,
   filter: NextFilter,
   userId: string,
   dates: ReferenceDates,
-  previousTasks: readonly Task[] = [],
+  previousList?: NextList,
 ): NextList {
-  const matchingTasks = reusePreviousOrder(
-    filterTasks(allTasks, filter, userId, dates.today),
-    previousTasks,
-  );
+  const matchingTasks = filterTasks(allTasks, filter, userId, dates.today);
   if (filter.view === 'done' || filter.view === 'archived') {
-    const tasks = matchingTasks.sort(compareClosingTime);
+    const tasks = reusePreviousOrder(matchingTasks, previousList?.tasks ?? []).sort(
+      compareClosingTime,
+    );
     const taskIds = tasks.map(({ id }) => id);
     const sections = tasks.length > 0 ? [{ name: filter.view, taskIds }] : [];
     return { leadTaskId: null, sections, tasks, actionableCount: 0 };
   }
 
-  const rankedTasks = rankTasks(matchingTasks, findNextActionIds(allTasks), dates);
-  const tasks = rankedTasks.map(({ task }) => task);
-  const actionableTasks = tasks.filter(({ status }) => status === 'open');
+  const previousRanking =
+    previousList?.ranking?.dates === dates ? previousList.ranking.rankedTasks : [];
+  const rankedTasks = rankTasks(matchingTasks, nextActionIds, dates, previousRanking);
   const hasLead = filter.view === 'mine' && filter.contextId !== null;
-  const leadTask = hasLead ? actionableTasks[0] : undefined;
   const sections = DUE_SECTIONS.map((name): NextSection => ({ name, taskIds: [] }));
+  const tasks: Task[] = [];
+  let leadTaskId: string | null = null;
+  let actionableCount = 0;
   for (const { task, sectionIndex } of rankedTasks) {
-    if (task !== leadTask) {
+    const isActionable = task.status === 'open';
+    tasks.push(task);
+    actionableCount += Number(isActionable);
+    if (hasLead && isActionable && leadTaskId === null) {
+      leadTaskId = task.id;
+    } else {
       sections[sectionIndex]?.taskIds.push(task.id);
     }
   }
+  const filledSections = sections.filter(({ taskIds }) => taskIds.length > 0);
   return {
-    leadTaskId: leadTask?.id ?? null,
-    sections: sections.filter(({ taskIds }) => taskIds.length > 0),
+    leadTaskId,
+    sections: filledSections,
     tasks,
-    actionableCount: actionableTasks.length,
+    actionableCount,
+    ranking: { rankedTasks, dates },
   };
 }
 

@@ -36,12 +36,30 @@ function compareRank(first: RankedTask, second: RankedTask): number {
   );
 }
 
+/** With more changed tasks than this, sorting is faster than inserting each one. */
+const MAX_INSERTION_COUNT = 20;
+
+/** `previousRanking`, an earlier result for the same `dates`, affects only the speed. */
 export function rankTasks(
   tasks: readonly Task[],
   nextActionIds: ReadonlySet<string>,
   dates: ReferenceDates,
+  previousRanking: readonly RankedTask[] = [],
 ): RankedTask[] {
-  return tasks.map((task) => toRankedTask(task, nextActionIds, dates)).sort(compareRank);
+  const changedTasks = new Set(tasks);
+  const ranking = previousRanking.filter(
+    ({ task, isNextAction }) =>
+      isNextAction === nextActionIds.has(task.id) && changedTasks.delete(task),
+  );
+  const additions = Array.from(changedTasks, (task) => toRankedTask(task, nextActionIds, dates));
+  if (additions.length > MAX_INSERTION_COUNT) {
+    return ranking.concat(additions).sort(compareRank);
+  }
+  for (const addition of additions) {
+    const index = ranking.findIndex((rankedTask) => compareRank(addition, rankedTask) < 0);
+    ranking.splice(index === -1 ? ranking.length : index, 0, addition);
+  }
+  return ranking;
 }
 
 /** Returns the first `limit` tasks of `rankTasks`, in linear time. */

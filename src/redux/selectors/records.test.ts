@@ -1,7 +1,7 @@
 import { createSignedInServices, launchStore } from '../../../test/createTestStore';
 import { createTestGoal, createTestTask } from '../../../test/records';
 import { buildUpdateTaskMutation, type TaskChanges } from '../mutations/tasks';
-import { enqueueMutations } from '../thunks/outbox';
+import { discardOutboxItem, enqueueMutations } from '../thunks/outbox';
 import { selectGoalTasks } from './goals';
 import { selectRecord } from './records';
 
@@ -15,7 +15,7 @@ async function launchOfflineStore() {
   const store = await launchStore(services);
   const updateTask = (task: typeof venueTask, fields: TaskChanges) =>
     store.dispatch(enqueueMutations([buildUpdateTaskMutation(task, fields)]));
-  return { getState: store.getState, updateTask };
+  return { getState: store.getState, dispatch: store.dispatch, updateTask };
 }
 
 test('a patched record keeps its identity when another record changes', async () => {
@@ -51,4 +51,18 @@ test('a record whose key changes moves to its new group', async () => {
     ['Book venue', 'Order tiles'],
     [],
   ]);
+});
+
+test('a discarded edit leaves the view while a later one stays', async () => {
+  const { getState, dispatch, updateTask } = await launchOfflineStore();
+  await updateTask(venueTask, { title: 'Book hall' });
+  await updateTask(venueTask, { urgency: 'high' });
+  selectRecord(getState(), 'task', venueTask.id);
+
+  await dispatch(discardOutboxItem(getState().outbox.items[0]!.id));
+
+  expect(selectRecord(getState(), 'task', venueTask.id)).toMatchObject({
+    title: 'Book venue',
+    urgency: 'high',
+  });
 });

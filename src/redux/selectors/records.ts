@@ -1,7 +1,7 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import type { RecordOf, RecordType } from '../../domain/records';
 import type { OutboxItem } from '../../sync/mutation';
-import { applyPatches } from '../../sync/patches';
+import { createPatchApplier } from '../../sync/patches';
 import {
   diffTables,
   getRow,
@@ -88,7 +88,7 @@ function createView(type: RecordType) {
       items.flatMap(({ mutation }) => mutation.patches.filter((patch) => patch.type === type)),
     { resultEqualityCheck: haveSameElements },
   );
-  const getTable = lruMemoize(applyPatches<object>);
+  const getTable = createPatchApplier<object>();
   const getRows = lruMemoize(listRows<object>);
   const selectTable = (state: RootState): RecordTable<object> =>
     getTable(state.records[type], getPatches(state.outbox.items));

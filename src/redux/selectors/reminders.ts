@@ -12,6 +12,7 @@ import { isTaskOpen } from '../../domain/tasks/taskStatus';
 import { morningReminderPreference } from '../reminderPreferences';
 import type { RootState } from '../store';
 import { selectUnclarifiedItems } from './inbox';
+import { selectOpenTasks } from './openTasks';
 import { selectRecord, selectRecords } from './records';
 import { selectUserId } from './session';
 
@@ -50,7 +51,7 @@ const getReminders = lruMemoize(
 export function selectReminders(state: RootState, today: CalendarDate): Reminder[] {
   const { isEnabled, time } = morningReminderPreference.selectValue(state);
   return getReminders(
-    selectRecords(state, 'task'),
+    selectOpenTasks(state),
     selectUnclarifiedItems(state),
     selectActiveFollowUps(state),
     selectUserId(state),
