@@ -23,7 +23,7 @@ export async function createSignedInServices(records: TestRecords = {}): Promise
 /** Starts the store, without screens, as an app launch does. Call it again to model a restart. */
 export async function launchStore(services: FakeServices): Promise<AppStore> {
   const store = createAppStore(services);
-  launchedStores.push(new WeakRef(store));
+  launchedStores.push(store);
   services.network.onConnectivityChange((isOnline) => store.dispatch(setConnectivity(isOnline)));
   await store.dispatch(restoreSession());
   return store;

@@ -1,12 +1,11 @@
 import type { AppStore, AppThunk } from '../src/redux/store';
 
-/** Weak, so that a benchmark does not keep every account that it has loaded. */
-export const launchedStores: WeakRef<AppStore>[] = [];
+export const launchedStores: AppStore[] = [];
 
 // Importing `stopSync` here would load the app's modules before a test file can mock them.
 const stopSyncSession: AppThunk = (_dispatch, _getState, { syncSession }) => syncSession?.stop();
 
-/** Ends the retry and reconnect timers of each launched store, which would keep Jest running. */
+/** Releases each launched store and ends its timers, which would keep the process running. */
 export function stopLaunchedStores(): void {
-  launchedStores.splice(0).forEach((store) => store.deref()?.dispatch(stopSyncSession));
+  launchedStores.splice(0).forEach((store) => store.dispatch(stopSyncSession));
 }
