@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FollowUpPrompt } from '../../components/FollowUpPrompt/FollowUpPrompt';
@@ -43,6 +43,14 @@ export function Conversation({
     setIsSearching(true);
   }
 
+  const [sentCount, setSentCount] = useState(0);
+  // Runs after the list has the new comment. Measuring rows would interrupt an animated scroll.
+  useEffect(() => {
+    if (sentCount > 0) {
+      listRef.current?.scrollToEnd({ animated: false });
+    }
+  }, [sentCount]);
+
   if (isSearching) {
     return (
       <CommentSearch
@@ -79,7 +87,7 @@ export function Conversation({
       <Composer
         task={task}
         onFocusChange={setIsComposerFocused}
-        onSent={() => listRef.current?.scrollToEnd()}
+        onSent={() => setSentCount((count) => count + 1)}
       />
       <TaskSheets task={task} sheets={sheets} />
     </>
