@@ -2,7 +2,7 @@ import { useLayoutEffect } from 'react';
 import type { Language } from '../domain/languages';
 import { i18n } from '../i18n';
 import { resolveLanguagePreference } from '../i18n/resolveLanguage';
-import { languagePreference } from '../redux/preferences';
+import { languagePreference } from '../redux/localValues/preferences';
 import { useAppSelector } from './useAppStore';
 import { useServices } from './useServices';
 

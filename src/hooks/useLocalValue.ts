@@ -1,5 +1,5 @@
 import { useCallback } from 'react';
-import type { LocalValue } from '../redux/localValue';
+import type { LocalValue } from '../redux/localValues/localValue';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
 /** Like `useState`, for a value that is stored on the device. Null restores the default. */

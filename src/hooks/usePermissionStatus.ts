@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { permissionRefusals } from '../redux/permissionRefusals';
+import { permissionRefusals } from '../redux/localValues/permissionRefusals';
 import type {
   PermissionName,
   PermissionStatus,

@@ -4,8 +4,8 @@ import { createTestTask } from '../../test/records';
 import { flushPromises, launchApp, renderApp } from '../../test/renderApp';
 import { scriptChanges } from '../../test/scriptChanges';
 import type { FollowUp, Task } from '../domain/records';
-import { languagePreference } from '../redux/preferences';
-import { morningReminderPreference } from '../redux/reminderPreferences';
+import { languagePreference } from '../redux/localValues/preferences';
+import { morningReminderPreference } from '../redux/localValues/reminderPreferences';
 import { signOut } from '../redux/thunks/session';
 import { syncNow } from '../redux/thunks/sync';
 

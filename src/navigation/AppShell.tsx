@@ -13,7 +13,7 @@ import { getLanguageDirection } from '../domain/languages';
 import { useAppLifecycle } from '../hooks/useAppLifecycle';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useLanguagePreference } from '../hooks/useLanguagePreference';
-import { appearancePreference } from '../redux/preferences';
+import { appearancePreference } from '../redux/localValues/preferences';
 import { SessionGate } from './SessionGate';
 
 /** The background of `DesignProvider` shows through, so the navigator needs no dark theme. */

@@ -3,7 +3,7 @@ import { useAppSelector } from '../hooks/useAppStore';
 import { useDeletedAccountSignOut } from '../hooks/useDeletedAccountSignOut';
 import { useNotificationCleanup } from '../hooks/useReminders';
 import { useWidgetUpdates } from '../hooks/useWidgetUpdates';
-import { passkeyOffer } from '../redux/accountValues';
+import { passkeyOffer } from '../redux/localValues/account';
 import { selectUser } from '../redux/selectors/session';
 import { DisplayNameScreen } from '../screens/DisplayName/DisplayNameScreen';
 import { PasskeyOfferScreen } from '../screens/Passkeys/PasskeyOfferScreen';

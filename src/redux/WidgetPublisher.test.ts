@@ -1,8 +1,8 @@
 import { createSignedInServices, launchStore } from '../../test/createTestStore';
 import { createTestContext, createTestTask, TEST_USER } from '../../test/records';
 import { replicaChanged } from './actions';
-import { currentContextId } from './currentContext';
-import { widgetWindowPreference } from './preferences';
+import { currentContextId } from './localValues/currentContext';
+import { widgetWindowPreference } from './localValues/preferences';
 import { stopSync } from './thunks/sync';
 import { WidgetPublisher } from './WidgetPublisher';
 

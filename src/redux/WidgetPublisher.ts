@@ -2,7 +2,7 @@ import { toCalendarDate } from '../domain/dates/calendarDate';
 import type { WidgetSnapshot } from '../domain/widgets/widgetSnapshot';
 import { getCurrentLanguage } from '../i18n';
 import type { Services } from '../services';
-import { currentContextId } from './currentContext';
+import { currentContextId } from './localValues/currentContext';
 import { selectWidgetSnapshot } from './selectors/widgets';
 import type { RootState } from './store';
 

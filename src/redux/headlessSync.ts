@@ -1,7 +1,7 @@
 import { i18n } from '../i18n/i18n';
 import { resolveLanguagePreference } from '../i18n/resolveLanguage';
 import type { Services } from '../services';
-import { languagePreference } from './preferences';
+import { languagePreference } from './localValues/preferences';
 import { selectIsAccountDeleted } from './selectors/sync';
 import { createAppStore } from './store';
 import { updateSystemNotifications } from './thunks/notifications';

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { createSignedInServices, getOutboxRequests, launchStore } from '../../test/createTestStore';
 import { interruptRemoval } from '../../test/interruptRemoval';
 import { createTestInboxItem } from '../../test/records';
-import { defineLocalValue } from '../redux/localValue';
+import { defineLocalValue } from '../redux/localValues/localValue';
 import { buildCreateInboxItemMutation } from '../redux/mutations/inboxItems';
 import type { AppThunk } from '../redux/store';
 import { sendNoticeToInbox } from '../redux/thunks/notices';

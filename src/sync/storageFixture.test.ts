@@ -2,18 +2,18 @@ import { launchStore } from '../../test/createTestStore';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import fixture from '../../test/fixtures/device-storage-v1.json';
 import { waitUntilIdle } from '../../test/launchTestDevice';
-import { feedbackDraft } from '../redux/accountValues';
-import { inboxDraft } from '../redux/captureDrafts';
-import { commentDrafts } from '../redux/commentDrafts';
-import { contextContactIds } from '../redux/contextValues';
-import { selectCurrentContext } from '../redux/currentContext';
+import { feedbackDraft } from '../redux/localValues/account';
+import { inboxDraft } from '../redux/localValues/captureDrafts';
+import { commentDrafts } from '../redux/localValues/commentDrafts';
+import { contextContactIds } from '../redux/localValues/contexts';
+import { selectCurrentContext } from '../redux/localValues/currentContext';
 import {
   appearancePreference,
   languagePreference,
   widgetWindowPreference,
-} from '../redux/preferences';
-import { morningReminderPreference } from '../redux/reminderPreferences';
-import { selectSavedReports } from '../redux/savedReports';
+} from '../redux/localValues/preferences';
+import { morningReminderPreference } from '../redux/localValues/reminderPreferences';
+import { selectSavedReports } from '../redux/localValues/savedReports';
 import { selectNotices } from '../redux/selectors/sync';
 import { getNoticeTexts } from './notice';
 

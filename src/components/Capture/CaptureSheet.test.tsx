@@ -11,7 +11,7 @@ import {
 } from '../../../test/capture';
 import { pressButton } from '../../../test/interactions';
 import { flushPromises, launchApp, renderApp } from '../../../test/renderApp';
-import { languagePreference } from '../../redux/preferences';
+import { languagePreference } from '../../redux/localValues/preferences';
 
 test('the tab bar opens the sheet, and Return saves and stays ready for the next item', async () => {
   const { store } = await renderApp();

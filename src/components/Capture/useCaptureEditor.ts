@@ -19,7 +19,7 @@ import { useLocalValue } from '../../hooks/useLocalValue';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import { useLanguage } from '../../i18n';
-import { getCaptureDraft } from '../../redux/captureDrafts';
+import { getCaptureDraft } from '../../redux/localValues/captureDrafts';
 import { selectCaptureNames } from '../../redux/selectors/capture';
 import type { TextInputRef } from '../TextInput/TextInput';
 import { useStaleTextFilter } from './useStaleTextFilter';

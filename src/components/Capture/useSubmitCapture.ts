@@ -9,7 +9,7 @@ import {
 import { useAppStore } from '../../hooks/useAppStore';
 import { useFiling } from '../../hooks/useFiling';
 import { useServices } from '../../hooks/useServices';
-import { getCaptureDraft } from '../../redux/captureDrafts';
+import { getCaptureDraft } from '../../redux/localValues/captureDrafts';
 import type { Filing } from '../../redux/mutations/clarifications';
 import { captureToGoal, captureToInbox } from '../../redux/thunks/capture';
 import { showToast } from '../Toast/showToast';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { TEXT_LIMITS } from '../../domain/limits';
 import { useLocalValue } from '../../hooks/useLocalValue';
-import { contextNameDraft } from '../../redux/captureDrafts';
+import { contextNameDraft } from '../../redux/localValues/captureDrafts';
 import { IconButton } from '../IconButton/IconButton';
 import { TextField } from '../TextField/TextField';
 

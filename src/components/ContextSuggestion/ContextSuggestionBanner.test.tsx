@@ -6,7 +6,7 @@ import { pressButton } from '../../../test/interactions';
 import { openNext } from '../../../test/openContexts';
 import { createTestContext, createTestPlace, createTestTask } from '../../../test/records';
 import { flushPromises, launchApp } from '../../../test/renderApp';
-import { selectCurrentContext } from '../../redux/currentContext';
+import { selectCurrentContext } from '../../redux/localValues/currentContext';
 import { updatePlace } from '../../redux/thunks/places';
 
 const place = createTestPlace();

@@ -1,7 +1,7 @@
 import { getDismissalEnd } from '../../domain/contexts/suggestContexts';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { bannerDismissalEnds } from '../../redux/contextValues';
-import { currentContextId } from '../../redux/currentContext';
+import { bannerDismissalEnds } from '../../redux/localValues/contexts';
+import { currentContextId } from '../../redux/localValues/currentContext';
 import { selectContextTaskCounts } from '../../redux/selectors/contexts';
 import { PermissionBanner } from '../Permission/PermissionBanner';
 import { styles } from './ContextSuggestion.styles';

@@ -3,7 +3,7 @@ import { Provider } from 'react-redux';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressButton } from '../../../test/interactions';
 import { ServicesContext } from '../../hooks/useServices';
-import { morningReminderPreference } from '../../redux/reminderPreferences';
+import { morningReminderPreference } from '../../redux/localValues/reminderPreferences';
 import { createAppStore } from '../../redux/store';
 import { DesignProvider } from '../DesignProvider/DesignProvider';
 import { MorningReminderRow } from './MorningReminderRow';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TimeOfDay } from '../../domain/dates/timeOfDay';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { useFormatters } from '../../i18n';
-import { morningReminderPreference } from '../../redux/reminderPreferences';
+import { morningReminderPreference } from '../../redux/localValues/reminderPreferences';
 import { Button } from '../Button/Button';
 import { ListRow } from '../ListRow/ListRow';
 import { PermissionSheet } from '../Permission/PermissionSheet';

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { usePermissionStatus } from '../../hooks/usePermissionStatus';
 import { useServices } from '../../hooks/useServices';
-import { permissionRefusals } from '../../redux/permissionRefusals';
+import { permissionRefusals } from '../../redux/localValues/permissionRefusals';
 import type { PermissionName, PermissionStatus } from '../../services/permissions';
 import type { PermissionSheetProps } from './PermissionSheet';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import * as v from 'valibot';
 import { useLocalValue } from '../../hooks/useLocalValue';
-import { defineLocalValue } from '../../redux/localValue';
+import { defineLocalValue } from '../../redux/localValues/localValue';
 import { Banner } from '../Banner/Banner';
 import { PermissionSheet } from '../Permission/PermissionSheet';
 import { usePermissionPrompt } from '../Permission/usePermissionPrompt';

@@ -9,7 +9,7 @@ import {
   type ReminderSources,
 } from '../../domain/reminders/deriveReminders';
 import { isTaskOpen } from '../../domain/tasks/taskStatus';
-import { morningReminderPreference } from '../reminderPreferences';
+import { morningReminderPreference } from '../localValues/reminderPreferences';
 import type { RootState } from '../store';
 import { selectUnclarifiedItems } from './inbox';
 import { selectOpenTasks } from './openTasks';

@@ -2,7 +2,7 @@ import { parseCapture } from '../../domain/capture/parseCapture';
 import type { TextRange } from '../../domain/capture/types';
 import { appendText, joinDraft, type CaptureDraft } from '../../domain/captureDraft/captureDraft';
 import { toCalendarDate } from '../../domain/dates/calendarDate';
-import { getCaptureDraft, inboxDraft } from '../captureDrafts';
+import { getCaptureDraft, inboxDraft } from '../localValues/captureDrafts';
 import {
   buildCapturedTaskMutations,
   buildInboxItems,

@@ -2,7 +2,7 @@ import { isBlank } from '../../domain/capture/textRanges';
 import { cleanContextName, findContextByName } from '../../domain/contexts/contextForm';
 import { TEXT_LIMITS } from '../../domain/limits';
 import { countCodePoints } from '../../domain/text/countCodePoints';
-import { contextNameDraft } from '../captureDrafts';
+import { contextNameDraft } from '../localValues/captureDrafts';
 import { buildContext, buildCreateContextMutation } from '../mutations/contexts';
 import { selectContexts } from '../selectors/contexts';
 import type { AppThunk } from '../store';

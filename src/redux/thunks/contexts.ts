@@ -1,7 +1,7 @@
 import { toContextFields, type ContextForm } from '../../domain/contexts/contextForm';
 import { getChangedFields } from '../../domain/contexts/getChangedFields';
 import type { Context } from '../../domain/records';
-import { contextContactIds } from '../contextValues';
+import { contextContactIds } from '../localValues/contexts';
 import {
   buildContext,
   buildCreateContextMutation,

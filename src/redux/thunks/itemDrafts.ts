@@ -12,7 +12,7 @@ import { countCodePoints } from '../../domain/text/countCodePoints';
 import { formatAbsoluteDate } from '../../i18n/formatAbsoluteDate';
 import { i18n } from '../../i18n/i18n';
 import { buildEnqueueChange } from '../../sync/outboxChanges';
-import { defineLocalCollection } from '../localValue';
+import { defineLocalCollection } from '../localValues/localValue';
 import { buildUpdateInboxItemMutation } from '../mutations/inboxItems';
 import { selectContexts } from '../selectors/contexts';
 import { selectActiveGoals } from '../selectors/goals';

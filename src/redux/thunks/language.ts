@@ -1,7 +1,7 @@
 import type { Language } from '../../domain/languages';
 import { resolveLanguagePreference } from '../../i18n/resolveLanguage';
 import { buildUpdateUserMutation } from '../mutations/user';
-import { languagePreference } from '../preferences';
+import { languagePreference } from '../localValues/preferences';
 import { selectUser } from '../selectors/session';
 import type { AppThunk } from '../store';
 import { enqueueMutations } from './outbox';

@@ -7,7 +7,7 @@ import { i18n } from '../../i18n/i18n';
 import { describeNotification } from '../../i18n/describeNotification';
 import type { LocalNotification } from '../../services/notifications';
 import { listRows } from '../../sync/recordTable';
-import { defineLocalValue } from '../localValue';
+import { defineLocalValue } from '../localValues/localValue';
 import { buildMarkReadMutation } from '../mutations/notifications';
 import { selectUnreadNotifications } from '../selectors/notifications';
 import type { AppThunk, RootState } from '../store';

@@ -1,7 +1,7 @@
 import type { Mutation } from '../../sync/mutation';
 import { buildDropChange, buildEnqueueChange } from '../../sync/outboxChanges';
 import type { ReplicaChange, ReplicaState } from '../../sync/replica';
-import type { LocalValue } from '../localValue';
+import type { LocalValue } from '../localValues/localValue';
 import { localValuesChanged } from '../slices/localValuesSlice';
 import { writeFailed } from '../slices/syncSlice';
 import type { AppThunk } from '../store';

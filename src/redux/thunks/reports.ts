@@ -2,7 +2,7 @@ import { RequestError } from '../../api/RequestError';
 import { toCalendarDate } from '../../domain/dates/calendarDate';
 import type { Language } from '../../domain/languages';
 import type { Report } from '../../domain/records';
-import { savedReports } from '../savedReports';
+import { savedReports } from '../localValues/savedReports';
 import { selectExistingSourceIds } from '../selectors/reports';
 import { selectIsOnline, selectPendingItems } from '../selectors/sync';
 import type { AppThunk } from '../store';

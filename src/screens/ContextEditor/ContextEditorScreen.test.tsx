@@ -3,7 +3,7 @@ import { getOutboxRequests } from '../../../test/createTestStore';
 import { pressButton } from '../../../test/interactions';
 import { openContexts } from '../../../test/openContexts';
 import { createTestContext, createTestPlace, createTestTask } from '../../../test/records';
-import { contextContactIds } from '../../redux/contextValues';
+import { contextContactIds } from '../../redux/localValues/contexts';
 import { selectRecord } from '../../redux/selectors/records';
 
 const typeName = (name: string) => fireEvent.changeText(screen.getByLabelText('Name'), name);

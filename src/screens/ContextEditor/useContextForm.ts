@@ -7,7 +7,7 @@ import {
 } from '../../domain/contexts/contextForm';
 import type { Context } from '../../domain/records';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { contextContactIds } from '../../redux/contextValues';
+import { contextContactIds } from '../../redux/localValues/contexts';
 import { selectContexts } from '../../redux/selectors/contexts';
 import { selectRecord } from '../../redux/selectors/records';
 

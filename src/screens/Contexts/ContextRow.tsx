@@ -5,7 +5,7 @@ import type { Context } from '../../domain/records';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormatDistance } from '../../hooks/useFormatDistance';
 import { useRecord } from '../../hooks/useRecord';
-import { contextContactIds } from '../../redux/contextValues';
+import { contextContactIds } from '../../redux/localValues/contexts';
 import { selectContextTaskCounts } from '../../redux/selectors/contexts';
 
 export function ContextRow({ context, onPress }: { context: Context; onPress: () => void }) {

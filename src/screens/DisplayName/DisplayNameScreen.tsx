@@ -8,7 +8,7 @@ import type { User } from '../../domain/records';
 import { countCodePoints } from '../../domain/text/countCodePoints';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
-import { passkeyOffer } from '../../redux/accountValues';
+import { passkeyOffer } from '../../redux/localValues/account';
 import { buildUpdateUserMutation } from '../../redux/mutations/user';
 import { enqueueMutations } from '../../redux/thunks/outbox';
 

@@ -12,7 +12,7 @@ import { useAppStore } from '../../hooks/useAppStore';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import type { RootScreenProps } from '../../navigation/routes';
-import { feedbackDraft } from '../../redux/accountValues';
+import { feedbackDraft } from '../../redux/localValues/account';
 import { buildCreateFeedbackMutation } from '../../redux/mutations/feedback';
 import { selectIsOnline } from '../../redux/selectors/sync';
 import { submitDraft } from '../../redux/thunks/outbox';

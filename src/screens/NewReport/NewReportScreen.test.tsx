@@ -6,7 +6,7 @@ import { flushPromises, launchApp, renderApp } from '../../../test/renderApp';
 import { TEST_ENTITLEMENT } from '../../../test/reports';
 import { scriptChanges } from '../../../test/scriptChanges';
 import type { Report } from '../../domain/records';
-import { selectSavedReports } from '../../redux/savedReports';
+import { selectSavedReports } from '../../redux/localValues/savedReports';
 import { updateTask } from '../../redux/thunks/tasks';
 
 const goal = createTestGoal({ title: 'Launch' });

@@ -5,7 +5,7 @@ import { Icon } from '../../components/Icon/Icon';
 import { TaskRow } from '../../components/TaskRow/TaskRow';
 import { Text } from '../../components/Text/Text';
 import { useAppSelector } from '../../hooks/useAppStore';
-import { selectCurrentContext } from '../../redux/currentContext';
+import { selectCurrentContext } from '../../redux/localValues/currentContext';
 import { styles } from './NextScreen.styles';
 
 /** The most useful action in the current context. */

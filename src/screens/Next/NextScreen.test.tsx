@@ -11,7 +11,7 @@ import { flushPromises, renderApp } from '../../../test/renderApp';
 import * as taskTags from '../../components/TaskRow/TaskTags';
 import { buildNextUrl } from '../../domain/next/nextLink';
 import type { Task } from '../../domain/records';
-import { selectCurrentContext } from '../../redux/currentContext';
+import { selectCurrentContext } from '../../redux/localValues/currentContext';
 import * as nextSelectors from '../../redux/selectors/next';
 import { updateTask } from '../../redux/thunks/tasks';
 

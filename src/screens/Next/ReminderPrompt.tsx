@@ -5,7 +5,7 @@ import { usePermissionPrompt } from '../../components/Permission/usePermissionPr
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { useToday } from '../../hooks/useToday';
-import { reminderPromptDismissal } from '../../redux/reminderPreferences';
+import { reminderPromptDismissal } from '../../redux/localValues/reminderPreferences';
 import { selectReminders } from '../../redux/selectors/reminders';
 import { reconcileReminders } from '../../redux/thunks/reminders';
 import { styles } from './NextScreen.styles';

@@ -6,7 +6,7 @@ import type { NextFilter } from '../../domain/next/nextFilter';
 import { parseNextParameters, toNextParameters } from '../../domain/next/nextLink';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import type { TabRoutes } from '../../navigation/routes';
-import { currentContextId, selectCurrentContext } from '../../redux/currentContext';
+import { currentContextId, selectCurrentContext } from '../../redux/localValues/currentContext';
 import { selectRecords } from '../../redux/selectors/records';
 
 /** The route's parameters hold the filter, except its context, which is the current context. */

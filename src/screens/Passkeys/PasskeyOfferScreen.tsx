@@ -5,7 +5,7 @@ import { showToast } from '../../components/Toast/showToast';
 import { WelcomeLayout } from '../../components/WelcomeLayout/WelcomeLayout';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useRequest } from '../../hooks/useRequest';
-import { passkeyOffer } from '../../redux/accountValues';
+import { passkeyOffer } from '../../redux/localValues/account';
 import { registerPasskey } from '../../redux/thunks/passkeys';
 
 /** Offers a passkey once, after a new user has chosen their name. */

@@ -17,7 +17,7 @@ import type { ReportSource } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../navigation/routes';
-import { savedReports } from '../../redux/savedReports';
+import { savedReports } from '../../redux/localValues/savedReports';
 import { deleteReport, saveReport } from '../../redux/thunks/reports';
 import { SPACING, useStyles } from '../../theme';
 import { ActionRow } from './ActionRow';

@@ -7,7 +7,7 @@ import { Screen } from '../../components/Screen/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter/ScreenFooter';
 import { useAppSelector } from '../../hooks/useAppStore';
 import type { RootScreenProps } from '../../navigation/routes';
-import { selectSavedReports } from '../../redux/savedReports';
+import { selectSavedReports } from '../../redux/localValues/savedReports';
 import { selectIsSubscribed } from '../../redux/selectors/entitlement';
 import { ReportCard } from './ReportCard';
 import { styles } from './Reports.styles';

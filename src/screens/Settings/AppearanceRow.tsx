@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { OptionSheet } from '../../components/OptionSheet/OptionSheet';
 import { useLocalValue } from '../../hooks/useLocalValue';
-import { appearancePreference } from '../../redux/preferences';
+import { appearancePreference } from '../../redux/localValues/preferences';
 import type { Appearance } from '../../theme';
 
 const APPEARANCE_OPTIONS = [

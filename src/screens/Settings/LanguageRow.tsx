@@ -5,7 +5,7 @@ import { OptionSheet } from '../../components/OptionSheet/OptionSheet';
 import { LANGUAGES, type Language } from '../../domain/languages';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLanguage } from '../../i18n';
-import { languagePreference } from '../../redux/preferences';
+import { languagePreference } from '../../redux/localValues/preferences';
 import { chooseLanguage } from '../../redux/thunks/language';
 
 /** Endonyms, so that a user can find their language in any interface language. */

@@ -4,7 +4,7 @@ import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../i18n';
-import { selectSavedReports } from '../../redux/savedReports';
+import { selectSavedReports } from '../../redux/localValues/savedReports';
 import { selectRecords } from '../../redux/selectors/records';
 
 export function OrganiseGroup() {

@@ -6,7 +6,7 @@ import { SettingsLayout } from '../../components/SettingsLayout/SettingsLayout';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import type { RootScreenProps } from '../../navigation/routes';
-import { widgetWindowPreference } from '../../redux/preferences';
+import { widgetWindowPreference } from '../../redux/localValues/preferences';
 import { selectActiveEntitlement } from '../../redux/selectors/entitlement';
 import { selectUser } from '../../redux/selectors/session';
 import { AppearanceRow } from './AppearanceRow';

@@ -9,7 +9,7 @@ import { Text } from '../../components/Text/Text';
 import { UserText } from '../../components/UserText/UserText';
 import { useCopyText } from '../../hooks/useCopyText';
 import { useLocalValue } from '../../hooks/useLocalValue';
-import { commentDrafts } from '../../redux/commentDrafts';
+import { commentDrafts } from '../../redux/localValues/commentDrafts';
 import { styles } from './TaskDetailScreen.styles';
 
 interface MissingTaskProps {

@@ -8,7 +8,7 @@ import { useLocalValue } from '../../hooks/useLocalValue';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
 import { useLanguage } from '../../i18n';
-import { widgetWindowPreference } from '../../redux/preferences';
+import { widgetWindowPreference } from '../../redux/localValues/preferences';
 import { selectWidgetSnapshot } from '../../redux/selectors/widgets';
 import { WidgetPreview } from './WidgetPreview';
 

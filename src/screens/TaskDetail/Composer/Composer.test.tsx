@@ -4,7 +4,7 @@ import { enterText, pressControl } from '../../../../test/interactions';
 import { createTestTask } from '../../../../test/records';
 import { flushPromises, launchApp } from '../../../../test/renderApp';
 import { createSharedTestTask, renderConversation } from '../../../../test/renderConversation';
-import { languagePreference } from '../../../redux/preferences';
+import { languagePreference } from '../../../redux/localValues/preferences';
 import { syncNow } from '../../../redux/thunks/sync';
 
 const LABEL = 'Write a comment';

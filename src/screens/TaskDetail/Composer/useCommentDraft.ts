@@ -5,7 +5,7 @@ import type { Comment, Task } from '../../../domain/records';
 import { isValidText } from '../../../domain/text/isValidText';
 import { useAppStore } from '../../../hooks/useAppStore';
 import { useLocalValue } from '../../../hooks/useLocalValue';
-import { commentDrafts } from '../../../redux/commentDrafts';
+import { commentDrafts } from '../../../redux/localValues/commentDrafts';
 import { buildComment, buildCreateCommentMutation } from '../../../redux/mutations/comments';
 import { submitDraft } from '../../../redux/thunks/outbox';
 

@@ -3,7 +3,7 @@ import { enterText, pressControl } from '../../../../test/interactions';
 import { createTestComment } from '../../../../test/records';
 import { flushPromises } from '../../../../test/renderApp';
 import { createSharedTestTask, renderConversation } from '../../../../test/renderConversation';
-import { commentDrafts } from '../../../redux/commentDrafts';
+import { commentDrafts } from '../../../redux/localValues/commentDrafts';
 import { syncNow } from '../../../redux/thunks/sync';
 
 const task = createSharedTestTask('delegate');

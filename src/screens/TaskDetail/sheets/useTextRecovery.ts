@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useAppStore } from '../../../hooks/useAppStore';
-import { appendToCommentDraft } from '../../../redux/commentDrafts';
+import { appendToCommentDraft } from '../../../redux/localValues/commentDrafts';
 
 /**
  * Moves a sheet's unsaved text to the task's comment draft if the sheet unmounts without

@@ -1,10 +1,10 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 import * as v from 'valibot';
-import { DEVICE_VALUE_PREFIX, USER_VALUE_PREFIX } from '../sync/storageFormat';
-import { localValuesChanged } from './slices/localValuesSlice';
-import { writeFailed } from './slices/syncSlice';
-import type { AppThunk, RootState } from './store';
+import { DEVICE_VALUE_PREFIX, USER_VALUE_PREFIX } from '../../sync/storageFormat';
+import { localValuesChanged } from '../slices/localValuesSlice';
+import { writeFailed } from '../slices/syncSlice';
+import type { AppThunk, RootState } from '../store';
 
 /** A value that is stored on the device and never synced: a draft, a preference, a report. */
 export interface LocalValue<Value> {

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../domain/dates/timeOfDay';
+import { MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../domain/dates/timeOfDay';
 import { defineLocalValue } from './localValue';
 
 /** `time` is in minutes after midnight, and is kept while the reminder is off. */

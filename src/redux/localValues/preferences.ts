@@ -1,6 +1,6 @@
 import * as v from 'valibot';
-import { LANGUAGES } from '../domain/languages';
-import { TASK_WINDOWS } from '../domain/next/nextFilter';
+import { LANGUAGES } from '../../domain/languages';
+import { TASK_WINDOWS } from '../../domain/next/nextFilter';
 import { defineLocalValue } from './localValue';
 
 /** `system` follows the device's preferred languages. */

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import { vReport } from '../api/generated/valibot.gen';
+import { vReport } from '../../api/generated/valibot.gen';
 import { defineLocalCollection } from './localValue';
 
 export const savedReports = defineLocalCollection({

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { defineLocalCollection } from './localValue';
-import type { AppThunk } from './store';
+import type { AppThunk } from '../store';
 
 /** The composer's state, by task id. `visibility` is null until the user types or chooses. */
 export const commentDrafts = defineLocalCollection({

@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import type { Context } from '../domain/records';
+import type { Context } from '../../domain/records';
 import { defineLocalValue } from './localValue';
-import { selectRecord } from './selectors/records';
-import type { RootState } from './store';
+import { selectRecord } from '../selectors/records';
+import type { RootState } from '../store';
 
 /** The id of the context that filters Next and the widgets. Read it with `selectCurrentContext`. */
 export const currentContextId = defineLocalValue({

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { EMPTY_DRAFT, type CaptureDraft } from '../domain/captureDraft/captureDraft';
+import { EMPTY_DRAFT, type CaptureDraft } from '../../domain/captureDraft/captureDraft';
 import { defineLocalCollection, defineLocalValue, type LocalValue } from './localValue';
 
 const schema = v.object({
