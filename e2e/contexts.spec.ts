@@ -6,7 +6,7 @@ import {
   setPermission,
   setPosition,
   setUpcomingEvent,
-} from './contextFixtures';
+} from './data/contexts';
 import { createAccount, drag, expect, longPress, test, type Account } from './harness';
 
 const OFFICE = { label: 'Office', lat: 51.5226, lng: -0.0853, radiusM: 100 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { RecordOf, RecordType } from '../src/domain/records';
 import { createAccount, drag, expect, swipe, swipeFromEdge, test, type Account } from './harness';
-import { seedGoals, seedItem } from './seedInbox';
+import { seedGoals, seedItem } from './data/inbox';
 
 const OPEN_INBOX = { initialUrl: 'tendril://inbox' };
 const FULL_SWIPE_DISTANCE = 280;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { buildNextUrl } from '../src/domain/next/nextLink';
 import { createAccount, expect, test } from './harness';
-import { createTask, delegateTask, getDate } from './nextData';
+import { createTask, delegateTask, getDate } from './data/tasks';
 
 test('a delegated task moves through Mine, Waiting for and Done', async ({ openDevice }) => {
   const maya = await createAccount();

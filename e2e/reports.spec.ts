@@ -1,5 +1,5 @@
 import { expect, test } from './harness';
-import { createReportAccount, subscribeAccount } from './reportData';
+import { createReportAccount, subscribeAccount } from './data/reports';
 
 test('Acceptance check 9: Paywall', async ({ openDevice }) => {
   const { page } = await openDevice(await createReportAccount(), { initialUrl: 'tendril://next' });

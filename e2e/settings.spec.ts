@@ -13,8 +13,8 @@ import {
   signIn,
   test,
 } from './harness';
-import { createSharedTask } from './harness/sharedTask';
-import { createTask, getDate } from './nextData';
+import { createSharedTask } from './data/sharedTask';
+import { createTask, getDate } from './data/tasks';
 
 const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getHeading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });

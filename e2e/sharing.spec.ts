@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { createAccount, expect, test, type Account } from './harness';
-import { createSharedTask, postComment } from './harness/sharedTask';
+import { createSharedTask, postComment } from './data/sharedTask';
 
 function getButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true });

@@ -6,7 +6,7 @@ import {
   setPermission,
   setPosition,
   setUpcomingEvent,
-} from '../contextFixtures';
+} from '../data/contexts';
 import { createAccount, expect, saveScreenshot, test } from '../harness';
 
 const LONG_NAME = 'The community allotments behind the old railway goods yard';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { addDays, toCalendarDate } from '../../src/domain/dates/calendarDate';
 import { createAccount, expect, saveScreenshot, test } from '../harness';
-import { createSharedTask, postComment } from '../harness/sharedTask';
+import { createSharedTask, postComment } from '../data/sharedTask';
 
 const today = toCalendarDate(new Date());
 

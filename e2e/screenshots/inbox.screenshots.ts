@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createAccount, expect, longPress, saveScreenshot, swipe, test } from '../harness';
-import { seedGoals, seedItem } from '../seedInbox';
+import { seedGoals, seedItem } from '../data/inbox';
 
 const MINUTES_PER_DAY = 1440;
 const GOAL_TITLES = ['Launch', 'Kitchen', 'Spanish', 'Run 10K', 'Taxes', 'Japan trip', 'Family'];

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildNextUrl } from '../../src/domain/next/nextLink';
 import { buildTaskUrl } from '../../src/domain/tasks/taskLink';
 import { createAccount, expect, saveScreenshot, test } from '../harness';
-import { createTask, delegateTask, getDate } from '../nextData';
+import { createTask, delegateTask, getDate } from '../data/tasks';
 
 const LONG_TITLE =
   'Ask the caterer whether the vegetarian menu can be served in the garden if it does not rain';

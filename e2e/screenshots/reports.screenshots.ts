@@ -1,8 +1,8 @@
 import type { Page, Route } from '@playwright/test';
 import type { PurchaseScenario } from '../../dev/fakeBilling';
 import { createAccount, expect, saveScreenshot, test } from '../harness';
-import { createTask } from '../nextData';
-import { createReportAccount, subscribeAccount } from '../reportData';
+import { createTask } from '../data/tasks';
+import { createReportAccount, subscribeAccount } from '../data/reports';
 
 const LONG_TITLE =
   'Ask the caterer whether the vegetarian menu can be served in the garden if it does not rain';

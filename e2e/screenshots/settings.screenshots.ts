@@ -8,8 +8,8 @@ import {
   signIn,
   test,
 } from '../harness';
-import { createTask } from '../nextData';
-import { subscribeAccount } from '../reportData';
+import { createTask } from '../data/tasks';
+import { subscribeAccount } from '../data/reports';
 
 test('settings and its sheets', async ({ openDevice, t }) => {
   const device = await openDevice(await signIn('maya@example.com'));

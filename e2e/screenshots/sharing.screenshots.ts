@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { CURSOR_KEY } from '../../src/sync/storageFormat';
 import { createAccount, expect, saveScreenshot, test } from '../harness';
-import { createSharedTask, postComment } from '../harness/sharedTask';
+import { createSharedTask, postComment } from '../data/sharedTask';
 
 const LONG_TITLE =
   'Confirm the final attendee list with the venue, the caterer and the two sponsors who have not replied';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createAccount, expect, saveScreenshot, test } from '../harness';
-import { seedItem } from '../seedInbox';
+import { seedItem } from '../data/inbox';
 
 test('sync', async ({ openDevice, t }) => {
   const account = await createAccount();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { createAccount, type Account } from './harness';
-import { createSharedTask, postComment } from './harness/sharedTask';
-import { createTask, delegateTask, getDate } from './nextData';
+import { createAccount, type Account } from '../harness';
+import { createSharedTask, postComment } from './sharedTask';
+import { createTask, delegateTask, getDate } from './tasks';
 
 /** Gives a new account two goals, a delegated task, and a task with a teammate's request. */
 export async function createReportAccount() {

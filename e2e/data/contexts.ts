@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import type { NewContext, NewPlace } from '../src/domain/records';
-import type { PermissionName, PermissionStatus } from '../src/services/permissions';
-import type { Account } from './harness';
+import type { NewContext, NewPlace } from '../../src/domain/records';
+import type { PermissionName, PermissionStatus } from '../../src/services/permissions';
+import type { Account } from '../harness';
 
 export async function createPlace(account: Account, place: Omit<NewPlace, 'id'>): Promise<string> {
   return (await account.api.call('createPlace', { body: { id: randomUUID(), ...place } })).id;

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { parseCapture } from '../src/domain/capture/parseCapture';
-import type { CaptureNames } from '../src/domain/capture/types';
-import { toCalendarDate } from '../src/domain/dates/calendarDate';
-import { SPECIES } from '../src/domain/garden/chooseSpecies';
-import type { Account } from './harness';
+import { parseCapture } from '../../src/domain/capture/parseCapture';
+import type { CaptureNames } from '../../src/domain/capture/types';
+import { toCalendarDate } from '../../src/domain/dates/calendarDate';
+import { SPECIES } from '../../src/domain/garden/chooseSpecies';
+import type { Account } from '../harness';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 

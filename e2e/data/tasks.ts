@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { addDays } from '../src/domain/dates/calendarDate';
-import type { NewTask } from '../src/domain/records';
-import type { Account } from './harness/accounts';
+import { addDays } from '../../src/domain/dates/calendarDate';
+import type { NewTask } from '../../src/domain/records';
+import type { Account } from '../harness/accounts';
 
 /** Returns the date `dayCount` days from today in UTC, the time zone of a test device. */
 export function getDate(dayCount: number): string {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Comment, NewTask } from '../../src/domain/records';
-import { createAccount, type Account } from './accounts';
+import { createAccount, type Account } from '../harness/accounts';
 
 /** Creates a task of Maya's that is delegated to Noa and readable by Kenji, through the API. */
 export async function createSharedTask(fields: Partial<NewTask> = {}, creator?: Account) {
