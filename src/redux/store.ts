@@ -10,16 +10,15 @@ import type { Replica, ReplicaState } from '../sync/replica';
 import type { SyncSession } from '../sync/SyncSession';
 import { replicaChanged } from './actions';
 import { localValuesSlice } from './slices/localValuesSlice';
-import { outboxSlice } from './slices/outboxSlice';
-import { recordsSlice } from './slices/recordsSlice';
+import { outboxReducer } from './slices/outboxReducer';
+import { recordsReducer } from './slices/recordsReducer';
 import { sessionSlice } from './slices/sessionSlice';
 import { shellSlice } from './slices/shellSlice';
 import { syncSlice } from './slices/syncSlice';
 
 const reducer = combineSlices(
   localValuesSlice,
-  outboxSlice,
-  recordsSlice,
+  { outbox: outboxReducer, records: recordsReducer },
   sessionSlice,
   shellSlice,
   syncSlice,

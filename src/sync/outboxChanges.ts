@@ -111,7 +111,7 @@ function buildNotice({ id, mutation }: OutboxItem, kind: NoticeKind): Notice {
 }
 
 /** An item depends on another if its request names an id that the other one creates. */
-function findDependents(outbox: OutboxItem[], item: OutboxItem): OutboxItem[] {
+function findDependents(outbox: readonly OutboxItem[], item: OutboxItem): OutboxItem[] {
   const missingIds = new Set(getCreatedIds(item));
   const dependents: OutboxItem[] = [];
   for (const laterItem of outbox.filter(({ sequence }) => sequence > item.sequence)) {
@@ -136,7 +136,9 @@ function listStrings(value: unknown): string[] {
 
 function getBase(state: ReplicaState, edit: Edit): NonNullable<OutboxItem['base']> {
   const isOfRecord = ({ type, id }: Patch) => type === edit.type && id === edit.id;
-  const patches = state.outbox.flatMap(({ mutation }) => mutation.patches.filter(isOfRecord));
+  const patches = state.outbox
+    .filter(({ mutation }) => mutation.patches.some(isOfRecord))
+    .flatMap(({ mutation }) => mutation.patches.filter(isOfRecord));
   const record = getRow(applyPatches(getTable(state, edit), patches), edit.id);
   return {
     // An edit of a record that no longer exists is refused by the server, with a notice.

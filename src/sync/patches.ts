@@ -1,5 +1,5 @@
 import type { RecordOf, RecordType } from '../domain/records';
-import { getRow, getShardKey, setRow, type RecordTable } from './recordTable';
+import { updateTable, type RecordTable } from './recordTable';
 
 /** The local effect of a request on one record, shown until the server's result is pulled. */
 export type Patch = { type: RecordType; id: string } & (
@@ -30,14 +30,7 @@ export function applyPatches<Row extends object>(
   table: RecordTable<Row> | undefined,
   patches: readonly Patch[],
 ): RecordTable<Row> {
-  const patchedTable = { ...table };
-  for (const shardKey of new Set(patches.map((patch) => getShardKey(patch.id)))) {
-    patchedTable[shardKey] = { ...patchedTable[shardKey] };
-  }
-  for (const patch of patches) {
-    setRow(patchedTable, patch.id, applyPatch(getRow(patchedTable, patch.id), patch) as Row | null);
-  }
-  return patchedTable;
+  return updateTable(table, patches, (patch, row) => applyPatch(row, patch) as Row | null);
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { RecordOf, RecordType } from '../domain/records';
 
-type Shard<Row> = Record<string, Row>;
+type Shard<Row> = Map<string, Row>;
 
 /**
  * Records by shard key, then by id. An immutable update copies one of 256 shards instead of the
@@ -10,22 +10,37 @@ export type RecordTable<Row> = Record<string, Shard<Row>>;
 
 export type RecordTables = { [Type in RecordType]?: RecordTable<RecordOf<Type>> };
 
-export function getShardKey(id: string): string {
+const EMPTY_TABLE = {};
+
+function getShardKey(id: string): string {
   return id.slice(-2);
 }
 
 export function getRow<Row>(table: RecordTable<Row> | undefined, id: string): Row | undefined {
-  return table?.[getShardKey(id)]?.[id];
+  return table?.[getShardKey(id)]?.get(id);
 }
 
-/** Mutates `table`. A null `row` removes the id. */
-export function setRow<Row>(table: RecordTable<Row>, id: string, row: Row | null): void {
-  const shard = (table[getShardKey(id)] ??= {});
-  if (row === null) {
-    delete shard[id];
-  } else {
-    shard[id] = row;
+/**
+ * Returns `table` with `updates` applied in order, or `table` itself if there are none.
+ * `getUpdatedRow` returns null to remove the row.
+ */
+export function updateTable<Row, Update extends { id: string }>(
+  table: RecordTable<Row> = EMPTY_TABLE,
+  updates: readonly Update[],
+  getUpdatedRow: (update: Update, row: Row | undefined) => Row | null,
+): RecordTable<Row> {
+  const copiedShards: RecordTable<Row> = {};
+  for (const update of updates) {
+    const shardKey = getShardKey(update.id);
+    const shard = (copiedShards[shardKey] ??= new Map(table[shardKey]));
+    const row = getUpdatedRow(update, shard.get(update.id));
+    if (row === null) {
+      shard.delete(update.id);
+    } else {
+      shard.set(update.id, row);
+    }
   }
+  return updates.length === 0 ? table : { ...table, ...copiedShards };
 }
 
 const rowsByShard = new WeakMap<object, unknown[]>();
@@ -34,7 +49,7 @@ const rowsByShard = new WeakMap<object, unknown[]>();
 export function listRows<Row>(table: RecordTable<Row> | undefined): Row[] {
   const shardRows = Object.values(table ?? {}).map((shard) => {
     if (!rowsByShard.has(shard)) {
-      rowsByShard.set(shard, Object.values(shard));
+      rowsByShard.set(shard, Array.from(shard.values()));
     }
     return rowsByShard.get(shard) as Row[];
   });
@@ -60,11 +75,11 @@ function subtractTable<Row>(table: RecordTable<Row>, excludedTable: RecordTable<
   for (const [shardKey, shard] of Object.entries(table)) {
     const excludedShard = excludedTable[shardKey];
     if (shard !== excludedShard) {
-      for (const id in shard) {
-        if (shard[id] !== excludedShard?.[id]) {
-          rows.push(shard[id] as Row);
+      shard.forEach((row, id) => {
+        if (row !== excludedShard?.get(id)) {
+          rows.push(row);
         }
-      }
+      });
     }
   }
   return rows;

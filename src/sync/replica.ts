@@ -10,8 +10,8 @@ export interface ReplicaState {
   /** Null until the first pull completes, and whenever the next pull must start over. */
   cursor: string | null;
   /** Ordered by `sequence`. */
-  outbox: OutboxItem[];
-  notices: Notice[];
+  outbox: readonly OutboxItem[];
+  notices: readonly Notice[];
 }
 
 /** One step from a `ReplicaState` to the next, applied to storage and then to memory. */

@@ -1,11 +1,18 @@
 import type { Task } from '../records';
-import { reusePreviousOrder } from '../reusePreviousOrder';
-import { filterTasks, type NextFilter } from './nextFilter';
+import { findPrefixLength, insertSorted, removeSorted, type Comparator } from '../sortedArray';
 import {
+  createCriteriaMatcher,
+  filterTasks,
+  hasCriteria,
+  isClosedView,
+  type NextFilter,
+  type NextView,
+} from './nextFilter';
+import {
+  createRankComparator,
   DUE_SECTIONS,
-  rankTasks,
+  getSectionIndex,
   type DueSection,
-  type RankedTask,
   type ReferenceDates,
 } from './rankTasks';
 
@@ -20,61 +27,62 @@ export interface NextList {
   /** The sections that have tasks, in display order. */
   sections: NextSection[];
   /** Every matching task in rank order, the lead included. */
-  tasks: Task[];
+  tasks: readonly Task[];
   /** The tasks with status `open`, which excludes those that await a decision on a suggestion. */
   actionableCount: number;
-  /** The ranking of an open view and the dates that it holds for, which a later call can reuse. */
-  ranking?: { rankedTasks: RankedTask[]; dates: ReferenceDates };
+}
+
+/** Returns the part of a view's order that depends on each task alone, so that it can be kept. */
+export function getViewComparator(view: NextView, dates: ReferenceDates): Comparator<Task> {
+  return isClosedView(view) ? compareClosingTime : createRankComparator(dates, []);
 }
 
 /**
- * `nextActionIds` holds each goal's next action, which does not depend on `filter`.
- * `previousList`, an earlier result for the same view, affects only the speed.
+ * `viewTasks` are the tasks of `filter.view`, sorted by `getViewComparator`. `nextActions` holds
+ * each goal's next action, which does not depend on `filter`.
  */
 export function buildNextList(
-  allTasks: readonly Task[],
-  nextActionIds: ReadonlySet<string>,
+  viewTasks: readonly Task[],
+  nextActions: readonly Task[],
   filter: NextFilter,
   userId: string,
   dates: ReferenceDates,
-  previousList?: NextList,
 ): NextList {
-  const matchingTasks = filterTasks(allTasks, filter, userId, dates.today);
-  if (filter.view === 'done' || filter.view === 'archived') {
-    const tasks = reusePreviousOrder(matchingTasks, previousList?.tasks ?? []).sort(
-      compareClosingTime,
-    );
-    const taskIds = tasks.map(({ id }) => id);
-    const sections = tasks.length > 0 ? [{ name: filter.view, taskIds }] : [];
-    return { leadTaskId: null, sections, tasks, actionableCount: 0 };
+  const matchingTasks = hasCriteria(filter)
+    ? viewTasks.filter(createCriteriaMatcher(filter, dates.today))
+    : viewTasks;
+  if (isClosedView(filter.view)) {
+    const taskIds = matchingTasks.map(({ id }) => id);
+    const sections = taskIds.length > 0 ? [{ name: filter.view, taskIds }] : [];
+    return { leadTaskId: null, sections, tasks: matchingTasks, actionableCount: 0 };
   }
 
-  const previousRanking =
-    previousList?.ranking?.dates === dates ? previousList.ranking.rankedTasks : [];
-  const rankedTasks = rankTasks(matchingTasks, nextActionIds, dates, previousRanking);
+  const matchingActions = filterTasks(nextActions, filter, userId, dates.today);
+  const tasks = insertSorted(
+    removeSorted(matchingTasks, matchingActions, getViewComparator(filter.view, dates)),
+    matchingActions,
+    createRankComparator(dates, matchingActions),
+  );
+  const actionableTasks = tasks.filter(({ status }) => status === 'open');
   const hasLead = filter.view === 'mine' && filter.contextId !== null;
-  const sections = DUE_SECTIONS.map((name): NextSection => ({ name, taskIds: [] }));
-  const tasks: Task[] = [];
-  let leadTaskId: string | null = null;
-  let actionableCount = 0;
-  for (const { task, sectionIndex } of rankedTasks) {
-    const isActionable = task.status === 'open';
-    tasks.push(task);
-    actionableCount += Number(isActionable);
-    if (hasLead && isActionable && leadTaskId === null) {
-      leadTaskId = task.id;
-    } else {
-      sections[sectionIndex]?.taskIds.push(task.id);
-    }
-  }
-  const filledSections = sections.filter(({ taskIds }) => taskIds.length > 0);
+  const leadTask = hasLead ? actionableTasks[0] : undefined;
   return {
-    leadTaskId,
-    sections: filledSections,
+    leadTaskId: leadTask?.id ?? null,
+    sections: splitSections(leadTask ? tasks.filter((task) => task !== leadTask) : tasks, dates),
     tasks,
-    actionableCount,
-    ranking: { rankedTasks, dates },
+    actionableCount: actionableTasks.length,
   };
+}
+
+function splitSections(rankedTasks: readonly Task[], dates: ReferenceDates): NextSection[] {
+  const findSectionStart = (index: number) =>
+    findPrefixLength(rankedTasks, (task) => getSectionIndex(task, dates) < index);
+  return DUE_SECTIONS.map((name, index) => ({
+    name,
+    taskIds: rankedTasks
+      .slice(findSectionStart(index), findSectionStart(index + 1))
+      .map(({ id }) => id),
+  })).filter(({ taskIds }) => taskIds.length > 0);
 }
 
 /** Orders done or archived tasks newest first. */

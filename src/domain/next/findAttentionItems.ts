@@ -42,12 +42,20 @@ export function findAttentionItems(
     items.push({ kind: 'followUp', id, since: remindAt });
   }
   for (const task of tasks) {
-    const item = isTaskOpen(task) && getTaskAttention(task, userId, today);
+    const item = canNeedAttention(task) && getTaskAttention(task, userId, today);
     if (item) {
       items.push(item);
     }
   }
   return items.sort(compareAttention);
+}
+
+/** False if `task` has no attention item for any user on any date. */
+export function canNeedAttention(task: Task): boolean {
+  const { status, delegateId, nextUpdateAt } = task;
+  return (
+    isTaskOpen(task) && (status === 'suggested' || delegateId !== null || nextUpdateAt !== null)
+  );
 }
 
 /** A task has one item at most. A pending suggestion makes its missed dates irrelevant. */

@@ -35,6 +35,10 @@ export const DEFAULT_NEXT_FILTER: NextFilter = {
   window: null,
 };
 
+export function isClosedView(view: NextView): view is 'done' | 'archived' {
+  return view === 'done' || view === 'archived';
+}
+
 export function getTaskView(task: Task, userId: string): NextView {
   if (task.status === 'done' || task.status === 'archived') {
     return task.status;
@@ -76,7 +80,8 @@ export function hasCriteria({ contextId, goalId, urgency, window }: NextFilter):
   return [contextId, goalId, urgency, window].some((value) => value !== null);
 }
 
-function createCriteriaMatcher(filter: NextFilter, today: CalendarDate) {
+/** Creates a predicate for every field of `filter` but its view. */
+export function createCriteriaMatcher(filter: NextFilter, today: CalendarDate) {
   const { contextId, goalId, urgency } = filter;
   const windowEnd = filter.window && addDays(today, WINDOW_DAY_COUNTS[filter.window]);
   return (task: Task) =>

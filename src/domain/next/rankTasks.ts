@@ -2,6 +2,7 @@ import { URGENCIES } from '../capture/urgencyWords';
 import { compareCreation } from '../compareCreation';
 import type { CalendarDate } from '../dates/calendarDate';
 import type { Task } from '../records';
+import type { Comparator } from '../sortedArray';
 import { compareTaskOrder } from '../tasks/taskOrder';
 import { canBeNextAction } from '../tasks/taskStatus';
 
@@ -15,82 +16,40 @@ export interface ReferenceDates {
   nextWeekStart: CalendarDate;
 }
 
-export interface RankedTask {
-  task: Task;
-  /** An index into `DUE_SECTIONS`. */
-  sectionIndex: number;
-  /** An index into `URGENCIES`, which starts with the most urgent. */
-  urgencyIndex: number;
-  isNextAction: boolean;
-}
-
-/** The ranking of Next: the most useful action sorts first. */
-function compareRank(first: RankedTask, second: RankedTask): number {
-  return (
-    first.sectionIndex - second.sectionIndex ||
-    first.urgencyIndex - second.urgencyIndex ||
-    Number(second.isNextAction) - Number(first.isNextAction) ||
-    compareStrings(first.task.dueAt, second.task.dueAt) ||
-    compareStrings(first.task.sortIndex, second.task.sortIndex) ||
-    compareCreation(first.task, second.task)
-  );
-}
-
-/** With more changed tasks than this, sorting is faster than inserting each one. */
-const MAX_INSERTION_COUNT = 20;
-
-/** `previousRanking`, an earlier result for the same `dates`, affects only the speed. */
-export function rankTasks(
-  tasks: readonly Task[],
-  nextActionIds: ReadonlySet<string>,
+/** Creates the ranking of Next: the most useful action sorts first. */
+export function createRankComparator(
   dates: ReferenceDates,
-  previousRanking: readonly RankedTask[] = [],
-): RankedTask[] {
-  const changedTasks = new Set(tasks);
-  const ranking = previousRanking.filter(
-    ({ task, isNextAction }) =>
-      isNextAction === nextActionIds.has(task.id) && changedTasks.delete(task),
-  );
-  const additions = Array.from(changedTasks, (task) => toRankedTask(task, nextActionIds, dates));
-  if (additions.length > MAX_INSERTION_COUNT) {
-    return ranking.concat(additions).sort(compareRank);
-  }
-  for (const addition of additions) {
-    const index = ranking.findIndex((rankedTask) => compareRank(addition, rankedTask) < 0);
-    ranking.splice(index === -1 ? ranking.length : index, 0, addition);
-  }
-  return ranking;
+  nextActions: readonly Task[],
+): Comparator<Task> {
+  const nextActionSet = new Set(nextActions);
+  return (first, second) =>
+    getSectionIndex(first, dates) - getSectionIndex(second, dates) ||
+    URGENCIES.indexOf(first.urgency) - URGENCIES.indexOf(second.urgency) ||
+    Number(nextActionSet.has(second)) - Number(nextActionSet.has(first)) ||
+    compareStrings(first.dueAt, second.dueAt) ||
+    compareStrings(first.sortIndex, second.sortIndex) ||
+    compareCreation(first, second);
 }
 
-/** Returns the first `limit` tasks of `rankTasks`, in linear time. */
+/** Returns the first `limit` of `tasks` in the order of `compare`, in linear time. */
 export function findTopTasks(
   tasks: readonly Task[],
-  nextActionIds: ReadonlySet<string>,
-  dates: ReferenceDates,
+  compare: Comparator<Task>,
   limit: number,
 ): Task[] {
-  let topTasks: RankedTask[] = [];
+  let topTasks: Task[] = [];
   for (const task of tasks) {
-    const rankedTask = toRankedTask(task, nextActionIds, dates);
     const lastTask = topTasks[limit - 1];
-    if (!lastTask || compareRank(rankedTask, lastTask) < 0) {
-      topTasks = [...topTasks, rankedTask].sort(compareRank).slice(0, limit);
+    if (!lastTask || compare(task, lastTask) < 0) {
+      topTasks = [...topTasks, task].sort(compare).slice(0, limit);
     }
   }
-  return topTasks.map(({ task }) => task);
+  return topTasks;
 }
 
-function toRankedTask(
-  task: Task,
-  nextActionIds: ReadonlySet<string>,
-  dates: ReferenceDates,
-): RankedTask {
-  return {
-    task,
-    sectionIndex: DUE_SECTIONS.indexOf(getDueSection(task.dueAt, dates)),
-    urgencyIndex: URGENCIES.indexOf(task.urgency),
-    isNextAction: nextActionIds.has(task.id),
-  };
+/** Returns an index into `DUE_SECTIONS`. */
+export function getSectionIndex({ dueAt }: Task, dates: ReferenceDates): number {
+  return DUE_SECTIONS.indexOf(getDueSection(dueAt, dates));
 }
 
 export function getDueSection(
@@ -106,18 +65,9 @@ export function getDueSection(
   return dueAt < nextWeekStart ? 'thisWeek' : 'upcoming';
 }
 
-/** Returns the id of each goal's next action: its first open task without a delegate. */
-export function findNextActionIds(tasks: readonly Task[]): Set<string> {
-  const tasksByGoalId = new Map<string, Task>();
-  for (const task of tasks) {
-    if (task.goalId !== null && canBeNextAction(task)) {
-      const firstTask = tasksByGoalId.get(task.goalId);
-      if (!firstTask || compareTaskOrder(task, firstTask) < 0) {
-        tasksByGoalId.set(task.goalId, task);
-      }
-    }
-  }
-  return new Set(Array.from(tasksByGoalId.values(), ({ id }) => id));
+/** Returns the next action among one goal's tasks: the first open one without a delegate. */
+export function findNextAction(goalTasks: readonly Task[]): Task | undefined {
+  return findTopTasks(goalTasks.filter(canBeNextAction), compareTaskOrder, 1)[0];
 }
 
 function compareStrings(first: string | null, second: string | null): number {

@@ -21,6 +21,17 @@ test.each(['', '  ', 'book flight'])('query "%s" matches nothing', (query) => {
   expect(searchTitles(['Book venue'], query)).toEqual([]);
 });
 
+test('the words of a query must all be in one title', () => {
+  expect(searchTitles(['Book flight', 'Call venue'], 'book venue')).toEqual([]);
+});
+
+test('a title that contains a word twice is listed once', () => {
+  expect(searchTitles(['Venue one', '', 'Venue or venue'], 'venue')).toEqual([
+    'Venue or venue',
+    'Venue one',
+  ]);
+});
+
 test('open tasks precede done and archived ones', () => {
   const tasks = (['open', 'archived', 'done'] as const).map((status) => createTestTask({ status }));
 

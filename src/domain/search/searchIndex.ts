@@ -9,9 +9,20 @@ interface SearchEntry<Row> {
   priority: number;
 }
 
+/** Scanning one string is several times faster than scanning the text of each record. */
+interface TextIndex<Row> {
+  /** In result order. */
+  records: Row[];
+  foldedTexts: string[];
+  /** `foldedTexts` joined by line breaks, which no search term contains. */
+  joinedText: string;
+  /** The offset in `joinedText` at which each record's text ends. */
+  endOffsets: number[];
+}
+
 export interface SearchIndex {
-  taskEntries: SearchEntry<Task>[];
-  commentEntries: SearchEntry<Comment>[];
+  tasks: TextIndex<Task>;
+  comments: TextIndex<Comment>;
 }
 
 export interface SearchResults {
@@ -33,12 +44,12 @@ export function buildSearchIndex(
   comments: readonly Comment[],
 ): SearchIndex {
   return {
-    taskEntries: buildEntries(tasks, (task) => ({
+    tasks: buildTextIndex(tasks, (task) => ({
       record: task,
       foldedText: foldText(task.title),
       priority: Date.parse(task.updatedAt) + (isTaskOpen(task) ? OPEN_TASK_PRIORITY : 0),
     })),
-    commentEntries: buildEntries(comments, (comment) => ({
+    comments: buildTextIndex(comments, (comment) => ({
       record: comment,
       foldedText: foldText(comment.body),
       priority: Date.parse(comment.createdAt),
@@ -50,8 +61,8 @@ export function buildSearchIndex(
 export function searchRecords(index: SearchIndex, query: string): SearchResults {
   const terms = splitQuery(query);
   return {
-    tasks: findRecords(index.taskEntries, terms),
-    comments: findRecords(index.commentEntries, terms),
+    tasks: findRecords(index.tasks, terms),
+    comments: findRecords(index.comments, terms),
   };
 }
 
@@ -60,11 +71,11 @@ export function splitQuery(query: string): string[] {
   return foldText(query).split(/\s+/).filter(Boolean);
 }
 
-function buildEntries<Row extends object>(
+function buildTextIndex<Row extends object>(
   records: readonly Row[],
   buildEntry: (record: Row) => SearchEntry<Row>,
-): SearchEntry<Row>[] {
-  return records
+): TextIndex<Row> {
+  const entries = records
     .map((record) => {
       let entry = entriesByRecord.get(record) as SearchEntry<Row> | undefined;
       if (!entry) {
@@ -74,15 +85,34 @@ function buildEntries<Row extends object>(
       return entry;
     })
     .sort((first, second) => second.priority - first.priority);
+  const foldedTexts = entries.map(({ foldedText }) => foldedText);
+  let endOffset = -1;
+  return {
+    records: entries.map(({ record }) => record),
+    foldedTexts,
+    joinedText: foldedTexts.join('\n'),
+    endOffsets: foldedTexts.map(({ length }) => (endOffset += length + 1)),
+  };
 }
 
-function findRecords<Row>(entries: SearchEntry<Row>[], terms: string[]): Row[] {
-  if (terms.length === 0) {
+function findRecords<Row>(index: TextIndex<Row>, terms: string[]): Row[] {
+  const { records, foldedTexts, joinedText, endOffsets } = index;
+  // The longest term is likely to match the fewest records.
+  const [longestTerm, ...otherTerms] = [...terms].sort(
+    (first, second) => second.length - first.length,
+  );
+  if (longestTerm === undefined) {
     return [];
   }
-  let matches = entries;
-  for (const term of terms) {
-    matches = matches.filter(({ foldedText }) => foldedText.includes(term));
-  }
-  return matches.map(({ record }) => record);
+  const matches: Row[] = [];
+  let matchOffset = joinedText.indexOf(longestTerm);
+  endOffsets.forEach((endOffset, recordIndex) => {
+    if (matchOffset !== -1 && matchOffset < endOffset) {
+      if (otherTerms.every((term) => foldedTexts[recordIndex]?.includes(term))) {
+        matches.push(records[recordIndex] as Row);
+      }
+      matchOffset = joinedText.indexOf(longestTerm, endOffset);
+    }
+  });
+  return matches;
 }

@@ -1,8 +1,10 @@
 import { URGENCIES } from '../capture/urgencyWords';
 import { addDays, type CalendarDate } from '../dates/calendarDate';
+import { groupBy } from '../groupBy';
 import { getLanguageDirection, type Language } from '../languages';
 import { DEFAULT_NEXT_FILTER, type NextFilter, type TaskWindow } from '../next/nextFilter';
 import { buildNextUrl } from '../next/nextLink';
+import { findNextAction } from '../next/rankTasks';
 import type { Context, Goal, Task, Urgency } from '../records';
 import { buildTaskUrl } from '../tasks/taskLink';
 import { createPlantChooser, type ChosenPlant } from './createPlantChooser';
@@ -68,9 +70,18 @@ function buildSignedOutEntry(date: CalendarDate, texts: WidgetTexts): WidgetEntr
 function buildEntries(input: WidgetInput, userId: string, texts: WidgetTexts): WidgetEntry[] {
   const { tasks, goals, context, window, today, regionCode } = input;
   const filter = { ...DEFAULT_NEXT_FILTER, contextId: context?.id ?? null, window };
-  const choosePlants = createPlantChooser(goals, tasks, today);
+  const tasksByGoalId = groupBy(tasks, ({ goalId }) => goalId);
+  const getGoalTasks = ({ id }: Goal) => tasksByGoalId.get(id) ?? [];
+  const choosePlants = createPlantChooser(goals, getGoalTasks, today);
+  const nextActions = goals.flatMap((goal) => findNextAction(getGoalTasks(goal)) ?? []);
   const lastDate = addDays(today, ENTRY_COUNT - 1);
-  const countTasks = createTaskCounter(tasks, { filter, userId, regionCode, lastDate });
+  const countTasks = createTaskCounter(tasks, {
+    nextActions,
+    filter,
+    userId,
+    regionCode,
+    lastDate,
+  });
 
   return Array.from({ length: ENTRY_COUNT }, (_, dayOffset) => {
     const date = addDays(today, dayOffset);

@@ -12,19 +12,15 @@ export interface ChosenPlant {
 
 /**
  * Returns a function that chooses at most `WIDGET_PLANT_LIMIT` of `goals` for a date, preferring
- * wilted ones and keeping their order. `tasks` is read once, not once per date.
+ * wilted ones and keeping their order. Their tasks are read once, not once per date.
  */
 export function createPlantChooser(
   goals: readonly Goal[],
-  tasks: readonly Task[],
+  getGoalTasks: (goal: Goal) => readonly Task[],
   today: CalendarDate,
 ): (date: CalendarDate) => ChosenPlant[] {
-  const tasksByGoalId = new Map<string | null, Task[]>(goals.map(({ id }) => [id, []]));
-  for (const task of tasks) {
-    tasksByGoalId.get(task.goalId)?.push(task);
-  }
   const candidates = goals.map((goal) => {
-    const goalTasks = tasksByGoalId.get(goal.id) ?? [];
+    const goalTasks = getGoalTasks(goal);
     const { stage } = summarizeGoal(goal, goalTasks, today);
     return { goal, stage, firstDueTask: findFirstDueTask(goalTasks) };
   });

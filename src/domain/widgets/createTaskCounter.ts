@@ -1,11 +1,14 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import { getNextWeekStart } from '../dates/workingWeek';
+import { groupBy } from '../groupBy';
 import { filterTasks, type NextFilter } from '../next/nextFilter';
-import { findNextActionIds, findTopTasks } from '../next/rankTasks';
+import { createRankComparator, findTopTasks } from '../next/rankTasks';
 import type { Task, Urgency } from '../records';
 import { WIDGET_TASK_LIMIT } from './widgetSnapshot';
 
 interface TaskCounterOptions {
+  /** Each goal's next action. */
+  nextActions: readonly Task[];
   filter: NextFilter;
   userId: string;
   regionCode: string;
@@ -25,20 +28,23 @@ interface CountedTasks {
  */
 export function createTaskCounter(
   tasks: readonly Task[],
-  { filter, userId, regionCode, lastDate }: TaskCounterOptions,
+  { nextActions, filter, userId, regionCode, lastDate }: TaskCounterOptions,
 ): (date: CalendarDate) => CountedTasks {
-  const nextActionIds = findNextActionIds(tasks);
-  const getDates = (today: CalendarDate) => ({
-    today,
-    nextWeekStart: getNextWeekStart(today, regionCode),
-  });
-  const lastDates = getDates(lastDate);
+  const createComparator = (today: CalendarDate) =>
+    createRankComparator(
+      { today, nextWeekStart: getNextWeekStart(today, regionCode) },
+      nextActions,
+    );
+  const compareOnLastDate = createComparator(lastDate);
   // A task that matches on one date also matches on every later date.
-  const tasksByDueDate = groupByDueDate(filterTasks(tasks, filter, userId, lastDate));
+  const tasksByDueDate = groupBy(
+    filterTasks(tasks, filter, userId, lastDate),
+    ({ dueAt }) => dueAt,
+  );
   const groups = Array.from(tasksByDueDate, ([dueAt, groupTasks]) => ({
     dueAt,
     counts: countByUrgency(groupTasks),
-    topTasks: findTopTasks(groupTasks, nextActionIds, lastDates, WIDGET_TASK_LIMIT),
+    topTasks: findTopTasks(groupTasks, compareOnLastDate, WIDGET_TASK_LIMIT),
   }));
   const allTopTasks = groups.flatMap(({ topTasks }) => topTasks);
 
@@ -48,19 +54,9 @@ export function createTaskCounter(
     const matchingGroups = groups.filter(({ dueAt }) => dueDates.has(dueAt));
     return {
       getCount: (urgency) => matchingGroups.reduce((sum, { counts }) => sum + counts[urgency], 0),
-      topTasks: findTopTasks(matchingTasks, nextActionIds, getDates(date), WIDGET_TASK_LIMIT),
+      topTasks: findTopTasks(matchingTasks, createComparator(date), WIDGET_TASK_LIMIT),
     };
   };
-}
-
-function groupByDueDate(tasks: readonly Task[]): Map<CalendarDate | null, Task[]> {
-  const groups = new Map<CalendarDate | null, Task[]>();
-  for (const task of tasks) {
-    const group = groups.get(task.dueAt) ?? [];
-    group.push(task);
-    groups.set(task.dueAt, group);
-  }
-  return groups;
 }
 
 function countByUrgency(tasks: readonly Task[]): Record<Urgency, number> {

@@ -6,7 +6,8 @@ import { summarizeGoal } from '../../domain/garden/summarizeGoal';
 import type { Goal } from '../../domain/records';
 import { groupTasksByStatus } from '../../domain/tasks/groupTasks';
 import type { RootState } from '../store';
-import { createGroupSelector, selectRecords } from './records';
+import { createGroupSelector } from './incrementalSelectors';
+import { selectRecords } from './records';
 
 /** Returns the goals that are not archived, in the Garden's order: oldest first. */
 export const selectActiveGoals = createSelector(

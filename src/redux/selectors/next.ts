@@ -1,51 +1,55 @@
 import { lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
+import { compareCreation } from '../../domain/compareCreation';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
-import { buildNextList, type NextList } from '../../domain/next/buildNextList';
-import { findAttentionItems, type AttentionItem } from '../../domain/next/findAttentionItems';
-import { countTasksByView, type NextFilter, type NextView } from '../../domain/next/nextFilter';
-import { findNextActionIds, type ReferenceDates } from '../../domain/next/rankTasks';
+import { buildNextList, getViewComparator, type NextList } from '../../domain/next/buildNextList';
+import {
+  canNeedAttention,
+  findAttentionItems,
+  type AttentionItem,
+} from '../../domain/next/findAttentionItems';
+import {
+  countTasksByView,
+  getTaskView,
+  NEXT_VIEWS,
+  type NextFilter,
+  type NextView,
+} from '../../domain/next/nextFilter';
+import { findNextAction, type ReferenceDates } from '../../domain/next/rankTasks';
 import type { FollowUp, InboxItem, Task } from '../../domain/records';
 import type { RootState } from '../store';
 import { selectGoalTasks } from './goals';
 import { selectUnclarifiedItems } from './inbox';
-import { selectOpenTasks } from './openTasks';
+import { createSortedSelector } from './incrementalSelectors';
 import { haveSameElements, selectRecords } from './records';
 import { selectUserId } from './session';
 
 /** Memoised per goal, so that changing a task examines one goal's tasks and not the whole account. */
-const getGoalNextActionIds = weakMapMemoize((goalTasks: readonly Task[]) => [
-  ...findNextActionIds(goalTasks),
-]);
+const getNextAction = weakMapMemoize(findNextAction);
 
-const getIdSet = lruMemoize((ids: string[]) => new Set(ids), { equalityCheck: haveSameElements });
+/** Returns the next action of each goal that has one. */
+const selectNextActions = lruMemoize(
+  (state: RootState): Task[] =>
+    selectRecords(state, 'goal').flatMap(
+      ({ id }) => getNextAction(selectGoalTasks(state, id)) ?? [],
+    ),
+  { resultEqualityCheck: haveSameElements },
+);
 
-function selectNextActionIds(state: RootState): ReadonlySet<string> {
-  const goals = selectRecords(state, 'goal');
-  return getIdSet(goals.flatMap(({ id }) => getGoalNextActionIds(selectGoalTasks(state, id))));
+const getViewTasksSelector = lruMemoize(
+  (view: NextView, userId: string, today: CalendarDate, nextWeekStart: CalendarDate) =>
+    createSortedSelector(
+      'task',
+      (task) => getTaskView(task, userId) === view,
+      getViewComparator(view, { today, nextWeekStart }),
+    ),
+  { maxSize: NEXT_VIEWS.length },
+);
+
+function selectViewTasks(state: RootState, view: NextView, dates: ReferenceDates) {
+  return getViewTasksSelector(view, selectUserId(state), dates.today, dates.nextWeekStart)(state);
 }
 
-const previousListsByView = new Map<NextView, NextList>();
-
-const getNextList = lruMemoize(
-  (
-    tasks: readonly Task[],
-    nextActionIds: ReadonlySet<string>,
-    filter: NextFilter,
-    userId: string,
-    dates: ReferenceDates,
-  ) => {
-    const list = buildNextList(
-      tasks,
-      nextActionIds,
-      filter,
-      userId,
-      dates,
-      previousListsByView.get(filter.view),
-    );
-    previousListsByView.set(filter.view, list);
-    return list;
-  },
-);
+const getNextList = lruMemoize(buildNextList);
 
 /** Memoised on the identity of `filter` and `dates`. */
 export function selectNextList(
@@ -53,9 +57,8 @@ export function selectNextList(
   filter: NextFilter,
   dates: ReferenceDates,
 ): NextList {
-  const isClosedView = filter.view === 'done' || filter.view === 'archived';
-  const tasks = isClosedView ? selectRecords(state, 'task') : selectOpenTasks(state);
-  return getNextList(tasks, selectNextActionIds(state), filter, selectUserId(state), dates);
+  const viewTasks = selectViewTasks(state, filter.view, dates);
+  return getNextList(viewTasks, selectNextActions(state), filter, selectUserId(state), dates);
 }
 
 const getViewCounts = lruMemoize(countTasksByView);
@@ -63,6 +66,8 @@ const getViewCounts = lruMemoize(countTasksByView);
 export function selectViewCounts(state: RootState, filter: NextFilter, today: CalendarDate) {
   return getViewCounts(selectRecords(state, 'task'), filter, selectUserId(state), today);
 }
+
+const selectAttentionCandidates = createSortedSelector('task', canNeedAttention, compareCreation);
 
 const getAttentionItems = lruMemoize(
   (
@@ -79,7 +84,7 @@ export function selectAttentionItems(
   dueFollowUps: readonly FollowUp[],
   today: CalendarDate,
 ): AttentionItem[] {
-  const tasks = selectOpenTasks(state);
+  const tasks = selectAttentionCandidates(state);
   const items = selectUnclarifiedItems(state);
   return getAttentionItems(tasks, items, dueFollowUps, selectUserId(state), today);
 }

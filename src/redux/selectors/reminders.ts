@@ -1,5 +1,6 @@
 import { lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
+import { compareCreation } from '../../domain/compareCreation';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import type { TimeOfDay } from '../../domain/dates/timeOfDay';
 import type { InboxItem, Task } from '../../domain/records';
@@ -12,7 +13,7 @@ import { isTaskOpen } from '../../domain/tasks/taskStatus';
 import { morningReminderPreference } from '../localValues/reminderPreferences';
 import type { RootState } from '../store';
 import { selectUnclarifiedItems } from './inbox';
-import { selectOpenTasks } from './openTasks';
+import { createSortedSelector } from './incrementalSelectors';
 import { selectRecord, selectRecords } from './records';
 import { selectUserId } from './session';
 
@@ -35,6 +36,12 @@ export const selectActiveFollowUps = lruMemoize(
   { resultEqualityCheck: haveEqualElements },
 );
 
+const selectDatedTasks = createSortedSelector(
+  'task',
+  (task) => task.dueAt !== null && isTaskOpen(task),
+  compareCreation,
+);
+
 const getReminders = lruMemoize(
   (
     tasks: readonly Task[],
@@ -51,7 +58,7 @@ const getReminders = lruMemoize(
 export function selectReminders(state: RootState, today: CalendarDate): Reminder[] {
   const { isEnabled, time } = morningReminderPreference.selectValue(state);
   return getReminders(
-    selectOpenTasks(state),
+    selectDatedTasks(state),
     selectUnclarifiedItems(state),
     selectActiveFollowUps(state),
     selectUserId(state),

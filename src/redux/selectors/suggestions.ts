@@ -1,6 +1,6 @@
 import type { Suggestion } from '../../domain/records';
 import type { RootState } from '../store';
-import { createGroupSelector } from './records';
+import { createGroupSelector } from './incrementalSelectors';
 
 const selectTaskSuggestions = createGroupSelector('suggestion', ({ taskId }) => taskId);
 

@@ -36,7 +36,10 @@ export function selectIsRecordPending(state: RootState, recordId: string): boole
   return selectPendingRecordIds(state).has(recordId);
 }
 
-const selectPendingRecordIds = createSelector(
-  [selectPendingItems],
-  (items) => new Set(items.flatMap(({ mutation }) => mutation.patches.map(({ id }) => id))),
-);
+const selectPendingRecordIds = createSelector([selectPendingItems], (items) => {
+  const recordIds = new Set<string>();
+  for (const { mutation } of items) {
+    mutation.patches.forEach(({ id }) => recordIds.add(id));
+  }
+  return recordIds;
+});

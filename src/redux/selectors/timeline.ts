@@ -2,7 +2,7 @@ import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { buildTimeline, searchComments } from '../../domain/conversation/timeline';
 import type { RootState } from '../store';
 import { selectTaskComments } from './comments';
-import { createGroupSelector } from './records';
+import { createGroupSelector } from './incrementalSelectors';
 
 const selectTaskFollowUps = createGroupSelector('followUp', ({ taskId }) => taskId);
 
