@@ -81,7 +81,6 @@ export function createFakeBilling() {
   return {
     ...service,
     addPurchase,
-    getScenario: () => scenario,
     setScenario(newScenario: PurchaseScenario) {
       scenario = newScenario;
     },

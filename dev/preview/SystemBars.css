@@ -3,35 +3,28 @@ body:has(.system-bars) > [style*='safe-area-inset'] {
   padding: 47px 0 34px !important;
 }
 
+/* react-native-web ignores `barStyle`, so each shape is black or white against its backdrop. */
 .system-bars > * {
   position: fixed;
   z-index: 10000;
-  color: white;
+  backdrop-filter: grayscale(1) invert(1) contrast(100);
   pointer-events: none;
 }
 
-.invert > * {
-  mix-blend-mode: difference;
-}
-
-.desaturate > * {
-  mix-blend-mode: saturation;
-}
-
-/* Generated content is invisible to the end-to-end tests' text locators. */
-.system-bars-clock::before {
-  content: '9:41';
-}
-
 .system-bars-clock {
-  top: 16px;
+  top: 18px;
   left: 38px;
-  font: 15px Rubik-SemiBold;
+  width: 32px;
+  height: 13px;
+  mask-image: url('./statusBarClock.svg');
 }
 
 .system-bars-icons {
   top: 18px;
   right: 28px;
+  width: 56px;
+  height: 13px;
+  mask-image: url('./statusBarIcons.svg');
 }
 
 .system-bars-home-indicator {
@@ -40,5 +33,4 @@ body:has(.system-bars) > [style*='safe-area-inset'] {
   width: 134px;
   height: 5px;
   border-radius: 3px;
-  background: currentColor;
 }

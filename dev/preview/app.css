@@ -6,7 +6,6 @@ body,
   height: 100%;
   margin: 0;
   overflow: hidden;
-  background: white;
 }
 
 #root {

@@ -7,6 +7,7 @@
       content="width=device-width, initial-scale=1, interactive-widget=resizes-content"
     />
     <link rel="icon" href="../../assets/plants/pilea-4-healthy.svg" />
+    <meta name="color-scheme" content="light dark" />
     <title>Tendril</title>
   </head>
   <body>

@@ -1,16 +1,14 @@
 import type { Root } from 'react-dom/client';
 import { App } from '../../src/App';
 import './app.css';
-import { installPolyfills } from './installPolyfills';
 import { LanguageProvider } from './LanguageProvider';
 import { APP_STARTED_EVENT, PHONE_FRAME_NAME } from './phoneFrame';
+import { installPolyfills } from './polyfills/installPolyfills';
 import { createPreviewServices } from './services';
-import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 import { SystemBars } from './SystemBars';
 
 export function renderApp(root: Root): void {
   installPolyfills();
-  suppressClickAfterDrag();
   const services = createPreviewServices();
   window.tendrilPreview = services;
   window.parent.dispatchEvent(new Event(APP_STARTED_EVENT));

@@ -3,7 +3,7 @@ import { getEnclosingArea } from '../../../src/domain/contexts/geography';
 import type { MapPin, MapViewProps } from '../../../src/services/map';
 import { useTheme } from '../../../src/theme';
 import './map.css';
-import { MapGround } from './MapGround';
+import { MapBackground } from './MapBackground';
 import {
   clusterPins,
   fitCamera,
@@ -22,13 +22,13 @@ const toPosition = ({ x, y }: Point): CSSProperties => ({ translate: `${x}px ${y
 export function PreviewMapView(props: MapViewProps) {
   const { pins, selectedArea, visibleArea, onPinPress, onLongPress } = props;
   const { isDark } = useTheme();
-  const [shownArea, setShownArea] = useState(visibleArea);
+  const [fittedArea, setFittedArea] = useState(visibleArea);
   const [camera, setCamera] = useState(() => fitCamera(visibleArea));
-  const [groundOffset, setGroundOffset] = useState({ x: 0, y: 0 });
+  const [backgroundOffset, setBackgroundOffset] = useState({ x: 0, y: 0 });
   const gestureRef = useRef<{ point: Point; isDragging: boolean; timeout: number }>(null);
 
-  if (visibleArea !== shownArea) {
-    setShownArea(visibleArea);
+  if (visibleArea !== fittedArea) {
+    setFittedArea(visibleArea);
     setCamera(fitCamera(visibleArea));
   }
 
@@ -69,7 +69,7 @@ export function PreviewMapView(props: MapViewProps) {
       clearTimeout(gesture.timeout);
       gestureRef.current = { ...gesture, point, isDragging: true };
       setCamera((current) => ({ ...current, ...unprojectPoint(current, shift) }));
-      setGroundOffset(({ x, y }) => ({ x: x - shift.x, y: y - shift.y }));
+      setBackgroundOffset(({ x, y }) => ({ x: x - shift.x, y: y - shift.y }));
     }
   }
 
@@ -94,7 +94,7 @@ export function PreviewMapView(props: MapViewProps) {
         onPointerCancel={endGesture}
         onContextMenu={(event) => event.preventDefault()}
       >
-        <MapGround offset={groundOffset} />
+        <MapBackground offset={backgroundOffset} />
       </div>
       {selectedArea && (
         <div className="map-anchor" style={toPosition(projectCoordinates(camera, selectedArea))}>

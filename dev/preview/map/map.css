@@ -10,7 +10,7 @@
 
 .map,
 .map-surface,
-.map-ground {
+.map-background {
   position: absolute;
   inset: 0;
   width: 100%;

@@ -25,7 +25,7 @@ body {
 .page {
   display: flex;
   box-sizing: border-box;
-  min-height: 100vh;
+  height: 100vh;
   align-items: center;
   justify-content: center;
   gap: 32px;
@@ -33,23 +33,45 @@ body {
 }
 
 .phone {
+  position: relative;
   flex: none;
-  border: 8px solid #1c2420;
+  padding: 8px;
   border-radius: 52px;
-  background: #1c2420;
-  box-shadow: 0 16px 48px rgb(0 0 0 / 20%);
+  background: var(--surface);
+}
+
+/* The frame is transparent until the app has loaded. */
+.phone::before {
+  position: absolute;
+  display: grid;
+  color: var(--text-muted);
+  content: 'Starting the app…';
+  inset: 0;
+  place-items: center;
 }
 
 .phone > iframe {
+  position: relative;
   display: block;
+  max-height: calc(100vh - 40px);
   border: 0;
-  clip-path: inset(0 round 44px);
+}
+
+/* The bezel paints over the frame's corners, because Chromium may not clip composited layers. */
+.phone::after {
+  position: absolute;
+  border: 8px solid light-dark(#1c2420, #35443b);
+  border-radius: inherit;
+  box-shadow: 0 0 0 12px var(--page);
+  content: '';
+  inset: 0;
+  pointer-events: none;
 }
 
 .panel {
   display: grid;
-  width: 360px;
-  height: 860px;
+  width: 380px;
+  height: min(860px, 100%);
   align-content: start;
   gap: 12px;
   overflow-y: auto;
@@ -139,21 +161,4 @@ button {
 
 button:is(:active, :disabled) {
   opacity: 0.6;
-}
-
-.notification-group {
-  display: grid;
-  gap: 8px;
-  margin-top: 4px;
-  padding: 10px 12px;
-  border-radius: 14px;
-  background: var(--surface-muted);
-}
-
-.notification {
-  display: grid;
-  grid-template-columns: 1fr auto;
-  align-items: center;
-  gap: 8px;
-  overflow-wrap: anywhere;
 }

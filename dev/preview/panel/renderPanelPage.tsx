@@ -10,7 +10,12 @@ function PanelPage() {
   const [services, setServices] = useState<PreviewServices>();
 
   useEffect(() => {
-    const handleAppStart = () => setServices(frameRef.current?.contentWindow?.tendrilPreview);
+    function handleAppStart() {
+      const appWindow = frameRef.current?.contentWindow;
+      setServices(appWindow?.tendrilPreview);
+      // Alt-N and Escape reach only the focused window.
+      appWindow?.focus();
+    }
     window.addEventListener(APP_STARTED_EVENT, handleAppStart);
     return () => window.removeEventListener(APP_STARTED_EVENT, handleAppStart);
   }, []);

@@ -1,7 +1,7 @@
 import type { CalendarEvent } from '../../../src/domain/contexts/deviceData';
 import type { CalendarService } from '../../../src/services/calendar';
 import type { Unsubscribe } from '../../../src/services/unsubscribe';
-import { createSessionValue } from '../createSessionValue';
+import { createSessionValue } from './createSessionValue';
 import { simulateForegrounding } from './simulateForegrounding';
 
 export interface PreviewCalendar extends CalendarService {

@@ -1,7 +1,7 @@
 import type { DeviceContact } from '../../../src/domain/contexts/deviceData';
 import type { ContactService } from '../../../src/services/contacts';
 import { TEST_LOGINS } from '../../testLogins';
-import { createSessionValue } from '../createSessionValue';
+import { createSessionValue } from './createSessionValue';
 
 export interface PreviewContacts extends ContactService {
   setContacts(contacts: DeviceContact[]): void;

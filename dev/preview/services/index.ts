@@ -1,8 +1,8 @@
 import type { Services } from '../../../src/services';
 import { createPlaceSearch } from '../../../src/services/createPlaceSearch';
-import { PreviewMapView } from '../map/PreviewMapView';
 import { createFakeBilling } from '../../fakeBilling';
 import { createFakePushGateway } from '../../fakePushGateway';
+import { PreviewMapView } from '../map/PreviewMapView';
 import { createPreviewCalendar } from './calendar';
 import { createPreviewClipboard } from './clipboard';
 import { createPreviewContacts } from './contacts';

@@ -1,6 +1,6 @@
 import type { PositionFix } from '../../../src/domain/contexts/deviceData';
 import type { LocationService } from '../../../src/services/location';
-import { createSessionValue } from '../createSessionValue';
+import { createSessionValue } from './createSessionValue';
 import { simulateForegrounding } from './simulateForegrounding';
 
 type Position = Omit<PositionFix, 'timestamp'>;

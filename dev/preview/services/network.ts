@@ -1,7 +1,6 @@
 import type { NetworkService } from '../../../src/services/network';
 import { createEmitter } from '../../createEmitter';
-
-const OFFLINE_KEY = 'tendril.offline';
+import { createSessionValue } from './createSessionValue';
 
 export interface PreviewNetwork extends NetworkService {
   isOnline(): boolean;
@@ -11,18 +10,17 @@ export interface PreviewNetwork extends NetworkService {
 
 export function createPreviewNetwork(): PreviewNetwork {
   const changes = createEmitter<boolean>();
-  const isOnline = () => navigator.onLine && sessionStorage.getItem(OFFLINE_KEY) !== 'true';
+  const isOffline = createSessionValue('tendril.offline', false);
+  const isOnline = () => navigator.onLine && !isOffline.getValue();
   const emitChange = () => changes.emit(isOnline());
 
+  isOffline.onChange(emitChange);
   window.addEventListener('online', emitChange);
   window.addEventListener('offline', emitChange);
 
   return {
     isOnline,
-    setOnline(value) {
-      sessionStorage.setItem(OFFLINE_KEY, String(!value));
-      emitChange();
-    },
+    setOnline: (value) => isOffline.setValue(!value),
     onConnectivityChange(listener) {
       listener(isOnline());
       return changes.subscribe(listener);

@@ -5,7 +5,7 @@ import type {
 } from '../../../src/services/notifications';
 import type { Unsubscribe } from '../../../src/services/unsubscribe';
 import { createEmitter } from '../../createEmitter';
-import { createSessionValue } from '../createSessionValue';
+import { createSessionValue } from './createSessionValue';
 
 const STORAGE_KEY = 'tendril.notifications';
 const POLL_INTERVAL_MS = 1000;

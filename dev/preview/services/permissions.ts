@@ -3,7 +3,7 @@ import type {
   PermissionService,
   PermissionStatus,
 } from '../../../src/services/permissions';
-import { createSessionValue } from '../createSessionValue';
+import { createSessionValue } from './createSessionValue';
 
 type Statuses = Record<PermissionName, PermissionStatus>;
 

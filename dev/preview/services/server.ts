@@ -1,7 +1,7 @@
 import { AxiosError } from 'axios';
 import { createServerConnection } from '../../../src/services/createServerConnection';
 import type { ServerConnection } from '../../../src/services/server';
-import { API_PROXY_PATH } from '../proxyPaths.mts';
+import { PROXY_PATHS } from '../proxyPaths.mts';
 import type { PreviewNetwork } from './network';
 
 export interface PreviewServerConnection extends ServerConnection {
@@ -10,7 +10,7 @@ export interface PreviewServerConnection extends ServerConnection {
 
 /** The real server connection, except that it fails while `network` is offline. */
 export function createPreviewServerConnection(network: PreviewNetwork): PreviewServerConnection {
-  const connection = createServerConnection(location.origin + API_PROXY_PATH);
+  const connection = createServerConnection(location.origin + PROXY_PATHS.apiUrl);
   let pendingRequestCount = 0;
 
   return {

@@ -1,6 +1,6 @@
 import type { WidgetSnapshot } from '../../../src/domain/widgets/widgetSnapshot';
 import type { WidgetService } from '../../../src/services/widgets';
-import { createSessionValue } from '../createSessionValue';
+import { createSessionValue } from './createSessionValue';
 
 interface WidgetState {
   snapshot: WidgetSnapshot | null;

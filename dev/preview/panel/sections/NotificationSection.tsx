@@ -1,6 +1,7 @@
 import { useSyncExternalStore, type PropsWithChildren } from 'react';
 import type { LocalNotification } from '../../../../src/services/notifications';
 import { PanelSection, type SectionProps } from '../PanelSection';
+import './NotificationSection.css';
 
 export function NotificationSection({ services: { notifications } }: SectionProps) {
   const state = useSyncExternalStore(notifications.onChange, notifications.getState);

@@ -6,7 +6,7 @@ const ACCURACY_M = 10;
 /** The places of Maya's seeded account, and a position outside them. */
 const PRESETS = {
   'Maya’s office': '51.5226, -0.0853',
-  'Maya’s home': '51.5452, -0.0749',
+  'Her home': '51.5452, -0.0749',
   Elsewhere: '51.5, -0.2',
 };
 

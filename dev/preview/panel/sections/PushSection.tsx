@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { PUSH_SCRIPTS, playPushScript, type PushScript } from '../../../pushScripts';
-import { API_PROXY_PATH, MAIL_PROXY_PATH } from '../../proxyPaths.mts';
+import { PROXY_PATHS } from '../../proxyPaths.mts';
 import { PanelSection, type SectionProps } from '../PanelSection';
 
 export function PushSection({ services }: SectionProps) {
@@ -8,8 +8,8 @@ export function PushSection({ services }: SectionProps) {
 
   function playScript(script: PushScript) {
     setErrorMessage(null);
-    playPushScript(services, { apiUrl: API_PROXY_PATH, mailUrl: MAIL_PROXY_PATH }, script).catch(
-      (error: unknown) => setErrorMessage(`Could not play "${script.name}". ${String(error)}`),
+    playPushScript(services, PROXY_PATHS, script).catch((error: unknown) =>
+      setErrorMessage(`Could not play "${script.name}". ${String(error)}`),
     );
   }
 

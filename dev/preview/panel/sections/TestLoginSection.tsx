@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { signInWithMailedCode } from '../../../signInWithMailedCode';
 import { TEST_LOGINS } from '../../../testLogins';
-import { API_PROXY_PATH, MAIL_PROXY_PATH } from '../../proxyPaths.mts';
+import { PROXY_PATHS } from '../../proxyPaths.mts';
 import { PanelSection, type SectionProps } from '../PanelSection';
-
-const SERVER_URLS = { apiUrl: API_PROXY_PATH, mailUrl: MAIL_PROXY_PATH };
 
 export function TestLoginSection({ services, restartApp }: SectionProps) {
   const [isSigningIn, setIsSigningIn] = useState(false);
@@ -14,7 +12,7 @@ export function TestLoginSection({ services, restartApp }: SectionProps) {
     setIsSigningIn(true);
     setErrorMessage(null);
     try {
-      await services.keychain.setCredentials(await signInWithMailedCode(SERVER_URLS, email));
+      await services.keychain.setCredentials(await signInWithMailedCode(PROXY_PATHS, email));
       restartApp();
     } catch (error) {
       setErrorMessage(`Could not sign in as ${email}. ${String(error)}`);
@@ -39,7 +37,7 @@ export function TestLoginSection({ services, restartApp }: SectionProps) {
       </div>
       {errorMessage && <p role="alert">{errorMessage}</p>}
       <p>
-        Or sign in with any address and read the code in the{' '}
+        Maya has the most data. Or sign in with any address and read the code in the{' '}
         <a href={`http://${location.hostname}:${MAIL_WEB_PORT}`} target="_blank">
           mail inbox
         </a>

@@ -1,13 +1,12 @@
 import { useSyncExternalStore } from 'react';
-import type { WidgetSnapshot } from '../../../../src/domain/widgets/widgetSnapshot';
+import type { WidgetPlant, WidgetSnapshot } from '../../../../src/domain/widgets/widgetSnapshot';
 import { PanelSection, type SectionProps } from '../PanelSection';
-import './widgets.css';
+import './WidgetSection.css';
 
-const PLANT_URLS = import.meta.glob<string>('../../../../assets/plants/*.svg', {
-  eager: true,
-  query: '?url',
-  import: 'default',
-});
+function getPlantUrl({ species, stage, isWilted }: WidgetPlant): string {
+  const name = `${species}-${stage}-${isWilted ? 'wilted' : 'healthy'}`;
+  return new URL(`../../../../assets/plants/${name}.svg`, import.meta.url).href;
+}
 
 export function WidgetSection({ services: { widgets, deepLinks } }: SectionProps) {
   const { snapshot, liveActivity } = useSyncExternalStore(widgets.onChange, widgets.getState);
@@ -49,16 +48,8 @@ function Widget({ snapshot, isLiveActivity = false, openUrl }: WidgetProps) {
       </div>
       {!isLiveActivity && (
         <div className="widget-row">
-          {plants.map(({ species, stage, isWilted, label }, index) => (
-            <img
-              key={index}
-              alt={label}
-              src={
-                PLANT_URLS[
-                  `../../../../assets/plants/${species}-${stage}-${isWilted ? 'wilted' : 'healthy'}.svg`
-                ]
-              }
-            />
+          {plants.map((plant, index) => (
+            <img key={index} alt={plant.label} src={getPlantUrl(plant)} />
           ))}
         </div>
       )}

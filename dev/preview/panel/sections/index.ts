@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { SectionProps } from '../PanelSection';
-import { CalendarSection } from './CalendarSection';
 import { BillingSection } from './BillingSection';
+import { CalendarSection } from './CalendarSection';
 import { DeepLinkSection } from './DeepLinkSection';
 import { DeviceSection } from './DeviceSection';
 import { NotificationSection } from './NotificationSection';
@@ -12,8 +12,8 @@ import { ShareSheetSection } from './ShareSheetSection';
 import { TestLoginSection } from './TestLoginSection';
 import { WidgetSection } from './WidgetSection';
 
+/** In display order. */
 export const PANEL_SECTIONS: ComponentType<SectionProps>[] = [
-  // In display order.
   TestLoginSection,
   DeviceSection,
   PermissionSection,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Dimensions, StyleSheet, Text, TextInput, type TextProps } from 'react-native';
-import { getFontScale } from './fontScale';
+import { getFontScale } from '../fontScale';
 
 interface ForwardRefComponent {
   render(props: TextProps, ref: unknown): ReactNode;
@@ -18,7 +18,8 @@ export function emulateFontScale(): void {
   for (const component of [Text, TextInput] as unknown as ForwardRefComponent[]) {
     const { render } = component;
     component.render = (props, ref) => {
-      const scale = Math.min(fontScale, props.maxFontSizeMultiplier || Infinity);
+      const maxScale = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
+      const scale = Math.min(fontScale, maxScale || Infinity);
       const { fontSize, lineHeight } = StyleSheet.flatten(props.style) ?? {};
       const scaledStyle = {
         ...(fontSize && { fontSize: fontSize * scale }),

@@ -3,8 +3,9 @@ import { emulateBackButton } from './emulateBackButton';
 import { emulateFontScale } from './emulateFontScale';
 import { emulateScrollLock } from './emulateScrollLock';
 import { emulateInitialCursor, emulateSubmitBehavior } from './emulateTextInput';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
-/** Adds the React Native APIs that the app's libraries call and react-native-web lacks. */
+/** Adds the React Native APIs and behaviours that react-native-web lacks. */
 export function installPolyfills(): void {
   // @gorhom/bottom-sheet calls it whenever a text input loses focus.
   Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
@@ -13,6 +14,7 @@ export function installPolyfills(): void {
   emulateInitialCursor();
   emulateScrollLock();
   emulateFontScale();
+  suppressClickAfterDrag();
   // The capture editor queues its announcements. A browser has no such API.
   AccessibilityInfo.announceForAccessibilityWithOptions = () => undefined;
 }

@@ -1,5 +1,5 @@
-import type { Unsubscribe } from '../../src/services/unsubscribe';
-import { createEmitter } from '../createEmitter';
+import type { Unsubscribe } from '../../../src/services/unsubscribe';
+import { createEmitter } from '../../createEmitter';
 
 export interface SessionValue<Value> {
   getValue(): Value;

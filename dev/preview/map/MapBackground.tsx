@@ -4,10 +4,10 @@ import type { Point } from './projection';
 const TILE_SIZE_PX = 360;
 
 /** Invented streets and parks, which show that the map moves. The preview loads no tiles. */
-export function MapGround({ offset }: { offset: Point }) {
+export function MapBackground({ offset }: { offset: Point }) {
   const patternId = useId();
   return (
-    <svg className="map-ground" aria-hidden>
+    <svg className="map-background" aria-hidden>
       <pattern
         id={patternId}
         width={TILE_SIZE_PX}
