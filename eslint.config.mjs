@@ -66,8 +66,8 @@ export default defineConfig(
     languageOptions: { globals: globals.jest },
   },
   {
-    // The entry points contain JSX, which typescript-eslint parses.
-    files: ['**/*.{ts,tsx,mts}', 'index.js', 'dev/index.js'],
+    // dev/index.js contains JSX, which typescript-eslint parses.
+    files: ['**/*.{ts,tsx,mts}', 'dev/index.js'],
     extends: [tseslint.configs.recommended],
     rules: {
       eqeqeq: ['error', 'smart'],
@@ -131,10 +131,5 @@ export default defineConfig(
         },
       ],
     },
-  },
-  {
-    files: ['e2e/**/*.ts'],
-    // Playwright requires a destructuring pattern as a fixture's first parameter.
-    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
   },
 );

@@ -1,4 +1,4 @@
-/** Regenerates the OpenAPI file, the API client and the licences, and fails if a file changes. */
+/** Regenerates the API client, the licences and the plant artwork, and fails if a file changes. */
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -10,14 +10,16 @@ function readGeneratedFiles(): Map<string, string> {
   const filePaths = [
     'server/openapi.json',
     'src/screens/Licences/licences.generated.json',
+    'src/components/Plant/plantArtwork.generated.ts',
     ...clientPaths,
   ];
   return new Map(filePaths.map((filePath) => [filePath, readFileSync(filePath, 'utf8')]));
 }
 
 const previousFiles = readGeneratedFiles();
-execFileSync('npm', ['run', '--silent', 'generate:api'], { stdio: 'inherit' });
-execFileSync('npm', ['run', '--silent', 'generate:licences'], { stdio: 'inherit' });
+for (const script of ['generate:api', 'generate:licences', 'generate:plants']) {
+  execFileSync('npm', ['run', '--silent', script], { stdio: 'inherit' });
+}
 const currentFiles = readGeneratedFiles();
 
 for (const filePath of new Set([...previousFiles.keys(), ...currentFiles.keys()])) {

@@ -35,10 +35,18 @@ function collectPackages(directory: string, directoriesByName: Map<string, strin
   }
 }
 
+/** Ignores case, punctuation and the title of an MIT licence. */
+function getComparisonKey(text: string): string {
+  return text.toLowerCase().replace(/^.{0,30}?mit license( \(mit\))?|[^a-z]/g, '');
+}
+
 const texts: string[] = [];
 
-const getComparisonKey = (text: string) =>
-  text.toLowerCase().replace(/^.{0,30}?mit license( \(mit\))?|[^a-z]/g, '');
+/** Adds `text` to `texts` unless an equivalent is there, and returns its index. */
+function internText(text: string): number {
+  const index = texts.findIndex((other) => getComparisonKey(other) === getComparisonKey(text));
+  return index >= 0 ? index : texts.push(text) - 1;
+}
 
 function buildNotice(name: string, licence: string, fullText: string) {
   const copyright = (fullText.match(COPYRIGHT_LINE) ?? []).map((line) => line.trim()).join('\n');
@@ -49,15 +57,7 @@ function buildNotice(name: string, licence: string, fullText: string) {
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .join('\n\n');
-  const existingIndex = texts.findIndex(
-    (other) => getComparisonKey(other) === getComparisonKey(text),
-  );
-  return {
-    name,
-    licence,
-    copyright,
-    textIndex: existingIndex >= 0 ? existingIndex : texts.push(text) - 1,
-  };
+  return { name, licence, copyright, textIndex: internText(text) };
 }
 
 function buildPackageNotice(name: string, directory: string) {

@@ -77,12 +77,12 @@ function parseArtwork(svg) {
   const matrices = [IDENTITY_MATRIX];
   const paths = [];
   let potIndex;
-  for (const [, slash, tag, source] of svg.matchAll(/<(\/?)(\w+)([^>]*)>/g)) {
+  for (const [, closingSlash, tag, source] of svg.matchAll(/<(\/?)(\w+)([^>]*)>/g)) {
     const attributes = Object.fromEntries(
       [...source.matchAll(/([\w-]+)="([^"]*)"/g)].map((match) => match.slice(1)),
     );
     const matrix = applyTransform(matrices.at(-1), attributes.transform);
-    if (slash) {
+    if (closingSlash) {
       matrices.pop();
     } else if (tag === 'svg' || tag === 'g') {
       matrices.push(matrix);
