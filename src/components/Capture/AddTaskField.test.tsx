@@ -10,6 +10,9 @@ const kitchen = createTestGoal({ title: 'Kitchen' });
 
 const getField = () => screen.getByLabelText('Add a task');
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 function renderGoal() {
   const task = createTestTask({ goalId: launch.id, sortIndex: 'a0' });
   return renderApp(
