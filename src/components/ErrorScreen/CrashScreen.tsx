@@ -1,19 +1,14 @@
-import { useTranslation } from 'react-i18next';
+import { CrashMessage, type CrashMessageProps } from './CrashMessage';
 import { ErrorScreen } from './ErrorScreen';
 
-export interface CrashScreenProps {
-  resetErrorBoundary: () => void;
+export interface CrashScreenProps extends CrashMessageProps {
   onBack?: () => void;
 }
 
 export function CrashScreen({ resetErrorBoundary, onBack }: CrashScreenProps) {
-  const { t } = useTranslation('errors');
   return (
-    <ErrorScreen
-      title={t('crashed.title')}
-      message={t('crashed.message')}
-      onRetry={resetErrorBoundary}
-      onBack={onBack}
-    />
+    <ErrorScreen onBack={onBack}>
+      <CrashMessage resetErrorBoundary={resetErrorBoundary} />
+    </ErrorScreen>
   );
 }

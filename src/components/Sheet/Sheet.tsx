@@ -6,7 +6,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useId, useLayoutEffect, useRef } from 'react';
 import { BackHandler, Keyboard, View } from 'react-native';
-import { Easing } from 'react-native-reanimated';
+import { Easing, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, useStyles, useTheme } from '../../theme';
 import { reportScreenChange } from '../Toast/showToast';
@@ -41,10 +41,11 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
 function OpenSheet({ canSwipeToClose = true, ...contentProps }: Omit<SheetProps, 'isOpen'>) {
   const insets = useSafeAreaInsets();
   const sheetId = useId();
+  const position = useSharedValue(0);
   const modalRef = useRef<BottomSheetModal>(null);
   const onCloseRef = useRef<(() => void) | null>(null);
   const requestClose = useCallback(() => onCloseRef.current?.(), []);
-  useSheetRegistration(sheetId);
+  useSheetRegistration({ id: sheetId, position });
 
   useLayoutEffect(() => {
     onCloseRef.current = contentProps.onClose;
@@ -82,6 +83,7 @@ function OpenSheet({ canSwipeToClose = true, ...contentProps }: Omit<SheetProps,
       accessible={false}
       accessibilityLabel={null}
       accessibilityRole={null}
+      animatedPosition={position}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}

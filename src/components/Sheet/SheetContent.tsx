@@ -1,10 +1,12 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, useStyles } from '../../theme';
+import { CrashMessage } from '../ErrorScreen/CrashMessage';
 import { UserText } from '../UserText/UserText';
 import { createStyles } from './Sheet.styles';
 import { useTopSheetId } from './SheetProvider';
@@ -52,7 +54,8 @@ export function SheetContent({
             {headerAccessory}
           </View>
         )}
-        {children}
+        {/* The portal is outside the error boundary of the screen that opened the sheet. */}
+        <ErrorBoundary FallbackComponent={CrashMessage}>{children}</ErrorBoundary>
         <Pressable
           role="button"
           aria-label={t('actions.close')}

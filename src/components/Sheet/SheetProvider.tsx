@@ -1,12 +1,25 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useLayoutEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { View } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
 import { styles } from './SheetProvider.styles';
 
-type UpdateSheetIds = (update: (sheetIds: readonly string[]) => readonly string[]) => void;
+interface SheetEntry {
+  id: string;
+  /** The distance from the top of the window to the top of the sheet. */
+  position: SharedValue<number>;
+}
 
-const SheetIdsContext = createContext<readonly string[]>([]);
-const UpdateSheetIdsContext = createContext<UpdateSheetIds | null>(null);
+const TopSheetContext = createContext<SheetEntry | null>(null);
+const SetSheetsContext = createContext<Dispatch<SetStateAction<SheetEntry[]>> | null>(null);
 
 export interface SheetProviderProps {
   children: ReactNode;
@@ -16,35 +29,39 @@ export interface SheetProviderProps {
 
 /** Hosts the sheets, and hides `children` from screen readers while a sheet is open. */
 export function SheetProvider({ children, overlay }: SheetProviderProps) {
-  const [sheetIds, updateSheetIds] = useState<readonly string[]>([]);
+  const [sheets, setSheets] = useState<SheetEntry[]>([]);
   return (
-    <UpdateSheetIdsContext value={updateSheetIds}>
-      <SheetIdsContext value={sheetIds}>
+    <SetSheetsContext value={setSheets}>
+      <TopSheetContext value={sheets[sheets.length - 1] ?? null}>
         <BottomSheetModalProvider>
-          <View aria-hidden={sheetIds.length > 0} collapsable={false} style={styles.content}>
+          <View aria-hidden={sheets.length > 0} collapsable={false} style={styles.content}>
             {children}
           </View>
         </BottomSheetModalProvider>
         {overlay}
-      </SheetIdsContext>
-    </UpdateSheetIdsContext>
+      </TopSheetContext>
+    </SetSheetsContext>
   );
 }
 
 /** Returns the id of the topmost open sheet, or null if none is open. */
 export function useTopSheetId(): string | null {
-  const sheetIds = useContext(SheetIdsContext);
-  return sheetIds[sheetIds.length - 1] ?? null;
+  return useContext(TopSheetContext)?.id ?? null;
 }
 
-/** Keeps `sheetId` in the stack of open sheets while the calling component is mounted. */
-export function useSheetRegistration(sheetId: string): void {
-  const updateSheetIds = useContext(UpdateSheetIdsContext);
-  if (!updateSheetIds) {
+/** Returns the `position` of the topmost open sheet, or null if none is open. */
+export function useTopSheetPosition(): SharedValue<number> | null {
+  return useContext(TopSheetContext)?.position ?? null;
+}
+
+/** Keeps a sheet in the stack of open sheets while the calling component is mounted. */
+export function useSheetRegistration({ id, position }: SheetEntry): void {
+  const setSheets = useContext(SetSheetsContext);
+  if (!setSheets) {
     throw new Error('Sheet requires a DesignProvider');
   }
   useLayoutEffect(() => {
-    updateSheetIds((sheetIds) => [...sheetIds, sheetId]);
-    return () => updateSheetIds((sheetIds) => sheetIds.filter((id) => id !== sheetId));
-  }, [sheetId, updateSheetIds]);
+    setSheets((sheets) => [...sheets, { id, position }]);
+    return () => setSheets((sheets) => sheets.filter((sheet) => sheet.id !== id));
+  }, [id, position, setSheets]);
 }

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Dimensions, View } from 'react-native';
 import { renderComponent } from '../../../test/renderComponent';
 import { reportScreenChange, showToast } from './showToast';
 
@@ -26,6 +26,15 @@ test('a tap on the message hides the toast', () => {
   act(() => showToast({ message: 'Deleted' }));
   fireEvent.press(screen.getByText('Deleted'));
   expect(screen.queryByText('Deleted')).toBeNull();
+});
+
+test('at 200% text a message may take twice as many lines', () => {
+  const getDimensions = jest.spyOn(Dimensions, 'get');
+  getDimensions.mockReturnValue({ width: 390, height: 844, scale: 3, fontScale: 2 });
+  renderComponent(<View />);
+  act(() => showToast({ message: 'Deleted' }));
+  expect(screen.getByText('Deleted')).toHaveProp('numberOfLines', 6);
+  getDimensions.mockRestore();
 });
 
 test('a replacing toast has its own timeout', () => {

@@ -4,7 +4,7 @@ export interface Toast {
   action?: { label: string; onPress: () => void };
   /**
    * Default: `bottom`, above the tab bar. An object gives the distance from the screen's bottom.
-   * Over an open sheet a toast is always at the top.
+   * While a sheet is open, a toast is always just above it.
    */
   position?: 'top' | 'bottom' | { bottom: number };
   /** Shortens a toast whose action the screen also offers. Default: 3,500, or 7,000 with `action`. */

@@ -10,19 +10,18 @@ const SAME_ACTION_INTERVAL_MS = 1000;
 /** Returns the visible toast, which it announces to screen readers and hides after a timeout. */
 export function useCurrentToast(): { toast: Toast | null; hideToast: () => void } {
   const [toast, setToast] = useState<Toast | null>(null);
-
-  const canChangeScreen = useRef(false);
+  const survivesScreenChange = useRef(false);
 
   useLayoutEffect(
     () =>
       subscribeToToasts({
         onShow(newToast) {
           // A distance from the bottom suits only the screen that measured it.
-          canChangeScreen.current = typeof newToast.position !== 'object';
+          survivesScreenChange.current = typeof newToast.position !== 'object';
           setToast(newToast);
         },
         onScreenChange() {
-          if (!canChangeScreen.current) setToast(null);
+          if (!survivesScreenChange.current) setToast(null);
         },
       }),
     [],
@@ -35,7 +34,7 @@ export function useCurrentToast(): { toast: Toast | null; hideToast: () => void 
     AccessibilityInfo.announceForAccessibility(toast.message);
     const duration = toast.durationMs ?? (toast.action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS);
     const timers = [
-      setTimeout(() => (canChangeScreen.current = false), SAME_ACTION_INTERVAL_MS),
+      setTimeout(() => (survivesScreenChange.current = false), SAME_ACTION_INTERVAL_MS),
       setTimeout(() => setToast(null), duration),
     ];
     return () => timers.forEach((timer) => clearTimeout(timer));
