@@ -7,7 +7,6 @@ const DATE_STYLES = {
   month: { month: 'long', year: 'numeric' },
   weekdayNarrow: { weekday: 'narrow' },
   weekdayShort: { weekday: 'short' },
-  weekdayLong: { weekday: 'long' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 const FORMAT_OPTIONS = { ...DATE_STYLES, time: { hour: 'numeric', minute: '2-digit' } } as const;

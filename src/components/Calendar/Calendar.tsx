@@ -67,7 +67,13 @@ export function Calendar({ value, minDate = '', onSelect }: CalendarProps) {
           isDisabled={monthStart <= minDate}
           onPress={() => setMonthStart(getMonthStart(monthStart, -1))}
         />
-        <Text variant="subtitle" align="center" aria-live="polite" style={styles.label}>
+        <Text
+          variant="subtitle"
+          align="center"
+          aria-live="polite"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.label}
+        >
           {formatDateAs(monthStart, 'month')}
         </Text>
         <IconButton

@@ -1,35 +1,26 @@
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useDerivedValue, withTiming } from 'react-native-reanimated';
 import { useStyles, useTheme, type ColorName } from '../../theme';
-import { clampProgress, getProgressAccessibilityProps } from './progress';
+import { clampProgress } from './clampProgress';
 import { createStyles } from './ProgressBar.styles';
 
 export interface ProgressBarProps {
   /** From 0 to 1. */
   progress: number;
-  /** The accessibility label. Omit it where nearby text states the progress. */
-  label?: string;
   /** Default: `surfaceMuted`. On a hero card, use `surface`. */
   trackColor?: ColorName;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ProgressBar({
-  progress,
-  label,
-  trackColor = 'surfaceMuted',
-  style,
-}: ProgressBarProps) {
+/** A decorative bar: state the progress in a text beside it. */
+export function ProgressBar({ progress, trackColor = 'surfaceMuted', style }: ProgressBarProps) {
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
   const ratio = clampProgress(progress);
   const animatedRatio = useDerivedValue(() => withTiming(ratio));
   const fillStyle = useAnimatedStyle(() => ({ width: `${animatedRatio.get() * 100}%` }));
   return (
-    <View
-      {...getProgressAccessibilityProps(ratio, label)}
-      style={[styles.track, { backgroundColor: colors[trackColor] }, style]}
-    >
+    <View style={[styles.track, { backgroundColor: colors[trackColor] }, style]}>
       <Animated.View style={[styles.fill, fillStyle]} />
     </View>
   );

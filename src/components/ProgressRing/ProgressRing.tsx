@@ -2,49 +2,36 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedProps, useDerivedValue, withTiming } from 'react-native-reanimated';
 import Svg, { Circle } from 'react-native-svg';
-import { SIZES, useTheme, type ColorName } from '../../theme';
-import { clampProgress, getProgressAccessibilityProps } from '../ProgressBar/progress';
+import { useTheme, type ColorName } from '../../theme';
+import { clampProgress } from '../ProgressBar/clampProgress';
 import { styles } from './ProgressRing.styles';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+const STROKE_WIDTH = 3;
 
 export interface ProgressRingProps {
   /** From 0 to 1. */
   progress: number;
-  /** The accessibility label. Omit it inside a labelled button. */
-  label?: string;
-  /** Diameter. Default: 44. */
-  size?: number;
-  strokeWidth?: number;
-  /** Default: `accent`. */
-  color?: ColorName;
+  /** Diameter. */
+  size: number;
+  color: ColorName;
   /** Centred in the ring. */
   children?: ReactNode;
 }
 
-/** A ring that fills clockwise from the top. */
-export function ProgressRing({
-  progress,
-  label,
-  size = SIZES.touchTarget,
-  strokeWidth = 3,
-  color = 'accent',
-  children,
-}: ProgressRingProps) {
+/** A decorative ring that fills clockwise from the top. */
+export function ProgressRing({ progress, size, color, children }: ProgressRingProps) {
   const { colors } = useTheme();
   const ratio = clampProgress(progress);
-  const radius = (size - strokeWidth) / 2;
+  const radius = (size - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
-  const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth, fill: 'none' };
+  const circle = { cx: size / 2, cy: size / 2, r: radius, strokeWidth: STROKE_WIDTH, fill: 'none' };
   const animatedRatio = useDerivedValue(() => withTiming(ratio));
   const animatedProps = useAnimatedProps(() => ({
     strokeDashoffset: circumference * (1 - animatedRatio.get()),
   }));
   return (
-    <View
-      {...getProgressAccessibilityProps(ratio, label)}
-      style={[styles.ring, { width: size, height: size }]}
-    >
+    <View style={[styles.ring, { width: size, height: size }]}>
       <View style={styles.drawing}>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={colors.surfaceMuted} />

@@ -3,6 +3,9 @@ import { View } from 'react-native';
 import { Text } from '../Text/Text';
 import { styles } from './ScreenHeader.styles';
 
+/** The header does not scroll, so larger text would leave little room for the content. */
+const MAX_FONT_SCALE = 1.4;
+
 export interface ScreenHeaderProps {
   title: string;
   /** The small line above the title. */
@@ -17,11 +20,11 @@ export function ScreenHeader({ title, greeting, actions }: ScreenHeaderProps) {
     <View style={styles.header}>
       <View style={styles.titles}>
         {greeting !== undefined && (
-          <Text variant="bodySmall" color="textMuted">
+          <Text variant="bodySmall" color="textMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {greeting}
           </Text>
         )}
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+        <Text role="heading" variant="title" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {title}
         </Text>
       </View>

@@ -1,24 +1,26 @@
 import { useTranslation } from 'react-i18next';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { IconButton } from '../IconButton/IconButton';
 import { TextField, type TextFieldProps } from '../TextField/TextField';
 
 export interface SearchFieldProps extends Omit<TextFieldProps, 'label' | 'endAccessory'> {
-  /** The placeholder and accessibility label. Default: "Search". */
-  label?: string;
+  /** The accessibility label, and the default placeholder unless the window is narrow. */
+  label: string;
   onChangeText: (text: string) => void;
 }
 
 /** A search pill with a clear button. */
 export function SearchField({ label, ...props }: SearchFieldProps) {
   const { t } = useTranslation();
-  const fieldLabel = label ?? t('actions.search');
+  // A placeholder cannot wrap.
+  const placeholder = useIsNarrowWindow() ? t('actions.search') : label;
   return (
     <TextField
       role="searchbox"
       icon="search"
-      label={fieldLabel}
+      label={label}
       isLabelHidden
-      placeholder={fieldLabel}
+      placeholder={placeholder}
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="search"

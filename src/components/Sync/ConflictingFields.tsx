@@ -4,6 +4,7 @@ import { useRecord } from '../../hooks/useRecord';
 import type { Edit } from '../../sync/mutation';
 import { useStyles } from '../../theme';
 import { Text } from '../Text/Text';
+import { NoticeValue } from './NoticeValue';
 import { createStyles } from './Sync.styles';
 import { useDescribeFields, type EditableFields } from './useDescribeFields';
 
@@ -25,25 +26,16 @@ export function ConflictingFields({ edit }: { edit: Edit }) {
   return (
     <>
       {fieldNames.map((name) => (
-        <View key={name} style={styles.noticeText}>
+        <View key={name} style={styles.comparison}>
           <Text variant="label" color="textMuted">
             {t(`comparison.fields.${name}`)}
           </Text>
-          <Text numberOfLines={6}>{t('comparison.own', { value: ownValues[name] })}</Text>
-          {currentValues[name] !== undefined && (
-            <Text color="textMuted" numberOfLines={6}>
-              {t('comparison.current', { value: currentValues[name] })}
-            </Text>
-          )}
+          <NoticeValue label={t('comparison.own')} text={ownValues[name]} isHighlighted />
+          <NoticeValue label={t('comparison.current')} text={currentValues[name]} />
         </View>
       ))}
       {isReorder && (
-        <View style={styles.noticeText}>
-          <Text variant="label" color="textMuted">
-            {t('comparison.fields.sortIndex')}
-          </Text>
-          <Text>{t('comparison.reordered')}</Text>
-        </View>
+        <NoticeValue label={t('comparison.fields.sortIndex')} text={t('comparison.reordered')} />
       )}
     </>
   );

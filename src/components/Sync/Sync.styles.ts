@@ -27,5 +27,14 @@ export const createStyles = ({ colors }: Theme) =>
     },
     noticeHeader: { flexDirection: 'row', alignItems: 'flex-start' },
     noticeDismiss: { marginTop: -SPACING.md, marginEnd: -SPACING.md },
-    noticeText: { padding: SPACING.md, borderRadius: RADII.small, backgroundColor: colors.surface },
+    noticeValue: {
+      gap: 2,
+      paddingVertical: 10,
+      paddingHorizontal: SPACING.md,
+      borderRadius: RADII.small,
+      backgroundColor: colors.surface,
+    },
+    highlightedValue: { boxShadow: `inset 0 0 0 1.5px ${colors.primary}` },
+    comparison: { gap: 6 },
+    noticeAction: { flexGrow: 1, flexShrink: 1 },
   });

@@ -7,7 +7,7 @@ import { sheetOpened } from '../../redux/slices/shellSlice';
 import { useStyles } from '../../theme';
 import { Banner } from '../Banner/Banner';
 import { createStyles } from './Sync.styles';
-import { getSyncIcon } from './syncIcon';
+import { getSyncIcon } from './getSyncIcon';
 
 /** The offline bar and the count of notices, under a screen's header. It includes the gutter. */
 export function SyncBanner() {

@@ -1,27 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import {
-  selectNotices,
-  selectPendingItems,
-  selectSentShare,
-  selectSyncBlocker,
-} from '../../redux/selectors/sync';
+import { selectNotices, selectPendingItems, selectSyncBlocker } from '../../redux/selectors/sync';
 import { sheetOpened } from '../../redux/slices/shellSlice';
-import { useStyles } from '../../theme';
+import { SIZES, useStyles } from '../../theme';
 import { Badge } from '../Badge/Badge';
-import { Icon } from '../Icon/Icon';
-import { ProgressRing } from '../ProgressRing/ProgressRing';
 import { Touchable } from '../Touchable/Touchable';
 import { createStyles } from './Sync.styles';
-import { getSyncIcon } from './syncIcon';
+import { SyncProgress } from './SyncProgress';
 import { useSyncHeadline } from './useSyncHeadline';
 
-/** A header button whose ring fills by the share of changes sent. It opens the sync sheet. */
+/** A header button that shows the state of sync, and opens the sync sheet. */
 export function SyncRing() {
   const { t } = useTranslation('sync');
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
-  const sentShare = useAppSelector(selectSentShare);
   const blocker = useAppSelector(selectSyncBlocker);
   const pendingCount = useAppSelector((state) => selectPendingItems(state).length);
   const noticeCount = useAppSelector((state) => selectNotices(state).length);
@@ -31,9 +23,7 @@ export function SyncRing() {
       onPress={() => dispatch(sheetOpened('sync'))}
       style={styles.ringButton}
     >
-      <ProgressRing progress={sentShare} color={blocker ? 'controlBorder' : 'accent'}>
-        <Icon name={getSyncIcon(blocker, pendingCount)} color={blocker ? 'warning' : 'primary'} />
-      </ProgressRing>
+      <SyncProgress size={SIZES.touchTarget} />
       <Badge count={noticeCount + (blocker ? pendingCount : 0)} style={styles.ringBadge} />
     </Touchable>
   );

@@ -3,16 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useRequest } from '../../hooks/useRequest';
-import { selectPendingItems, selectSentShare, selectSyncBlocker } from '../../redux/selectors/sync';
+import { selectPendingItems, selectSyncBlocker } from '../../redux/selectors/sync';
 import { sheetClosed } from '../../redux/slices/shellSlice';
 import { syncNow } from '../../redux/thunks/sync';
 import { useStyles } from '../../theme';
 import { Button } from '../Button/Button';
-import { Icon } from '../Icon/Icon';
-import { ProgressRing } from '../ProgressRing/ProgressRing';
 import { Text } from '../Text/Text';
 import { createStyles } from './Sync.styles';
-import { getSyncIcon } from './syncIcon';
+import { SyncProgress } from './SyncProgress';
 import { useSyncHeadline } from './useSyncHeadline';
 
 export function SyncStatus() {
@@ -21,7 +19,6 @@ export function SyncStatus() {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { isPending, runRequest } = useRequest();
-  const sentShare = useAppSelector(selectSentShare);
   const blocker = useAppSelector(selectSyncBlocker);
   const pendingCount = useAppSelector((state) => selectPendingItems(state).length);
 
@@ -44,13 +41,7 @@ export function SyncStatus() {
   return (
     <>
       <View style={styles.status}>
-        <ProgressRing progress={sentShare} size={56} color={blocker ? 'controlBorder' : 'accent'}>
-          <Icon
-            name={getSyncIcon(blocker, pendingCount)}
-            size={24}
-            color={blocker ? 'warning' : 'primary'}
-          />
-        </ProgressRing>
+        <SyncProgress size={56} />
         <View style={styles.statusTexts}>
           <Text variant="subtitle">{useSyncHeadline()}</Text>
           <Text variant="bodySmall" color="textMuted">

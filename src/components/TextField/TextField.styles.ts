@@ -17,6 +17,7 @@ export const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.surface,
     },
     multilineField: { alignItems: 'flex-start', borderRadius: RADII.card },
+    readOnly: { backgroundColor: colors.surfaceMuted },
     focused: { borderColor: colors.primary },
     invalid: { borderColor: colors.danger },
     icon: { height: INNER_HEIGHT, justifyContent: 'center' },

@@ -50,6 +50,7 @@ export function TextField({
         style={[
           styles.field,
           props.multiline && styles.multilineField,
+          props.readOnly && styles.readOnly,
           isFocused && styles.focused,
           (Boolean(error) || isTooLong) && styles.invalid,
         ]}

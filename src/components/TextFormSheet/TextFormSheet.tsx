@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
+import { countCodePoints } from '../../domain/text/countCodePoints';
+import { isValidText } from '../../domain/text/isValidText';
+import { useSubmit } from '../../hooks/useSubmit';
 import { Button } from '../Button/Button';
 import { FormSheet } from '../FormSheet/FormSheet';
 import type { SheetStateProps } from '../Sheet/Sheet';
 import { TextField } from '../TextField/TextField';
-import { countCodePoints } from '../../domain/text/countCodePoints';
-import { isValidText } from '../../domain/text/isValidText';
-import { useSubmit } from '../../hooks/useSubmit';
 
 interface TextFormProps {
   label: string;

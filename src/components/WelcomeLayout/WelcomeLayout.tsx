@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SIZES, SPACING, useStyles } from '../../theme';
+import { KEYBOARD_CLEARANCE, SPACING, useStyles } from '../../theme';
 import { NavigationHeader } from '../NavigationHeader/NavigationHeader';
 import { PlantRow } from '../PlantRow/PlantRow';
 import { Text } from '../Text/Text';
@@ -16,8 +16,6 @@ export interface WelcomeLayoutProps {
   children: ReactNode;
 }
 
-/** Room under the focused field for its error and its button. */
-const KEYBOARD_CLEARANCE = SIZES.button * 2 + SPACING.md;
 /** The window height, divided by the font scale, below which the plants yield space to the form. */
 const MIN_REGULAR_WINDOW_HEIGHT = 780;
 

@@ -69,6 +69,7 @@ export function ShareForm({ task, noticeId }: { task: Task; noticeId: string | u
       <SyncBanner />
       <SearchField
         label={t('people.field')}
+        placeholder={t('people.field')}
         value={input.text}
         error={input.errorMessage}
         returnKeyType="done"

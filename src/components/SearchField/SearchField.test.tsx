@@ -1,0 +1,20 @@
+import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { renderComponent } from '../../../test/renderComponent';
+import { SearchField } from './SearchField';
+
+afterEach(() => jest.restoreAllMocks());
+
+test.each([
+  [1, 'Search tasks and comments'],
+  [2, 'Search'],
+])('at font scale %d the placeholder is "%s"', (fontScale, expectedPlaceholder) => {
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale });
+  renderComponent(
+    <SearchField label="Search tasks and comments" value="" onChangeText={jest.fn()} />,
+  );
+  expect(screen.getByLabelText('Search tasks and comments')).toHaveProp(
+    'placeholder',
+    expectedPlaceholder,
+  );
+});
