@@ -2,7 +2,8 @@ import { createEmailAddress, expect, receiveCode, saveScreenshot, test } from '.
 
 test('sign-in', async ({ openDevice, t }) => {
   const email = createEmailAddress();
-  const { page } = await openDevice(null);
+  const device = await openDevice(null);
+  const { page } = device;
   const emailField = page.getByRole('textbox', { name: t('signIn:email') });
   const codeField = page.getByRole('textbox', { name: t('signIn:code') });
   const sendButton = page.getByRole('button', { name: t('signIn:sendCode') });
@@ -15,7 +16,13 @@ test('sign-in', async ({ openDevice, t }) => {
   await expect(page.getByText(t('signIn:invalidEmail'))).toBeVisible();
   await saveScreenshot(page, 'invalidEmail');
 
+  await device.goOffline();
   await emailField.fill(email);
+  await sendButton.tap();
+  await expect(page.getByText(t('errors:kinds.network'))).toBeVisible();
+  await saveScreenshot(page, 'offline');
+
+  await device.goOnline();
   const code = await receiveCode(email, () => sendButton.tap());
   await expect(codeField).toBeVisible();
   await saveScreenshot(page, 'code');
