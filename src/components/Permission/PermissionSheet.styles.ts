@@ -4,13 +4,17 @@ import { RADII, SPACING, type Theme } from '../../theme';
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     hero: { alignItems: 'center', gap: SPACING.sm, paddingTop: SPACING.sm },
-    halo: {
+    outerCircle: {
       marginBottom: SPACING.xs,
       padding: SPACING.lg,
       borderRadius: RADII.pill,
       backgroundColor: colors.tintMuted,
     },
-    circle: { padding: SPACING.gutter, borderRadius: RADII.pill, backgroundColor: colors.tint },
+    innerCircle: {
+      padding: SPACING.gutter,
+      borderRadius: RADII.pill,
+      backgroundColor: colors.tint,
+    },
     privacy: {
       flexDirection: 'row',
       gap: SPACING.md,

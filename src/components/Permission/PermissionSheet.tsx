@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { PermissionName } from '../../services/permissions';
 import { useStyles } from '../../theme';
 import { Button } from '../Button/Button';
@@ -20,14 +21,17 @@ export interface PermissionSheetProps extends SheetStateProps {
 export function PermissionSheet({ name, isDenied, onConfirm, ...props }: PermissionSheetProps) {
   const { t } = useTranslation(['permissions', 'common']);
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <Sheet {...props}>
       <View style={styles.hero}>
-        <View style={styles.halo}>
-          <View style={styles.circle}>
-            <Icon name={PERMISSION_ICONS[name]} size={36} color="onTint" strokeWidth={1.8} />
+        {!isLargeText && (
+          <View style={styles.outerCircle}>
+            <View style={styles.innerCircle}>
+              <Icon name={PERMISSION_ICONS[name]} size={36} color="onTint" strokeWidth={1.8} />
+            </View>
           </View>
-        </View>
+        )}
         <Text role="heading" variant="heading" align="center">
           {t(`${name}.headline`)}
         </Text>

@@ -23,11 +23,11 @@ export function usePermissionPrompt(name: PermissionName): PermissionPrompt {
   const { permissions } = useServices();
   const status = usePermissionStatus(name);
   const [, setWasRefused] = useLocalValue(permissionRefusals.getEntry(name));
-  const [isAsking, setIsAsking] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const onGrantedRef = useRef<() => void>(undefined);
 
-  if (isAsking && status === 'granted') {
-    setIsAsking(false);
+  if (isSheetOpen && status === 'granted') {
+    setIsSheetOpen(false);
   }
 
   useEffect(() => {
@@ -42,13 +42,13 @@ export function usePermissionPrompt(name: PermissionName): PermissionPrompt {
       onGranted?.();
     } else {
       onGrantedRef.current = onGranted;
-      setIsAsking(true);
+      setIsSheetOpen(true);
     }
   }
 
   function cancelPrompt() {
     onGrantedRef.current = undefined;
-    setIsAsking(false);
+    setIsSheetOpen(false);
   }
 
   async function requestPermission() {
@@ -65,7 +65,7 @@ export function usePermissionPrompt(name: PermissionName): PermissionPrompt {
     sheetProps: {
       name,
       isDenied,
-      isOpen: isAsking && status !== null,
+      isOpen: isSheetOpen && status !== null,
       onClose: cancelPrompt,
       onConfirm: () => void (isDenied ? permissions.openSettings(name) : requestPermission()),
     },

@@ -9,18 +9,25 @@ import { WrapRow } from '../WrapRow/WrapRow';
 import { styles } from './TimePicker.styles';
 
 const STEP_MINUTES = 15;
-const PRESET_TIMES = [9, 12, 15, 18].map((hour) => hour * MINUTES_PER_HOUR);
+const DEFAULT_PRESET_HOURS = [9, 12, 15, 18];
 
 export interface TimePickerProps {
   /** Minutes after midnight. */
   value: TimeOfDay;
   onChange: (time: TimeOfDay) => void;
+  /** The hours offered as chips. */
+  presetHours?: readonly number[];
 }
 
 /** Picks a time of day from presets and in steps of 15 minutes. */
-export function TimePicker({ value, onChange }: TimePickerProps) {
+export function TimePicker({
+  value,
+  onChange,
+  presetHours = DEFAULT_PRESET_HOURS,
+}: TimePickerProps) {
   const { t } = useTranslation();
   const { formatTimeOfDay } = useFormatters();
+  const presetTimes = presetHours.map((hour) => hour * MINUTES_PER_HOUR);
   const earlierTime = (Math.ceil(value / STEP_MINUTES) - 1) * STEP_MINUTES;
   const laterTime = (Math.floor(value / STEP_MINUTES) + 1) * STEP_MINUTES;
   return (
@@ -45,7 +52,7 @@ export function TimePicker({ value, onChange }: TimePickerProps) {
         />
       </View>
       <WrapRow style={styles.presets}>
-        {PRESET_TIMES.map((time) => (
+        {presetTimes.map((time) => (
           <Chip
             key={time}
             label={formatTimeOfDay(time)}

@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { getOutboxRequests } from '../../../test/createTestStore';
-import { pressControl } from '../../../test/interactions';
+import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 
 test('unblocking the only person leaves the empty state', async () => {
   const block = { id: 'block', userId: 'maya', email: 'maya@example.com', displayName: 'Maya' };
   const { store } = await renderApp({ block: [block] });
 
-  await pressControl('Settings');
-  await pressControl('Blocked people');
-  await pressControl('Unblock Maya');
+  await pressButton('Settings');
+  await pressButton('Blocked people');
+  await pressButton('Unblock Maya');
 
   expect(getOutboxRequests(store)).toEqual([{ operation: 'deleteBlock', path: { id: 'block' } }]);
   expect(screen.getByText('Nobody is blocked')).toBeOnTheScreen();

@@ -8,6 +8,7 @@ import { Text } from '../../components/Text/Text';
 import { TextField } from '../../components/TextField/TextField';
 import { showToast } from '../../components/Toast/showToast';
 import { parseEmail } from '../../domain/signIn/credentials';
+import { addEmailBreakPoints } from '../../domain/text/addEmailBreakPoints';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useRequest } from '../../hooks/useRequest';
 import { selectUser } from '../../redux/selectors/session';
@@ -53,7 +54,7 @@ export function DeleteAccountScreen() {
         ))}
       </ListGroup>
       <TextField
-        label={t('deletion.emailLabel', { email })}
+        label={t('deletion.emailLabel', { email: addEmailBreakPoints(email) })}
         icon="mail"
         value={text}
         error={errorMessage}

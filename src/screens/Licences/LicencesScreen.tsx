@@ -21,19 +21,16 @@ export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>) {
   const { t } = useTranslation('settings');
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  // `notice` outlives `isSheetOpen`, so that the sheet keeps its text while it closes.
-  const [notice, setNotice] = useState<Notice>();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [notice, setNotice] = useState<Notice | null>(null);
 
-  function renderRow(item: Notice) {
-    function openNotice() {
-      setNotice(item);
-      setIsSheetOpen(true);
-    }
-    return (
-      <ListRow key={item.name} title={item.name} subtitle={item.licence} onPress={openNotice} />
-    );
-  }
+  const renderRow = (item: Notice) => (
+    <ListRow
+      key={item.name}
+      title={item.name}
+      subtitle={item.licence}
+      onPress={() => setNotice(item)}
+    />
+  );
 
   function renderPackage({ item, index }: ListRenderItemInfo<Notice>) {
     const isLast = index === licences.packages.length - 1;
@@ -60,13 +57,13 @@ export function LicencesScreen({ navigation }: RootScreenProps<'Licences'>) {
           </View>
         }
       />
-      <Sheet isOpen={isSheetOpen} title={notice?.name} onClose={() => setIsSheetOpen(false)}>
-        {notice && (
-          <UserText variant="bodySmall" color="textMuted">
+      {notice && (
+        <Sheet isOpen title={notice.name} onClose={() => setNotice(null)}>
+          <UserText variant="bodySmall" color="textMuted" align="natural">
             {`${notice.copyright}\n\n${licences.texts[notice.textIndex]}`.trim()}
           </UserText>
-        )}
-      </Sheet>
+        </Sheet>
+      )}
     </Screen>
   );
 }

@@ -45,8 +45,8 @@ export function PasskeysScreen() {
       return (
         <EmptyState
           icon="key-round"
-          title={t('offerTitle')}
-          message={t('explanation')}
+          title={isSupported ? t('offerTitle') : undefined}
+          message={t(isSupported ? 'explanation' : 'unsupported')}
           action={addButton}
           style={styles.placeholder}
         />

@@ -5,6 +5,7 @@ import { IconTile } from '../../components/IconTile/IconTile';
 import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { SettingsLayout } from '../../components/SettingsLayout/SettingsLayout';
 import { Text } from '../../components/Text/Text';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { PERMISSION_NAMES } from '../../services/permissions';
 import { PermissionRow } from './PermissionRow';
 import { styles } from './PermissionsScreen.styles';
@@ -17,9 +18,14 @@ const EXPLANATIONS = [
 
 export function PermissionsScreen() {
   const { t } = useTranslation('permissions');
+  const isLargeText = useIsLargeText();
   return (
     <SettingsLayout title={t('title')}>
-      <HeroCard icon="shield-check" title={t('hero.title')} subtitle={t('hero.subtitle')} />
+      <HeroCard
+        icon={isLargeText ? undefined : 'shield-check'}
+        title={t('hero.title')}
+        subtitle={t('hero.subtitle')}
+      />
       <ListGroup title={t('access')}>
         {PERMISSION_NAMES.map((name) => (
           <PermissionRow key={name} name={name} />

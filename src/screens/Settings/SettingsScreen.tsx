@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { ListRow } from '../../components/ListRow/ListRow';
-import { MorningReminderRow } from '../../components/MorningReminderRow/MorningReminderRow';
 import { SettingsLayout } from '../../components/SettingsLayout/SettingsLayout';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
@@ -12,6 +11,7 @@ import { selectUser } from '../../redux/selectors/session';
 import { AppearanceRow } from './AppearanceRow';
 import { ExportRow } from './ExportRow';
 import { LanguageRow } from './LanguageRow';
+import { MorningReminderRow } from './MorningReminderRow';
 import { OrganiseGroup } from './OrganiseGroup';
 import { PermissionsRow } from './PermissionsRow';
 import { ProfileRow } from './ProfileRow';
@@ -22,12 +22,13 @@ export function SettingsScreen({ navigation: { navigate } }: RootScreenProps<'Se
   const { widgets } = useServices();
   const user = useAppSelector(selectUser);
   const plan = useAppSelector((state) => selectActiveEntitlement(state)?.plan ?? 'none');
+  const planName = plan === 'none' ? undefined : t(`paywall:plans.${plan}`);
   const widgetWindow = useAppSelector(widgetWindowPreference.selectValue);
   return (
     <SettingsLayout title={t('title')}>
       {user && (
         <ListGroup>
-          <ProfileRow user={user} />
+          <ProfileRow user={user} planName={planName} />
         </ListGroup>
       )}
       <OrganiseGroup />
@@ -49,7 +50,7 @@ export function SettingsScreen({ navigation: { navigate } }: RootScreenProps<'Se
         <ListRow
           icon="sparkles"
           title={t('subscription')}
-          value={plan === 'none' ? undefined : t(`paywall:plans.${plan}`)}
+          value={planName}
           onPress={() => navigate('Paywall')}
         />
         <ListRow

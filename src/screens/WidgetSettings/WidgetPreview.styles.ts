@@ -19,7 +19,7 @@ export const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.surface,
       boxShadow: SHADOWS.card,
     },
-    small: { width: 158, minHeight: 148, justifyContent: 'space-between' },
+    small: { width: 170, minHeight: 148, justifyContent: 'space-between' },
     smallContent: { flexDirection: 'row', alignItems: 'flex-end' },
     // Overlaps the transparent margin of the plant's artwork.
     total: { flex: 1, marginEnd: -20 },

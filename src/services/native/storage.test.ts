@@ -13,7 +13,9 @@ jest.mock('@react-native-async-storage/async-storage', () => ({
 beforeEach(() => jest.resetAllMocks());
 
 test('reads 1,001 entries in batches below the SQLite parameter limit', async () => {
-  mockDatabase.getAllKeys.mockResolvedValue(Array.from({ length: 1001 }, (_, i) => `task/${i}`));
+  mockDatabase.getAllKeys.mockResolvedValue(
+    Array.from({ length: 1001 }, (_, index) => `task/${index}`),
+  );
   mockDatabase.getMany.mockImplementation(async (keys) =>
     Object.fromEntries(keys.map((key) => [key, '{}'])),
   );
