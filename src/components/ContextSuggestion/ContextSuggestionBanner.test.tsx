@@ -17,7 +17,7 @@ const RECORDS = {
   task: [createTestTask({ contextIds: [office.id] })],
 };
 
-function arriveAtOffice(services: FakeServices) {
+function setPositionAtOffice(services: FakeServices) {
   services.permissions.setStatus('location', 'granted');
   services.location.position = { lat: 51.5, lng: 0, accuracyM: 10 };
 }
@@ -28,7 +28,7 @@ afterEach(() => {
 });
 
 test('applying a suggestion makes its context the current one', async () => {
-  const { store } = await openNext(RECORDS, arriveAtOffice);
+  const { store } = await openNext(RECORDS, setPositionAtOffice);
   expect(screen.getByText('1 task fits here')).toBeOnTheScreen();
 
   await pressButton('Focus');
@@ -37,8 +37,8 @@ test('applying a suggestion makes its context the current one', async () => {
   expect(screen.queryByText('At Office')).toBeNull();
 });
 
-test('a dismissed suggestion stays away after a restart', async () => {
-  const { services, unmount } = await openNext(RECORDS, arriveAtOffice);
+test('a dismissed suggestion stays hidden after a restart', async () => {
+  const { services, unmount } = await openNext(RECORDS, setPositionAtOffice);
   await pressButton('Dismiss suggestion');
   unmount();
 
@@ -53,7 +53,7 @@ test('prefers a suggestion that has tasks', async () => {
   const team = createTestContext({ name: 'Team', type: 'calendar', calendarKeyword: 'standup' });
 
   await openNext({ ...RECORDS, context: [team, office] }, (services) => {
-    arriveAtOffice(services);
+    setPositionAtOffice(services);
     services.permissions.setStatus('calendar', 'granted');
     services.calendar.events = [createTestEvent(Date.now(), 10)];
   });
@@ -76,7 +76,7 @@ test('reads the position each minute in the foreground, and never in the backgro
       'performance',
     ],
   });
-  const { services } = await openNext(RECORDS, arriveAtOffice);
+  const { services } = await openNext(RECORDS, setPositionAtOffice);
   services.location.requestCount = 0;
 
   await act(async () => jest.advanceTimersByTime(60_000));
@@ -87,7 +87,7 @@ test('reads the position each minute in the foreground, and never in the backgro
 });
 
 test('does not read the position when a place changes in the background', async () => {
-  const { services, store } = await openNext(RECORDS, arriveAtOffice);
+  const { services, store } = await openNext(RECORDS, setPositionAtOffice);
   services.location.requestCount = 0;
   AppState.currentState = 'background';
 
@@ -97,13 +97,13 @@ test('does not read the position when a place changes in the background', async 
 });
 
 test('does not read the position without a place context', async () => {
-  const { services } = await openNext({ context: [createTestContext()] }, arriveAtOffice);
+  const { services } = await openNext({ context: [createTestContext()] }, setPositionAtOffice);
 
   expect(services.location.requestCount).toBe(0);
 });
 
 test('revoking the permission withdraws the suggestion', async () => {
-  const { services } = await openNext(RECORDS, arriveAtOffice);
+  const { services } = await openNext(RECORDS, setPositionAtOffice);
 
   await act(async () => services.permissions.setStatus('location', 'denied'));
 

@@ -29,10 +29,14 @@ export function hasKeyword(title: string, keyword: string): boolean {
   if (foldedKeyword === '') {
     return false;
   }
-  const textsBeforeMatches = foldedTitle.split(foldedKeyword).slice(0, -1);
-  return LATIN_WORD_CHARACTER.test(foldedKeyword.charAt(0))
-    ? textsBeforeMatches.some((text) => !LATIN_WORD_CHARACTER.test(text.slice(-1)))
-    : textsBeforeMatches.length > 0;
+  const mustStartWord = LATIN_WORD_CHARACTER.test(foldedKeyword.charAt(0));
+  return foldedTitle
+    .split('')
+    .some(
+      (_character, index) =>
+        foldedTitle.startsWith(foldedKeyword, index) &&
+        !(mustStartWord && LATIN_WORD_CHARACTER.test(foldedTitle.charAt(index - 1))),
+    );
 }
 
 const foldEmail = (email: string) =>

@@ -26,8 +26,8 @@ export function suggestContexts(
   signals: DeviceSignals,
 ): ContextSuggestion[] {
   // An address book can hold thousands of contacts, of which contexts name a few.
-  const chosenIds = new Set(Object.values(signals.contactIdsByContextId).flat());
-  const contacts = signals.contacts.filter(({ id }) => chosenIds.has(id));
+  const usedContactIds = new Set(Object.values(signals.contactIdsByContextId).flat());
+  const contacts = signals.contacts.filter(({ id }) => usedContactIds.has(id));
   const eventSignals = { ...signals, contacts };
   const eventSuggestions = getUpcomingEvents(signals.events, signals.timestamp).flatMap((event) =>
     contexts.flatMap((context) => matchEvent(context, event, eventSignals) ?? []),

@@ -19,15 +19,15 @@ export function ContactPicker({ contactIds, onChange }: ContactPickerProps) {
   const { t } = useTranslation(['contexts', 'common']);
   const { status, askPermission, sheetProps } = usePermissionPrompt('contacts');
   const { contacts, hasFailed } = useDeviceContacts(status === 'granted');
-  const [isChoosing, setIsChoosing] = useState(false);
-  const chosenContacts = contacts?.filter(({ id }) => contactIds.includes(id)) ?? [];
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selectedContacts = contacts?.filter(({ id }) => contactIds.includes(id)) ?? [];
   // Ids of contacts that have left the address book are dropped by the next change.
-  const chosenIds = chosenContacts.map(({ id }) => id);
+  const selectedIds = selectedContacts.map(({ id }) => id);
 
   return (
     <>
       <ListGroup title={t('editor.people')}>
-        {chosenContacts.map(({ id, name, emails }) => (
+        {selectedContacts.map(({ id, name, emails }) => (
           <PersonRow
             key={id}
             name={name}
@@ -37,7 +37,7 @@ export function ContactPicker({ contactIds, onChange }: ContactPickerProps) {
                 icon="x"
                 variant="plain"
                 label={t('common:actions.removeNamed', { name })}
-                onPress={() => onChange(chosenIds.filter((chosenId) => chosenId !== id))}
+                onPress={() => onChange(selectedIds.filter((selectedId) => selectedId !== id))}
               />
             }
           />
@@ -46,19 +46,23 @@ export function ContactPicker({ contactIds, onChange }: ContactPickerProps) {
           icon="user-plus"
           tone="neutral"
           title={t('editor.addPerson')}
-          onPress={() => askPermission(() => setIsChoosing(true))}
+          onPress={() => askPermission(() => setIsSheetOpen(true))}
         />
       </ListGroup>
       <PermissionSheet {...sheetProps} />
-      <Sheet isOpen={isChoosing} onClose={() => setIsChoosing(false)} title={t('editor.addPerson')}>
+      <Sheet
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
+        title={t('editor.addPerson')}
+      >
         <ContactList
-          contacts={contacts?.filter(({ id }) => !chosenIds.includes(id)) ?? null}
+          contacts={contacts?.filter(({ id }) => !selectedIds.includes(id)) ?? null}
           hasFailed={hasFailed}
           emptyMessage={t('contacts.none')}
           failureMessage={t('contacts.failed')}
           onSelect={({ id }) => {
-            setIsChoosing(false);
-            onChange([...chosenIds, id]);
+            setIsSheetOpen(false);
+            onChange([...selectedIds, id]);
           }}
         />
       </Sheet>

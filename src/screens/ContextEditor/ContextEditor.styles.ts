@@ -17,5 +17,5 @@ export const styles = StyleSheet.create({
   fullWidthType: { flexBasis: '100%' },
   typeLabel: { flex: 1 },
   trigger: { gap: SPACING.lg },
-  gone: { flex: 1, justifyContent: 'center' },
+  emptyState: { flex: 1, justifyContent: 'center' },
 });

@@ -45,7 +45,7 @@ export function ContextEditor({ initialContext, newPlaceId, onDeleteStart }: Con
   const { t } = useTranslation(['contexts', 'common']);
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const { form, errors, hasChanges, updateForm, checkForm } = useContextForm(
+  const { form, errors, hasChanges, updateForm, validateForm } = useContextForm(
     initialContext,
     newPlaceId,
   );
@@ -57,7 +57,7 @@ export function ContextEditor({ initialContext, newPlaceId, onDeleteStart }: Con
 
   function submitForm(submittedText: Partial<ContextForm> = {}) {
     const submittedForm = { ...form, ...submittedText };
-    const newErrors = checkForm(submittedForm);
+    const newErrors = validateForm(submittedForm);
     if (Object.keys(newErrors).length === 0) {
       void finishEditing(() => dispatch(saveContext(submittedForm, initialContext)));
     } else {

@@ -1,21 +1,21 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getOutboxRequests } from '../../../test/createTestStore';
-import { pressButton } from '../../../test/interactions';
+import { enterText, pressButton, pressControl } from '../../../test/interactions';
 import { openContexts } from '../../../test/openContexts';
 import { createTestContext, createTestPlace, createTestTask } from '../../../test/records';
 import { contextContactIds } from '../../redux/localValues/contexts';
 import { selectRecord } from '../../redux/selectors/records';
 
-const typeName = (name: string) => fireEvent.changeText(screen.getByLabelText('Name'), name);
-const chooseType = (name: string) => fireEvent.press(screen.getByRole('radio', { name }));
+const enterName = (name: string) => enterText('Name', name);
+const selectType = (name: string) => pressControl(name, 'radio');
 
 test('creates a calendar context from text as users type it', async () => {
   const { store } = await openContexts({});
   await pressButton('Add a context');
 
-  typeName(' @Team ');
-  chooseType('Before an event');
-  fireEvent.changeText(screen.getByLabelText('Word in the event’s title'), 'standup ');
+  await enterName(' @Team ');
+  await selectType('Before an event');
+  await enterText('Word in the event’s title', 'standup ');
   await pressButton('Save');
 
   expect(getOutboxRequests(store)).toMatchObject([
@@ -34,8 +34,8 @@ test('keeps a person context’s contacts on the device', async () => {
   });
   await pressButton('New context');
 
-  typeName('Call');
-  await act(async () => chooseType('With someone'));
+  await enterName('Call');
+  await selectType('With someone');
   await pressButton('Add a person');
   await pressButton('Dana');
   await pressButton('Save');
@@ -52,7 +52,7 @@ test('offers Settings when a revoked permission hides the chosen people', async 
     contacts.contacts = [{ id: 'contact-7', name: 'Dana', emails: [] }];
   });
   await pressButton('New context');
-  await act(async () => chooseType('With someone'));
+  await selectType('With someone');
   await pressButton('Add a person');
   await pressButton('Dana');
 
@@ -66,8 +66,8 @@ test('a place picked on the map becomes the place of the context being edited', 
   await pressButton('New context');
   await pressButton('Pick on the map');
 
-  act(() => services.map.props?.onLongPress({ lat: 1, lng: 2 }));
-  fireEvent.changeText(screen.getByLabelText('Place name'), 'Gym');
+  await act(async () => services.map.props?.onLongPress({ lat: 1, lng: 2 }));
+  await enterText('Place name', 'Gym');
   await pressButton('Save');
   await pressButton('Save');
 
@@ -78,11 +78,11 @@ test('a place picked on the map becomes the place of the context being edited', 
   expect(screen.getByText('Within 150 m')).toBeOnTheScreen();
 });
 
-test('explains a taken name and a missing place, and saves nothing', async () => {
+test('explains a duplicate name and a missing place, and saves nothing', async () => {
   const { store } = await openContexts({ context: [createTestContext({ name: 'Office' })] });
   await pressButton('New context');
 
-  typeName('office');
+  await enterName('office');
   await pressButton('Save');
 
   expect(screen.getByText('You already have a context with this name.')).toBeOnTheScreen();
@@ -96,7 +96,7 @@ test('an edit sends only the changed fields', async () => {
   const { store } = await openContexts({ place: [place], context: [context] });
   await pressButton(/^Office/);
 
-  chooseType('Only when I choose');
+  await selectType('Only when I choose');
   await pressButton('Save');
 
   expect(getOutboxRequests(store)).toEqual([
@@ -126,7 +126,7 @@ test('deleting removes the context from its tasks, and Undo puts it back', async
 test('asks before typed text is discarded', async () => {
   await openContexts({});
   await pressButton('New context');
-  typeName('Errands');
+  await enterName('Errands');
 
   await pressButton('Back');
   await pressButton('Keep editing');
@@ -140,8 +140,8 @@ test('asks before typed text is discarded', async () => {
 test('keeps the form when storage fails', async () => {
   const { services } = await openContexts({});
   await pressButton('New context');
-  typeName('Errands');
-  chooseType('Only when I choose');
+  await enterName('Errands');
+  await selectType('Only when I choose');
   services.storage.isFull = true;
 
   await pressButton('Save');

@@ -23,8 +23,12 @@ export function ContextEditorScreen({ navigation, route }: RootScreenProps<'Cont
         <EmptyState
           icon="at-sign"
           message={t('editor.gone')}
-          action={{ label: t('title'), onPress: () => navigation.goBack() }}
-          style={styles.gone}
+          action={{
+            variant: 'tint',
+            label: t('editor.backToContexts'),
+            onPress: navigation.goBack,
+          }}
+          style={styles.emptyState}
         />
       </Screen>
     );

@@ -23,7 +23,7 @@ export function PlacePicker({ placeId, error, onChange }: PlacePickerProps) {
   const navigation = useNavigation();
   const formatDistance = useFormatDistance();
   const places = useAppSelector(selectPlaces);
-  const [isChoosing, setIsChoosing] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const place = places.find(({ id }) => id === placeId);
 
   return (
@@ -35,7 +35,7 @@ export function PlacePicker({ placeId, error, onChange }: PlacePickerProps) {
             title={place?.label ?? t('editor.choosePlace')}
             subtitle={place?.address || undefined}
             value={place && formatDistance(place.radiusM)}
-            onPress={() => setIsChoosing(true)}
+            onPress={() => setIsSheetOpen(true)}
           />
         )}
         <ListRow
@@ -51,8 +51,8 @@ export function PlacePicker({ placeId, error, onChange }: PlacePickerProps) {
         </Text>
       )}
       <OptionSheet
-        isOpen={isChoosing}
-        onClose={() => setIsChoosing(false)}
+        isOpen={isSheetOpen}
+        onClose={() => setIsSheetOpen(false)}
         title={t('editor.place')}
         options={places.map(({ id, label, address }) => ({
           value: id,

@@ -26,8 +26,8 @@ export function useContextForm(context: Context | undefined, newPlaceId: string 
   const [errors, setErrors] = useState<ContextFormErrors>({});
   const [handledPlaceId, setHandledPlaceId] = useState(newPlaceId);
   const newPlace = useAppSelector((state) => selectRecord(state, 'place', newPlaceId));
-  const chosenPlace = useAppSelector((state) => selectRecord(state, 'place', values.placeId));
-  const form = { ...values, placeId: chosenPlace?.id ?? null };
+  const selectedPlace = useAppSelector((state) => selectRecord(state, 'place', values.placeId));
+  const form = { ...values, placeId: selectedPlace?.id ?? null };
 
   function updateForm(changes: Partial<ContextForm>) {
     setValues((currentValues) => ({ ...currentValues, ...changes }));
@@ -40,12 +40,12 @@ export function useContextForm(context: Context | undefined, newPlaceId: string 
   }
 
   /** Shows and returns the errors of `submittedForm`. */
-  function checkForm(submittedForm: ContextForm): ContextFormErrors {
+  function validateForm(submittedForm: ContextForm): ContextFormErrors {
     const otherContexts = contexts.filter(({ id }) => id !== context?.id);
     const newErrors = validateContextForm(submittedForm, otherContexts);
     setErrors(newErrors);
     return newErrors;
   }
 
-  return { form, errors, hasChanges: !shallowEqual(values, initialForm), updateForm, checkForm };
+  return { form, errors, hasChanges: !shallowEqual(values, initialForm), updateForm, validateForm };
 }

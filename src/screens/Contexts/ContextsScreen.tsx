@@ -24,8 +24,8 @@ export function ContextsScreen({ navigation }: RootScreenProps<'Contexts'>) {
   const openEditor = (contextId?: string) => navigation.navigate('ContextEditor', { contextId });
   const groups = CONTEXT_TYPES.map((type) => ({
     type,
-    members: contexts.filter((context) => context.type === type),
-  })).filter(({ members }) => members.length > 0);
+    groupContexts: contexts.filter((context) => context.type === type),
+  })).filter(({ groupContexts }) => groupContexts.length > 0);
 
   return (
     <Screen>
@@ -51,9 +51,9 @@ export function ContextsScreen({ navigation }: RootScreenProps<'Contexts'>) {
         {getRequiredPermissions(contexts).map((name) => (
           <PermissionBanner key={name} name={name} />
         ))}
-        {groups.map(({ type, members }) => (
+        {groups.map(({ type, groupContexts }) => (
           <ListGroup key={type} title={t(`types.${type}.group`)}>
-            {members.map((context) => (
+            {groupContexts.map((context) => (
               <ContextRow
                 key={context.id}
                 context={context}

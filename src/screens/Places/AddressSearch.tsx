@@ -6,6 +6,7 @@ import { ListRow } from '../../components/ListRow/ListRow';
 import { SearchField } from '../../components/SearchField/SearchField';
 import { Text } from '../../components/Text/Text';
 import type { Address } from '../../domain/records';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useStyles, useTheme } from '../../theme';
 import { createStyles } from './Places.styles';
 import { useAddressSearch } from './useAddressSearch';
@@ -28,8 +29,9 @@ export function AddressSearch({ query, onChangeQuery, onSelect, accessory }: Add
   const { t } = useTranslation(['places', 'common']);
   const styles = useStyles(createStyles);
   const { colors } = useTheme();
-  const [attempt, setAttempt] = useState(0);
-  const { status, addresses } = useAddressSearch(query, attempt);
+  const isNarrow = useIsNarrowWindow();
+  const [retryCount, setRetryCount] = useState(0);
+  const { status, addresses } = useAddressSearch(query, retryCount);
 
   function renderContent(activeStatus: Exclude<typeof status, 'idle'>) {
     if (addresses.length > 0) {
@@ -64,17 +66,17 @@ export function AddressSearch({ query, onChangeQuery, onSelect, accessory }: Add
     }
     const { icon, key } = MESSAGES[activeStatus];
     return (
-      <View aria-live="polite">
+      <ScrollView aria-live="polite" keyboardShouldPersistTaps="handled" style={styles.resultList}>
         <ListRow icon={icon} tone="neutral" title={t(key)} subtitle={t('search.alternative')} />
         {activeStatus === 'failed' && (
           <Button
             variant="text"
             size="medium"
             label={t('common:actions.retry')}
-            onPress={() => setAttempt(attempt + 1)}
+            onPress={() => setRetryCount(retryCount + 1)}
           />
         )}
-      </View>
+      </ScrollView>
     );
   }
 
@@ -83,7 +85,7 @@ export function AddressSearch({ query, onChangeQuery, onSelect, accessory }: Add
       <View style={styles.searchRow}>
         <SearchField
           label={t('search.label')}
-          placeholder={t('search.placeholder')}
+          placeholder={t(isNarrow ? 'common:actions.search' : 'search.placeholder')}
           value={query}
           onChangeText={onChangeQuery}
           style={styles.searchField}

@@ -11,6 +11,7 @@ import { cleanContextName } from '../../domain/contexts/contextForm';
 import type { PlaceFields } from '../../domain/contexts/placeFields';
 import { TEXT_LIMITS } from '../../domain/limits';
 import { countCodePoints } from '../../domain/text/countCodePoints';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useRequest } from '../../hooks/useRequest';
 import { SPACING, useStyles } from '../../theme';
 import { createStyles } from './Places.styles';
@@ -19,15 +20,16 @@ import { RadiusSlider } from './RadiusSlider';
 interface PlaceFormProps {
   fields: PlaceFields;
   onChange: (changes: Partial<PlaceFields>) => void;
-  onRadiusSettled: (radiusM: number) => void;
+  onRadiusCommit: (radiusM: number) => void;
   onSubmit: (fields: PlaceFields) => Promise<void>;
 }
 
-export function PlaceForm({ fields, onChange, onRadiusSettled, onSubmit }: PlaceFormProps) {
+export function PlaceForm({ fields, onChange, onRadiusCommit, onSubmit }: PlaceFormProps) {
   const { t } = useTranslation(['places', 'common']);
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const isNarrow = useIsNarrowWindow();
   const { runRequest } = useRequest();
   const [isLabelMissing, setIsLabelMissing] = useState(false);
   const label = cleanContextName(fields.label);
@@ -46,10 +48,19 @@ export function PlaceForm({ fields, onChange, onRadiusSettled, onSubmit }: Place
       style={styles.form}
       contentContainerStyle={[styles.formContent, { paddingBottom }]}
     >
+      <UserText
+        variant="caption"
+        color="textMuted"
+        numberOfLines={2}
+        align="center"
+        style={styles.address}
+      >
+        {fields.address || t('droppedPin')}
+      </UserText>
       <TextField
         label={t('form.label')}
         isLabelHidden
-        placeholder={t('form.labelExample')}
+        placeholder={t(isNarrow ? 'form.label' : 'form.labelExample')}
         icon="map-pin"
         value={fields.label}
         limit={TEXT_LIMITS.placeLabel}
@@ -60,13 +71,10 @@ export function PlaceForm({ fields, onChange, onRadiusSettled, onSubmit }: Place
           onChange({ label: text });
         }}
       />
-      <UserText variant="caption" color="textMuted" numberOfLines={2} style={styles.address}>
-        {fields.address || t('droppedPin')}
-      </UserText>
       <RadiusSlider
         radiusM={fields.radiusM}
         onChange={(radiusM) => onChange({ radiusM })}
-        onSettled={onRadiusSettled}
+        onCommit={onRadiusCommit}
       />
       <Button
         label={t('common:actions.save')}

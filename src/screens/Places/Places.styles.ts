@@ -68,7 +68,7 @@ export const createStyles = ({ colors }: Theme) => {
     spinner: { padding: SPACING.lg },
     form: { flexGrow: 0 },
     formContent: { gap: SPACING.md, paddingTop: SPACING.md, paddingHorizontal: SPACING.gutter },
-    address: { marginTop: -SPACING.xs, paddingHorizontal: SPACING.lg },
+    address: { marginTop: -SPACING.xs },
     radius: { paddingTop: SPACING.md, paddingBottom: SPACING.xs, paddingHorizontal: SPACING.xs },
     radiusHeader: {
       flexDirection: 'row',

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getOutboxRequests } from '../../../test/createTestStore';
-import { pressButton } from '../../../test/interactions';
+import { enterText, pressButton, pressControl } from '../../../test/interactions';
 import { openContexts } from '../../../test/openContexts';
 import { createTestContext, createTestPlace } from '../../../test/records';
 import type { PositionFix } from '../../domain/contexts/deviceData';
@@ -12,15 +12,12 @@ async function openPlaces(...parameters: Parameters<typeof openContexts>) {
   return app;
 }
 
-const typeInto = (label: string, text: string) =>
-  fireEvent.changeText(screen.getByLabelText(label), text);
-
 test('saves an address with the slider’s radius, and a context of its name', async () => {
   const { store, services } = await openPlaces({});
 
-  typeInto('Search for an address', 'baker');
+  await enterText('Search for an address', 'baker');
   await pressButton(/12 Baker Street/);
-  typeInto('Place name', 'Studio');
+  await enterText('Place name', 'Studio');
   fireEvent(screen.getByLabelText('Radius'), 'slidingComplete', 2000);
   expect(services.map.props?.selectedArea).toMatchObject({ lat: 51.518, radiusM: 2000 });
   await pressButton('Save');
@@ -61,9 +58,9 @@ test('says when there is no position', async () => {
 test('with no match, says so and still drops a pin', async () => {
   const { services } = await openPlaces({});
 
-  typeInto('Search for an address', 'Atlantis');
+  await enterText('Search for an address', 'Atlantis');
   await screen.findByText('No address found');
-  act(() => services.map.props?.onLongPress({ lat: 1, lng: 2 }));
+  await act(async () => services.map.props?.onLongPress({ lat: 1, lng: 2 }));
 
   expect(screen.getByText('Dropped pin')).toBeOnTheScreen();
 });
@@ -71,7 +68,7 @@ test('with no match, says so and still drops a pin', async () => {
 test('a failed search can be tried again', async () => {
   const { services } = await openPlaces({});
   services.placeSearch.isFailing = true;
-  typeInto('Search for an address', 'malaga');
+  await enterText('Search for an address', 'malaga');
   await screen.findByText('Address search isn’t answering');
   services.placeSearch.isFailing = false;
 
@@ -83,9 +80,9 @@ test('a failed search can be tried again', async () => {
 test('searches saved places on the device, ignoring accents', async () => {
   const place = [createTestPlace({ label: 'Gym' }), createTestPlace({ label: 'Café' })];
   const { services } = await openPlaces({ place });
-  fireEvent.press(screen.getByRole('radio', { name: 'List' }));
+  await pressControl('List', 'radio');
 
-  await act(async () => typeInto('Search your places', 'cafe'));
+  await enterText('Search your places', 'cafe');
 
   expect(screen.getByText('Café')).toBeOnTheScreen();
   expect(screen.queryByText('Gym')).toBeNull();
@@ -94,8 +91,8 @@ test('searches saved places on the device, ignoring accents', async () => {
 
 test('a place opened from the list shows its form after an unfinished address search', async () => {
   await openPlaces({ place: [createTestPlace({ label: 'Gym' })] });
-  typeInto('Search for an address', 'bak');
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'List' })));
+  await enterText('Search for an address', 'bak');
+  await pressControl('List', 'radio');
 
   await pressButton(/^Gym/);
 
@@ -107,7 +104,7 @@ test('Undo restores a deleted place to its context', async () => {
   const context = createTestContext({ type: 'place', placeId: place.id });
   const { store, services } = await openPlaces({ place: [place], context: [context] });
   const getPlaceId = () => selectRecord(store.getState(), 'context', context.id)?.placeId;
-  act(() => services.map.props?.onPinPress(place.id));
+  await act(async () => services.map.props?.onPinPress(place.id));
 
   await pressButton('Delete place');
   expect(getPlaceId()).toBeNull();
@@ -120,9 +117,9 @@ test('says that a place has no context when another place’s context has its na
   const place = createTestPlace({ label: 'Office' });
   const context = createTestContext({ name: 'Office', type: 'place', placeId: place.id });
   const { services } = await openPlaces({ place: [place], context: [context] });
-  act(() => services.map.props?.onLongPress({ lat: 1, lng: 2 }));
+  await act(async () => services.map.props?.onLongPress({ lat: 1, lng: 2 }));
 
-  typeInto('Place name', 'Office');
+  await enterText('Place name', 'Office');
   await pressButton('Save');
 
   expect(screen.getByText(/is already in use/)).toBeOnTheScreen();
@@ -135,7 +132,7 @@ test('a fix that arrives after the map is left drops no pin', async () => {
   let resolveFix: (fix: PositionFix) => void;
   services.location.getPosition = () => new Promise((resolve) => (resolveFix = resolve));
   await pressButton('Use my position');
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'List' })));
+  await pressControl('List', 'radio');
 
   await act(async () => resolveFix({ lat: 1, lng: 2, accuracyM: 5, timestamp: 0 }));
 
@@ -144,7 +141,7 @@ test('a fix that arrives after the map is left drops no pin', async () => {
 
 test('a place needs a name', async () => {
   const { store, services } = await openPlaces({});
-  act(() => services.map.props?.onLongPress({ lat: 1, lng: 2 }));
+  await act(async () => services.map.props?.onLongPress({ lat: 1, lng: 2 }));
 
   await pressButton('Save');
 

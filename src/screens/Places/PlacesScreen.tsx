@@ -54,7 +54,7 @@ export function PlacesScreen({ navigation, route }: RootScreenProps<'Places'>) {
     }
   }
 
-  async function deleteDraft(place: Place) {
+  async function deleteOpenPlace(place: Place) {
     if (await removePlace(place)) {
       editor.closeDraft();
     }
@@ -72,7 +72,7 @@ export function PlacesScreen({ navigation, route }: RootScreenProps<'Places'>) {
               <IconButton
                 icon="trash-2"
                 label={t('form.delete')}
-                onPress={() => void deleteDraft(initialPlace)}
+                onPress={() => void deleteOpenPlace(initialPlace)}
               />
             )
           }
@@ -102,13 +102,13 @@ export function PlacesScreen({ navigation, route }: RootScreenProps<'Places'>) {
           onChangeQuery={setAddressQuery}
         />
       )}
-      {/* The form makes room for the search's results. */}
+      {/* The form is hidden during a search, whose results need its space. */}
       {draft && addressQuery === '' && (
         <PlaceForm
           key={initialPlace?.id}
           fields={draft.fields}
           onChange={editor.updateFields}
-          onRadiusSettled={editor.showRadius}
+          onRadiusCommit={editor.zoomToRadius}
           onSubmit={(fields) => submitDraft({ ...draft, fields })}
         />
       )}

@@ -12,19 +12,19 @@ import { createStyles } from './Places.styles';
 interface RadiusSliderProps {
   radiusM: number;
   onChange: (radiusM: number) => void;
-  /** Called when the finger lifts, and after each step of the buttons. */
-  onSettled: (radiusM: number) => void;
+  /** Called when a drag ends, and after each step of the buttons. */
+  onCommit: (radiusM: number) => void;
 }
 
-export function RadiusSlider({ radiusM, onChange, onSettled }: RadiusSliderProps) {
+export function RadiusSlider({ radiusM, onChange, onCommit }: RadiusSliderProps) {
   const { t } = useTranslation('places');
   const styles = useStyles(createStyles);
   const { colors, direction } = useTheme();
   const formatDistance = useFormatDistance();
 
-  function settleRadius(value: number) {
+  function commitRadius(value: number) {
     onChange(clampRadius(value));
-    onSettled(clampRadius(value));
+    onCommit(clampRadius(value));
   }
 
   return (
@@ -43,7 +43,7 @@ export function RadiusSlider({ radiusM, onChange, onSettled }: RadiusSliderProps
           variant="plain"
           label={t('form.smaller')}
           isDisabled={radiusM <= RADIUS_M.min}
-          onPress={() => settleRadius(radiusM - RADIUS_M.step)}
+          onPress={() => commitRadius(radiusM - RADIUS_M.step)}
         />
         <Slider
           accessibilityLabel={t('form.radius')}
@@ -57,7 +57,7 @@ export function RadiusSlider({ radiusM, onChange, onSettled }: RadiusSliderProps
           maximumTrackTintColor={colors.border}
           thumbTintColor={colors.primary}
           onValueChange={(value) => onChange(clampRadius(value))}
-          onSlidingComplete={settleRadius}
+          onSlidingComplete={commitRadius}
           style={styles.slider}
         />
         <IconButton
@@ -65,7 +65,7 @@ export function RadiusSlider({ radiusM, onChange, onSettled }: RadiusSliderProps
           variant="plain"
           label={t('form.larger')}
           isDisabled={radiusM >= RADIUS_M.max}
-          onPress={() => settleRadius(radiusM + RADIUS_M.step)}
+          onPress={() => commitRadius(radiusM + RADIUS_M.step)}
         />
       </View>
     </Card>

@@ -13,19 +13,19 @@ export interface AddressSearchState {
   addresses: Address[];
 }
 
-interface Response {
+interface SearchResponse {
   requestKey: string;
   /** Null if the request failed. */
   addresses: Address[] | null;
 }
 
-/** Searches after a pause in typing, and again on reconnecting or when `attempt` changes. */
-export function useAddressSearch(query: string, attempt: number): AddressSearchState {
+/** Searches after a pause in typing, and again on reconnecting or when `retryCount` changes. */
+export function useAddressSearch(query: string, retryCount: number): AddressSearchState {
   const { placeSearch } = useServices();
   const isOnline = useAppSelector(selectIsOnline);
-  const [response, setResponse] = useState<Response | null>(null);
+  const [response, setResponse] = useState<SearchResponse | null>(null);
   const text = isBlank(query) ? '' : query.trim();
-  const requestKey = `${attempt} ${text}`;
+  const requestKey = `${retryCount} ${text}`;
 
   useEffect(() => {
     if (text === '' || !isOnline) {

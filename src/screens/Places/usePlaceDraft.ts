@@ -48,7 +48,7 @@ export function usePlaceDraft(places: readonly Place[]) {
     setDraft((current) => current && { ...current, fields: { ...current.fields, ...changes } });
   }
 
-  function showRadius(radiusM: number) {
+  function zoomToRadius(radiusM: number) {
     if (draft) {
       setVisibleArea(addMargin({ ...draft.fields, radiusM }));
     }
@@ -65,7 +65,7 @@ export function usePlaceDraft(places: readonly Place[]) {
     openPlace,
     dropPin,
     updateFields,
-    showRadius,
+    zoomToRadius,
     closeDraft: () => setDraft(null),
   };
 }
