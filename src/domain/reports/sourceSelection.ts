@@ -3,7 +3,7 @@ import { isTaskOpen } from '../tasks/taskStatus';
 
 export const MAX_REPORT_SOURCE_COUNT = 50;
 
-const LAST_DATE = '9999-12-31';
+const MAX_DATE = '9999-12-31';
 
 export interface SourceGroup {
   /** A goal's id, `noGoal` or `shared`. */
@@ -31,11 +31,11 @@ export function groupOpenTasks(
   return groups.filter(({ taskIds }) => taskIds.length > 0);
 }
 
-/** Earliest due date first, so that a group over the limit keeps its most pressing tasks. */
+/** Earliest due date first, so that a group over the limit keeps its earliest tasks. */
 function compareDueDates(first: Task, second: Task): number {
   const hasSameDate = first.dueAt === second.dueAt;
-  const firstKey = hasSameDate ? first.sortIndex : (first.dueAt ?? LAST_DATE);
-  const secondKey = hasSameDate ? second.sortIndex : (second.dueAt ?? LAST_DATE);
+  const firstKey = hasSameDate ? first.sortIndex : (first.dueAt ?? MAX_DATE);
+  const secondKey = hasSameDate ? second.sortIndex : (second.dueAt ?? MAX_DATE);
   return Number(firstKey > secondKey) - Number(firstKey < secondKey);
 }
 

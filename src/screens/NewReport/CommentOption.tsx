@@ -1,11 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { Card } from '../../components/Card/Card';
 import { Checkbox } from '../../components/Checkbox/Checkbox';
 import { UserText } from '../../components/UserText/UserText';
 import type { Comment } from '../../domain/records';
-import { buildExcerpt } from '../../domain/search/buildExcerpt';
-import { useRecord } from '../../hooks/useRecord';
 import { getAuthorName } from '../../i18n/describeNotification';
 import { styles } from './NewReport.styles';
 import type { SourceSelection } from './useSourceSelection';
@@ -44,31 +41,5 @@ export function CommentOption({ comment, text, taskTitle, selection, style }: Co
         </UserText>
       </View>
     </Checkbox>
-  );
-}
-
-interface CommentHitProps {
-  commentId: string;
-  query: string;
-  selection: SourceSelection;
-}
-
-/** A comment among search results. */
-export function CommentHit({ commentId, query, selection }: CommentHitProps) {
-  const comment = useRecord('comment', commentId);
-  const task = useRecord('task', comment?.taskId);
-  if (!comment) {
-    return null;
-  }
-  const { before, match, after } = buildExcerpt(comment.body, query);
-  return (
-    <Card isSelected={selection.selectedIds.includes(commentId)} style={styles.card}>
-      <CommentOption
-        comment={comment}
-        text={before + match + after}
-        taskTitle={task?.title}
-        selection={selection}
-      />
-    </Card>
   );
 }

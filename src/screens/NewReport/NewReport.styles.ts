@@ -7,6 +7,7 @@ export const styles = StyleSheet.create({
   progress: { flexGrow: 1, justifyContent: 'center' },
   search: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
   list: { paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.xs },
+  emptyState: { marginTop: SPACING.xl },
   groupHeader: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,7 +10,9 @@ import { ScreenFooter } from '../../components/ScreenFooter/ScreenFooter';
 import { SearchField } from '../../components/SearchField/SearchField';
 import { Text } from '../../components/Text/Text';
 import { MAX_REPORT_SOURCE_COUNT } from '../../domain/reports/sourceSelection';
+import { useAppSelector } from '../../hooks/useAppStore';
 import type { RootScreenProps } from '../../navigation/routes';
+import { selectIsOnline } from '../../redux/selectors/sync';
 import { styles } from './NewReport.styles';
 import { SourceList } from './SourceList';
 import { useReportGeneration } from './useReportGeneration';
@@ -22,7 +24,9 @@ export function NewReportScreen({ navigation }: RootScreenProps<'NewReport'>) {
   const selection = useSourceSelection();
   const { selectedIds, setSelected } = selection;
   const { isPending, errorMessage, startGeneration, cancelGeneration } = useReportGeneration();
+  const isOnline = useAppSelector(selectIsOnline);
   const hasSelection = selectedIds.length > 0;
+  const statusKey = hasSelection ? 'picker.selectedCount' : 'picker.hint';
 
   function submitSelection() {
     Keyboard.dismiss();
@@ -70,8 +74,13 @@ export function NewReportScreen({ navigation }: RootScreenProps<'NewReport'>) {
         {errorMessage !== null && (
           <Banner tone="danger" icon="circle-alert" message={errorMessage} />
         )}
-        <Text aria-live="polite" variant="caption" color="textMuted" align="center">
-          {t(hasSelection ? 'picker.selectedCount' : 'picker.hint', {
+        <Text
+          aria-live="polite"
+          variant="caption"
+          color={isOnline ? 'textMuted' : 'warning'}
+          align="center"
+        >
+          {t(isOnline ? statusKey : 'picker.offline', {
             total: selectedIds.length,
             max: MAX_REPORT_SOURCE_COUNT,
           })}

@@ -1,13 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState/EmptyState';
+import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
 import type { SourceGroup } from '../../domain/reports/sourceSelection';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectSourceGroups } from '../../redux/selectors/reports';
 import { selectSearchResults } from '../../redux/selectors/search';
-import { selectIsFirstSync } from '../../redux/selectors/sync';
-import { CommentHit } from './CommentOption';
+import { CommentResult } from './CommentResult';
 import { GroupHeader } from './GroupHeader';
 import { styles } from './NewReport.styles';
 import { TaskOption } from './TaskOption';
@@ -22,7 +21,6 @@ export function SourceList({ query, selection }: { query: string; selection: Sou
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const groups = useAppSelector(selectSourceGroups);
   const results = useAppSelector((state) => selectSearchResults(state, query));
-  const isFirstSync = useAppSelector(selectIsFirstSync);
   const isSearching = query.trim() !== '';
 
   const items = useMemo((): ListItem[] => {
@@ -49,7 +47,7 @@ export function SourceList({ query, selection }: { query: string; selection: Sou
       case 'task':
         return <TaskOption taskId={item.id} selection={selection} />;
       case 'comment':
-        return <CommentHit commentId={item.id} query={query} selection={selection} />;
+        return <CommentResult commentId={item.id} query={query} selection={selection} />;
     }
   }
 
@@ -65,12 +63,11 @@ export function SourceList({ query, selection }: { query: string; selection: Sou
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListEmptyComponent={
-        isFirstSync ? null : (
-          <EmptyState
-            icon={isSearching ? 'search' : undefined}
-            message={t(isSearching ? 'picker.noResults' : 'picker.noTasks')}
-          />
-        )
+        <SyncedEmptyState
+          icon={isSearching ? 'search' : undefined}
+          message={t(isSearching ? 'picker.noResults' : 'picker.noTasks')}
+          style={styles.emptyState}
+        />
       }
     />
   );

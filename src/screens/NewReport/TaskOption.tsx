@@ -29,16 +29,16 @@ export function TaskOption({ taskId, selection }: { taskId: string; selection: S
   const task = useRecord('task', taskId);
   const comments = useAppSelector((state) => selectTaskComments(state, taskId));
   const userId = useAppSelector(selectUserId);
-  const [shownCount, setShownCount] = useRecyclingState(0, [taskId]);
+  const [visibleCommentCount, setVisibleCommentCount] = useRecyclingState(0, [taskId]);
   if (!task) {
     return null;
   }
 
   const isSelected = selection.selectedIds.includes(taskId);
-  const isExpanded = shownCount > 0;
-  const shownComments = [...(isExpanded ? comments : [])]
+  const isExpanded = visibleCommentCount > 0;
+  const visibleComments = [...(isExpanded ? comments : [])]
     .sort((first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt))
-    .slice(0, shownCount);
+    .slice(0, visibleCommentCount);
   const delegate = task.members.find(
     (member) => member.role === 'delegate' && member.userId !== userId,
   );
@@ -83,7 +83,7 @@ export function TaskOption({ taskId, selection }: { taskId: string; selection: S
           <Touchable
             aria-label={t('picker.commentsOf', { title: task.title })}
             aria-expanded={isExpanded}
-            onPress={() => setShownCount(isExpanded ? 0 : COMMENT_PAGE_SIZE)}
+            onPress={() => setVisibleCommentCount(isExpanded ? 0 : COMMENT_PAGE_SIZE)}
             style={styles.commentToggle}
           >
             <Icon name="message-circle" size={16} color="textMuted" />
@@ -94,7 +94,7 @@ export function TaskOption({ taskId, selection }: { taskId: string; selection: S
           </Touchable>
         )}
       </View>
-      {shownComments.map((comment) => (
+      {visibleComments.map((comment) => (
         <CommentOption
           key={comment.id}
           comment={comment}
@@ -103,12 +103,12 @@ export function TaskOption({ taskId, selection }: { taskId: string; selection: S
           style={styles.nestedOption}
         />
       ))}
-      {isExpanded && shownCount < comments.length && (
+      {isExpanded && visibleCommentCount < comments.length && (
         <Button
           variant="text"
           size="medium"
           label={t('picker.olderComments')}
-          onPress={() => setShownCount(shownCount + COMMENT_PAGE_SIZE)}
+          onPress={() => setVisibleCommentCount(visibleCommentCount + COMMENT_PAGE_SIZE)}
         />
       )}
     </Card>

@@ -30,8 +30,8 @@ export function useReportGeneration() {
     if (code === 'subscription_required') {
       navigation.navigate('Paywall');
     } else {
-      const hasOwnRemedy = kind === 'rateLimit' || kind === 'unauthorized';
-      setErrorMessage(hasOwnRemedy ? getErrorMessage(error) : t('codes.summary_unavailable'));
+      const hasSpecificMessage = kind === 'rateLimit' || kind === 'unauthorized';
+      setErrorMessage(hasSpecificMessage ? getErrorMessage(error) : t('codes.summary_unavailable'));
     }
   }
 

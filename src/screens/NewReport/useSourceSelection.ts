@@ -6,22 +6,22 @@ import { addSourceIds, MAX_REPORT_SOURCE_COUNT } from '../../domain/reports/sour
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectExistingSourceIds } from '../../redux/selectors/reports';
 
-/** The chosen tasks and comments. One that is deleted or no longer shared leaves the selection. */
+/** The selected tasks and comments. One that is deleted or no longer shared leaves the selection. */
 export function useSourceSelection() {
   const { t } = useTranslation('reports');
-  const [chosenIds, setChosenIds] = useState<string[]>([]);
+  const [storedIds, setStoredIds] = useState<string[]>([]);
   const selectedIds = useAppSelector(
-    (state) => selectExistingSourceIds(state, chosenIds),
+    (state) => selectExistingSourceIds(state, storedIds),
     shallowEqual,
   );
 
   function setSelected(ids: readonly string[], isSelected: boolean) {
     if (!isSelected) {
-      setChosenIds(selectedIds.filter((id) => !ids.includes(id)));
+      setStoredIds(selectedIds.filter((id) => !ids.includes(id)));
       return;
     }
     const result = addSourceIds(selectedIds, ids);
-    setChosenIds(result.selectedIds);
+    setStoredIds(result.selectedIds);
     if (result.isTruncated) {
       showToast({ message: t('picker.limit', { max: MAX_REPORT_SOURCE_COUNT }), position: 'top' });
     }

@@ -14,30 +14,24 @@ export function LegalLinks() {
   const { t } = useTranslation(['paywall', 'common']);
   const styles = useStyles(createStyles);
   const [openName, setOpenName] = useState<(typeof DOCUMENT_NAMES)[number] | null>(null);
+  const closeSheet = () => setOpenName(null);
   return (
     <View style={styles.legalLinks}>
       {DOCUMENT_NAMES.map((name) => (
-        <View key={name}>
-          <Button
-            variant="text"
-            size="small"
-            label={t(`${name}.title`)}
-            onPress={() => setOpenName(name)}
-          />
-          <Sheet
-            isOpen={openName === name}
-            title={t(`${name}.title`)}
-            onClose={() => setOpenName(null)}
-          >
-            <Text>{t(`${name}.body`)}</Text>
-            <Button
-              variant="secondary"
-              label={t('common:actions.done')}
-              onPress={() => setOpenName(null)}
-            />
-          </Sheet>
-        </View>
+        <Button
+          key={name}
+          variant="text"
+          size="small"
+          label={t(`${name}.title`)}
+          onPress={() => setOpenName(name)}
+        />
       ))}
+      {openName && (
+        <Sheet isOpen title={t(`${openName}.title`)} onClose={closeSheet}>
+          <Text>{t(`${openName}.body`)}</Text>
+          <Button variant="secondary" label={t('common:actions.done')} onPress={closeSheet} />
+        </Sheet>
+      )}
     </View>
   );
 }

@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createSignedInServices } from '../../../test/createTestStore';
 import type { FakeServices } from '../../../test/fakes/createFakeServices';
 import { buildErrorResponse } from '../../../test/fakes/FakeServer';
-import { pressButton } from '../../../test/interactions';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { TEST_USER, type TestRecords } from '../../../test/records';
 import { flushPromises, launchApp, renderApp } from '../../../test/renderApp';
 import { TEST_ENTITLEMENT } from '../../../test/reports';
@@ -26,7 +26,7 @@ test('a lapsed subscriber sees both plans with price, period, saving and renewal
   await openPaywall(acceptPurchases, { entitlement: [entitlement] });
   expect(screen.getByRole('radio', { name: /\$29.99 a year/ })).toHaveTextContent(/Save 37%/);
 
-  fireEvent.press(screen.getByRole('radio', { name: /\$3.99 a month/ }));
+  await pressControl(/\$3.99 a month/, 'radio');
 
   expect(screen.getByText('Renews at $3.99 a month until you cancel in the store.')).toBeVisible();
 });
@@ -66,7 +66,7 @@ test('a pending purchase subscribes once it is approved', async () => {
   await pressButton('Subscribe');
   expect(screen.getByText(/Waiting for approval/)).toBeVisible();
 
-  act(billing.approvePendingPurchase);
+  await act(async () => billing.approvePendingPurchase());
 
   expect(await screen.findByText('You’re subscribed')).toBeVisible();
 });
@@ -97,7 +97,7 @@ test('offline, the reason for the disabled buttons replaces an earlier notice', 
   const { network } = await openPaywall(({ billing }) => billing.setScenario('cancel'));
   await pressButton('Subscribe');
 
-  act(() => network.setOnline(false));
+  await act(async () => network.setOnline(false));
 
   expect(screen.getByText('You’re offline. Connect to subscribe.')).toBeVisible();
   expect(screen.getByRole('button', { name: 'Subscribe' })).toBeDisabled();
@@ -111,7 +111,7 @@ test('reconnecting loads the plans that could not be loaded offline', async () =
   });
   billing.setScenario('success');
 
-  act(() => network.setOnline(true));
+  await act(async () => network.setOnline(true));
 
   expect(await screen.findAllByRole('radio')).toHaveLength(2);
 });

@@ -18,16 +18,16 @@ import { SubscriptionStatus } from './SubscriptionStatus';
 import { usePurchase } from './usePurchase';
 
 const BENEFITS = ['actions', 'delegated', 'sources'] as const;
-/** The artwork gets the window's height beyond this, within `ARTWORK_SIZES`. */
+/** The height of everything but the artwork, which gets the rest within `ARTWORK_SIZES`. */
 const RESERVED_HEIGHT = 700;
 const ARTWORK_SIZES = { min: 56, max: 160 };
 
 export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>) {
   const { t } = useTranslation('paywall');
   const styles = useStyles(createStyles);
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   const artworkSize = Math.min(
-    Math.max(height - RESERVED_HEIGHT, ARTWORK_SIZES.min),
+    Math.max(height - RESERVED_HEIGHT * fontScale, ARTWORK_SIZES.min),
     ARTWORK_SIZES.max,
   );
   const entitlement = useAppSelector(selectActiveEntitlement);
@@ -35,13 +35,13 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
 
   // On a small screen or with large text, the notice is below the visible area.
-  function revealNotice() {
+  function scrollToNotice() {
     if (purchase.notice && !entitlement) {
       scrollViewRef.current?.scrollToEnd();
     }
   }
 
-  function leavePaywall() {
+  function closePaywall() {
     if (route.params?.opensNewReport) {
       navigation.replace('NewReport');
     } else {
@@ -68,7 +68,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
       <ScrollView
         key={entitlement ? 'subscribed' : 'plans'}
         ref={scrollViewRef}
-        onContentSizeChange={revealNotice}
+        onContentSizeChange={scrollToNotice}
         contentContainerStyle={styles.content}
       >
         <View style={styles.artwork}>
@@ -86,7 +86,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
           ))}
         </View>
         {entitlement ? (
-          <SubscriptionStatus entitlement={entitlement} onContinue={leavePaywall} />
+          <SubscriptionStatus entitlement={entitlement} onContinue={closePaywall} />
         ) : (
           <PlanPicker purchase={purchase} />
         )}

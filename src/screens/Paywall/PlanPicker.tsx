@@ -17,7 +17,7 @@ export function PlanPicker({ purchase }: { purchase: ReturnType<typeof usePurcha
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
   const { offers, reloadOffers } = usePlanOffers(purchase.isOnline);
-  const [chosenPlan, setChosenPlan] = useState<Plan | null>(null);
+  const [selectedPlan, setSelectedPlan] = useState<Plan | null>(null);
 
   const notice = purchase.notice && <Banner {...purchase.notice} />;
 
@@ -32,7 +32,7 @@ export function PlanPicker({ purchase }: { purchase: ReturnType<typeof usePurcha
     );
   }
 
-  const selectedOffer = offers.find(({ plan }) => plan === chosenPlan) ?? offers[0];
+  const selectedOffer = offers.find(({ plan }) => plan === selectedPlan) ?? offers[0];
   if (!selectedOffer) {
     return (
       <>
@@ -61,7 +61,7 @@ export function PlanPicker({ purchase }: { purchase: ReturnType<typeof usePurcha
             offer={offer}
             savingRatio={offer.plan === 'yearly' ? getYearlySavingRatio(offers) : null}
             isSelected={offer === selectedOffer}
-            onPress={() => setChosenPlan(offer.plan)}
+            onPress={() => setSelectedPlan(offer.plan)}
           />
         ))}
       </View>

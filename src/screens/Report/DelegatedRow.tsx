@@ -10,7 +10,7 @@ import { WrapRow } from '../../components/WrapRow/WrapRow';
 import type { ReportDelegatedTask, ReportSource } from '../../domain/records';
 import { useFormatters } from '../../i18n/useFormatters';
 import { useStyles } from '../../theme';
-import { createStyles } from './Report.styles';
+import { AVATAR_SIZE, createStyles } from './Report.styles';
 
 interface DelegatedRowProps {
   task: ReportDelegatedTask;
@@ -25,7 +25,7 @@ export function DelegatedRow({ task, latestComment, onPress }: DelegatedRowProps
   return (
     <Touchable feedback="dim" onPress={onPress} style={styles.delegatedRow}>
       <View style={styles.row}>
-        <Avatar name={task.delegateName} tone="info" size={38} />
+        <Avatar name={task.delegateName} tone="info" size={AVATAR_SIZE} />
         <View style={styles.titles}>
           <UserText variant="row">{task.title}</UserText>
           <UserText variant="caption" color="textMuted">

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { RADII, SPACING, type Theme } from '../../theme';
 
-/** The avatar's width and the gap after it. */
-const DELEGATED_INDENT = 38 + SPACING.md;
+export const AVATAR_SIZE = 38;
+const DELEGATED_INDENT = AVATAR_SIZE + SPACING.md;
 
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button/Button';
 import { IconButton } from '../../components/IconButton/IconButton';
@@ -12,55 +12,31 @@ import { ScreenFooter } from '../../components/ScreenFooter/ScreenFooter';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { Text } from '../../components/Text/Text';
-import { showToast } from '../../components/Toast/showToast';
 import type { ReportSource } from '../../domain/records';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../i18n/useFormatters';
 import type { RootScreenProps } from '../../navigation/routes';
-import { savedReports } from '../../redux/localValues/savedReports';
-import { deleteReport, saveReport } from '../../redux/thunks/reports';
 import { SPACING, useStyles } from '../../theme';
 import { ActionRow } from './ActionRow';
 import { DelegatedRow } from './DelegatedRow';
 import { createStyles } from './Report.styles';
 import { SourceGroupRow } from './SourceGroupRow';
 import { SourceRow } from './SourceRow';
+import { useReportActions } from './useReportActions';
 
 export function ReportScreen({ navigation, route }: RootScreenProps<'Report'>) {
   const { report } = route.params;
-  const { t } = useTranslation(['reports', 'common']);
+  const { t } = useTranslation('reports');
   const { formatDateTime } = useFormatters();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const dispatch = useAppDispatch();
-  const isSaved = useAppSelector(savedReports.getEntry(report.id).selectValue) !== null;
-  // The line outlives `isOpen`, so that the sheet keeps its content while it closes.
-  const [sheet, setSheet] = useState({ isOpen: false, title: '', sourceIds: [] as string[] });
+  const { isSaved, saveAndClose, deleteAndClose } = useReportActions(report);
+  const [openLine, setOpenLine] = useState<{ title: string; sourceIds: string[] } | null>(null);
 
   const getSources = (ids: string[]) => report.sources.filter(({ id }) => ids.includes(id));
-  const closeSheet = () => setSheet((current) => ({ ...current, isOpen: false }));
 
   function openSource({ id, taskId, comment }: ReportSource) {
-    closeSheet();
+    setOpenLine(null);
     navigation.navigate('TaskDetail', { taskId, commentId: comment ? id : undefined });
-  }
-
-  async function saveAndClose() {
-    if (await dispatch(saveReport(report))) {
-      navigation.popTo('Reports');
-      showToast({ message: t('report.saved') });
-    }
-  }
-
-  async function deleteAndClose() {
-    navigation.popTo('Reports');
-    if (isSaved && (await dispatch(deleteReport(report.id)))) {
-      const undoDeletion = () => void dispatch(saveReport(report));
-      showToast({
-        message: t('report.deleted'),
-        action: { label: t('common:actions.undo'), onPress: undoDeletion },
-      });
-    }
   }
 
   return (
@@ -92,9 +68,7 @@ export function ReportScreen({ navigation, route }: RootScreenProps<'Report'>) {
               key={index}
               action={action}
               rank={index + 1}
-              onPress={() =>
-                setSheet({ isOpen: true, title: action.text, sourceIds: action.sourceIds })
-              }
+              onPress={() => setOpenLine({ title: action.text, sourceIds: action.sourceIds })}
             />
           ))}
         </ListGroup>
@@ -109,18 +83,16 @@ export function ReportScreen({ navigation, route }: RootScreenProps<'Report'>) {
               key={task.taskId}
               task={task}
               latestComment={report.sources.find(({ id }) => id === task.latestCommentId)?.comment}
-              onPress={() =>
-                setSheet({ isOpen: true, title: task.title, sourceIds: task.sourceIds })
-              }
+              onPress={() => setOpenLine(task)}
             />
           ))}
         </ListGroup>
 
         <SectionHeader size="large" title={t('report.sources')} />
         <ListGroup style={styles.section}>
-          {report.groups.map(({ label, sourceIds }) => (
+          {report.groups.map(({ label, sourceIds }, index) => (
             <SourceGroupRow
-              key={label}
+              key={index}
               label={label}
               sources={getSources(sourceIds)}
               onOpenSource={openSource}
@@ -139,12 +111,16 @@ export function ReportScreen({ navigation, route }: RootScreenProps<'Report'>) {
         </ScreenFooter>
       )}
 
-      <Sheet isOpen={sheet.isOpen} title={sheet.title} onClose={closeSheet}>
-        <SectionHeader title={t('report.sources')} />
-        {getSources(sheet.sourceIds).map((source) => (
-          <SourceRow key={source.id} source={source} onOpen={openSource} />
-        ))}
-      </Sheet>
+      {openLine && (
+        <Sheet isOpen title={openLine.title} onClose={() => setOpenLine(null)}>
+          <SectionHeader title={t('report.sources')} />
+          <View>
+            {getSources(openLine.sourceIds).map((source) => (
+              <SourceRow key={source.id} source={source} onOpen={openSource} />
+            ))}
+          </View>
+        </Sheet>
+      )}
     </Screen>
   );
 }

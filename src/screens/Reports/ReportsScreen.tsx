@@ -6,6 +6,7 @@ import { NavigationHeader } from '../../components/NavigationHeader/NavigationHe
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenFooter } from '../../components/ScreenFooter/ScreenFooter';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { RootScreenProps } from '../../navigation/routes';
 import { selectSavedReports } from '../../redux/localValues/savedReports';
 import { selectIsSubscribed } from '../../redux/selectors/entitlement';
@@ -16,6 +17,7 @@ export function ReportsScreen({ navigation }: RootScreenProps<'Reports'>) {
   const { t } = useTranslation('reports');
   const reports = useAppSelector(selectSavedReports);
   const isSubscribed = useAppSelector(selectIsSubscribed);
+  const isLargeText = useIsLargeText();
 
   function startReport() {
     if (isSubscribed) {
@@ -45,7 +47,11 @@ export function ReportsScreen({ navigation }: RootScreenProps<'Reports'>) {
         contentContainerStyle={styles.list}
       />
       <ScreenFooter>
-        <Button icon="sparkles" label={t('list.generate')} onPress={startReport} />
+        <Button
+          icon={isLargeText ? undefined : 'sparkles'}
+          label={t('list.generate')}
+          onPress={startReport}
+        />
       </ScreenFooter>
     </Screen>
   );
