@@ -7,7 +7,7 @@ import {
   setPosition,
   setUpcomingEvent,
 } from './data/contexts';
-import { createAccount, drag, expect, longPress, test, type Account } from './harness';
+import { createAccount, drag, expect, getButton, longPress, test, type Account } from './harness';
 
 const OFFICE = { label: 'Office', lat: 51.5226, lng: -0.0853, radiusM: 100 };
 /** 63 m from the office. */
@@ -25,9 +25,6 @@ async function createAccountWithOffice(): Promise<Account> {
   await account.api.call('createTask', { body: { id: randomUUID(), title: 'Water the ferns' } });
   return account;
 }
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 async function openContexts(page: Page) {
   await page.getByRole('tab', { name: 'Next' }).tap();

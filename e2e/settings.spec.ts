@@ -8,6 +8,7 @@ import {
   createAccount,
   createEmailAddress,
   expect,
+  getButton,
   MAIL_URL,
   receiveCode,
   signIn,
@@ -16,12 +17,11 @@ import {
 import { createSharedTask } from './data/sharedTask';
 import { createTask, getDate } from './data/tasks';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getHeading = (page: Page, name: string) => page.getByRole('heading', { name, exact: true });
 const getWidgetSnapshot = (page: Page) =>
   page.evaluate(() => window.tendrilPreview.widgets.getState().snapshot);
 
-async function getCentre(locator: Locator) {
+async function getCenter(locator: Locator) {
   await expect(locator).toBeInViewport({ ratio: 1 });
   const { x, y, width, height } = (await locator.boundingBox())!;
   return { x: x + width / 2, y: y + height / 2 };
@@ -69,15 +69,15 @@ test('Acceptance check 11: Hebrew', async ({ openDevice }) => {
   await page.getByRole('button', { name: 'Language' }).tap();
   await page.getByRole('radio', { name: 'עברית' }).tap();
 
-  const heading = await getCentre(getHeading(page, 'הגדרות'));
-  expect((await getCentre(getButton(page, 'חזרה'))).x).toBeGreaterThan(heading.x);
+  const heading = await getCenter(getHeading(page, 'הגדרות'));
+  expect((await getCenter(getButton(page, 'חזרה'))).x).toBeGreaterThan(heading.x);
   await expect
     .poll(() => getWidgetSnapshot(page))
     .toMatchObject({ language: 'he', direction: 'rtl', header: { title: 'הגינה שלך' } });
   await page.getByRole('button', { name: 'טווח המשימות' }).tap();
   const widget = page.getByRole('img', { name: 'וידג׳ט בינוני' });
-  const criticalTile = await getCentre(widget.getByText('קריטית'));
-  expect(criticalTile.x).toBeGreaterThan((await getCentre(widget.getByText('נמוכה'))).x);
+  const criticalTile = await getCenter(widget.getByText('קריטית'));
+  expect(criticalTile.x).toBeGreaterThan((await getCenter(widget.getByText('נמוכה'))).x);
   await device.waitUntilSynced();
   expect(await account.api.call('getUser', {})).toMatchObject({ locale: 'he' });
 });
@@ -214,11 +214,11 @@ test.describe('in Hebrew', () => {
 
     for (const [tabName, label, expectedElement] of controls) {
       const title = t(`common:tabs.${tabName}`);
-      const tab = await getCentre(page.getByRole('tab', { name: title }));
+      const tab = await getCenter(page.getByRole('tab', { name: title }));
       tabOffsets.set(tabName, tab.x);
       await page.touchscreen.tap(tab.x, tab.y);
-      const heading = await getCentre(getHeading(page, title));
-      const button = await getCentre(page.getByRole('button', { name: label }).first());
+      const heading = await getCenter(getHeading(page, title));
+      const button = await getCenter(page.getByRole('button', { name: label }).first());
       expect(button.x, label).toBeLessThan(heading.x);
       await page.touchscreen.tap(button.x, button.y);
       await expect(expectedElement, label).toBeVisible();

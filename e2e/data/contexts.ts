@@ -8,18 +8,19 @@ export async function createPlace(account: Account, place: Omit<NewPlace, 'id'>)
   return (await account.api.call('createPlace', { body: { id: randomUUID(), ...place } })).id;
 }
 
-/** Creates a context, and a task in it for each of `taskTitles`. */
+/** Creates a context, and a task in it for each of `taskTitles`. Returns the context's id. */
 export async function createContext(
   account: Account,
   context: Omit<NewContext, 'id'>,
   taskTitles: string[] = [],
-): Promise<void> {
+): Promise<string> {
   const { id } = await account.api.call('createContext', {
     body: { id: randomUUID(), ...context },
   });
   for (const title of taskTitles) {
     await account.api.call('createTask', { body: { id: randomUUID(), title, contextIds: [id] } });
   }
+  return id;
 }
 
 export function setPermission(page: Page, name: PermissionName, status: PermissionStatus) {

@@ -7,7 +7,15 @@ import {
   setPosition,
   setUpcomingEvent,
 } from '../data/contexts';
-import { createAccount, expect, saveScreenshot, test } from '../harness';
+import {
+  closeSheet,
+  createAccount,
+  expect,
+  getButton,
+  longPress,
+  saveScreenshot,
+  test,
+} from '../harness';
 
 const LONG_NAME = 'The community allotments behind the old railway goods yard';
 
@@ -32,9 +40,6 @@ async function createAccountWithContexts() {
   await createContext(account, { name: 'Errands' }, ['Return the library books']);
   return account;
 }
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 async function openContexts(page: Page, t: typeof i18n.t) {
   await page.getByRole('tab', { name: t('common:tabs.next') }).tap();
@@ -78,6 +83,11 @@ test('contexts', async ({ openDevice, t }) => {
   await expect(getButton(page, t('contexts:editor.newPlace'))).toBeVisible();
   await saveScreenshot(page, 'placeEditor');
 
+  await getButton(page, /20 Paul Street/).tap();
+  await expect(page.getByRole('radio', { name: LONG_NAME })).toBeVisible();
+  await saveScreenshot(page, 'placeChoice');
+  await closeSheet(page);
+
   await page.getByRole('radio', { name: t('contexts:types.calendar.option') }).tap();
   await getButton(page, t('common:actions.save')).tap();
   await expect(page.getByText(t('contexts:errors.keywordRequired'))).toBeVisible();
@@ -89,9 +99,28 @@ test('contexts', async ({ openDevice, t }) => {
   await expect(getButton(page, /Kenji/)).toBeVisible();
   await saveScreenshot(page, 'contacts');
 
+  await page.getByRole('searchbox').fill('qzxwvk');
+  await expect(page.getByText(t('contexts:contacts.none'))).toBeVisible();
+  await saveScreenshot(page, 'noContacts');
+
+  await page.getByRole('searchbox').clear();
   await getButton(page, /Kenji/).tap();
   await expect(page.getByRole('dialog')).toBeHidden();
   await saveScreenshot(page, 'personEditor');
+});
+
+test('a context that another phone deletes', async ({ openDevice, t }) => {
+  const account = await createAccount();
+  const id = await createContext(account, { name: LONG_NAME });
+  const { page } = await openDevice(account);
+  await openContexts(page, t);
+  await getButton(page, LONG_NAME).tap();
+  await expect(getButton(page, t('contexts:editor.delete'))).toBeVisible();
+  await saveScreenshot(page, 'manualEditorLongText');
+
+  await account.api.call('deleteContext', { path: { id } });
+  await expect(page.getByText(t('contexts:editor.gone'))).toBeVisible();
+  await saveScreenshot(page, 'deleted');
 });
 
 test('places', async ({ openDevice, t }) => {
@@ -110,6 +139,11 @@ test('places', async ({ openDevice, t }) => {
   await addressField.fill('qzxwvk');
   await expect(page.getByText(t('places:search.noMatch'))).toBeVisible();
   await saveScreenshot(page, 'noAddress');
+
+  await page.route('**/address-searches', (route) => route.abort());
+  await addressField.fill('Madrid');
+  await expect(page.getByText(t('places:search.failed'))).toBeVisible();
+  await saveScreenshot(page, 'addressError');
 
   await device.goOffline();
   await expect(page.getByText(t('places:search.offline'))).toBeVisible();
@@ -135,6 +169,13 @@ test('empty states and permissions', async ({ openDevice, t }) => {
   await page.getByRole('radio', { name: t('places:views.list') }).tap();
   await expect(page.getByText(t('places:list.empty'))).toBeVisible();
   await saveScreenshot(page, 'noPlaces');
+
+  await getButton(page, t('places:list.add')).tap();
+  await longPress(page.getByTestId('map'));
+  await getButton(page, t('common:actions.save')).tap();
+  await expect(page.getByText(t('places:form.labelRequired'))).toBeVisible();
+  await saveScreenshot(page, 'placeFormError');
+  await getButton(page, t('common:actions.close')).tap();
 
   await getButton(page, t('common:actions.back')).tap();
   await getButton(page, t('permissions:title')).tap();
