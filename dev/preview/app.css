@@ -48,3 +48,8 @@ textarea {
 [style*='overflow: hidden']:has([role='dialog']) {
   overflow: clip !important;
 }
+
+/* The slider's web version applies `inverted` to touches, but not to what it draws. */
+[dir='rtl'] [role='slider'] {
+  direction: rtl;
+}

@@ -85,7 +85,7 @@ test('contexts', async ({ openDevice, t }) => {
 
   await getButton(page, /20 Paul Street/).tap();
   await expect(page.getByRole('radio', { name: LONG_NAME })).toBeVisible();
-  await saveScreenshot(page, 'placeChoice');
+  await saveScreenshot(page, 'placeOptions');
   await closeSheet(page);
 
   await page.getByRole('radio', { name: t('contexts:types.calendar.option') }).tap();

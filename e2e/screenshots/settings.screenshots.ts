@@ -139,7 +139,7 @@ test('passkeys, deletion and licences', async ({ openDevice, t }) => {
   await tapButton(t('passkeys:addedOn', { date: '' }).trim());
   await expect(page.getByText(t('passkeys:removeTitle'))).toBeVisible();
   await saveScreenshot(page, 'passkeyRemoval');
-  await getButton(page, t('common:actions.remove')).tap();
+  await getButton(page, t('passkeys:remove')).tap();
   await expect(page.getByText(t('errors:kinds.network'))).toBeVisible();
   await saveScreenshot(page, 'passkeyError');
   await goBack();

@@ -1,3 +1,4 @@
+import { addEmailBreakPoints } from '../../domain/text/addEmailBreakPoints';
 import { Avatar } from '../Avatar/Avatar';
 import { ListRow, type ListRowProps } from '../ListRow/ListRow';
 
@@ -10,14 +11,9 @@ export function PersonRow({ name, subtitle, ...props }: PersonRowProps) {
     <ListRow
       hasChevron={false}
       {...props}
-      title={allowBreakBeforeDomain(name)}
-      subtitle={subtitle && subtitle !== name ? allowBreakBeforeDomain(subtitle) : undefined}
+      title={addEmailBreakPoints(name)}
+      subtitle={subtitle && subtitle !== name ? addEmailBreakPoints(subtitle) : undefined}
       startAccessory={<Avatar name={name} />}
     />
   );
-}
-
-/** A zero-width space lets a long address wrap before its `@` instead of inside a word. */
-function allowBreakBeforeDomain(text: string): string {
-  return text.replace('@', '\u200B@');
 }

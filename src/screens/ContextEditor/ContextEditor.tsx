@@ -25,14 +25,11 @@ import type { Context } from '../../domain/records';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useSubmit } from '../../hooks/useSubmit';
 import { deleteContext, saveContext } from '../../redux/thunks/contexts';
-import { SIZES, SPACING, useTheme } from '../../theme';
+import { KEYBOARD_CLEARANCE, useTheme } from '../../theme';
 import { styles } from './ContextEditor.styles';
 import { TriggerFields } from './TriggerFields';
 import { TypePicker } from './TypePicker';
 import { useContextForm } from './useContextForm';
-
-/** The distance between a focused field and the keyboard, which fits an error and the footer. */
-const KEYBOARD_CLEARANCE = SIZES.button * 2 + SPACING.md;
 
 interface ContextEditorProps {
   /** The context to edit. Without it, the editor creates one. */

@@ -32,7 +32,7 @@ export function PasskeyRow({ passkey, onRemove }: { passkey: Passkey; onRemove: 
         isDestructive
         title={t('removeTitle')}
         message={t('removeMessage')}
-        confirmLabel={t('common:actions.remove')}
+        confirmLabel={t('remove')}
         onConfirm={onRemove}
         onClose={() => setIsSheetOpen(false)}
       />

@@ -86,6 +86,6 @@ export const createStyles = ({ colors }: Theme) => {
       marginBottom: SPACING.sm,
       paddingVertical: SPACING.xs,
     },
-    empty: { paddingTop: 64 },
+    empty: { paddingTop: 64, paddingHorizontal: SPACING.gutter },
   });
 };
