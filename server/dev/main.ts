@@ -3,6 +3,7 @@ import { MailDev } from 'maildev';
 import { Clock } from '../src/common/clock.js';
 import { parseConfig } from '../src/config/config.js';
 import { createApp } from '../src/create-app.js';
+import { DatabaseService } from '../src/database/database.service.js';
 import { AdjustableClock } from './adjustable-clock.js';
 import { DEVELOPMENT_DATABASE_URL } from './databases.js';
 import { prepareDatabase, seedOnce, SetupError } from './prepare-database.js';
@@ -47,7 +48,7 @@ const app = await createApp(config, {
   logger: new ConsoleLogger({ logLevels: [config.LOG_LEVEL] }),
 });
 await seedOnce(config.DATABASE_URL, async () => {
-  await seedAddresses(config.DATABASE_URL);
+  await seedAddresses(app.get(DatabaseService).db);
   await seedDatabase(app, clock);
 });
 app.enableShutdownHooks();

@@ -12,7 +12,7 @@ async function isDevelopmentDatabase(db: Database): Promise<boolean> {
   return rowCount === 1;
 }
 
-async function holdsData(db: Database): Promise<boolean> {
+async function hasData(db: Database): Promise<boolean> {
   const { rows } = await db.execute<{ name: string }>(sql`
     select format('%I.%I', schemaname, relname) as name from pg_stat_user_tables
     where relname not in ('__drizzle_migrations', 'sync_epoch')`);
@@ -32,7 +32,7 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
   });
   await useDatabase(databaseUrl, async (db) => {
     if (await isDevelopmentDatabase(db)) return;
-    if (await holdsData(db)) {
+    if (await hasData(db)) {
       throw new SetupError(
         `The database "${getDatabaseName(databaseUrl)}" holds data that the dev server did not seed: set DATABASE_URL to another one.`,
       );

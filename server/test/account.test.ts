@@ -3,9 +3,7 @@ import { once } from 'node:events';
 import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import type { AccountExport } from '../src/account/account.schemas.js';
-import { purchases } from '../src/database/schema/index.js';
-import { WriteService } from '../src/sync/write.service.js';
-import { insertTask } from '../src/tasks/insert-task.js';
+import { comments, purchases, taskMembers } from '../src/database/schema/index.js';
 import { requireSuccess } from './support/api-client.js';
 import {
   createComment,
@@ -16,6 +14,7 @@ import {
   createSharedTask,
   createSuggestion,
   createTask,
+  insertTasks,
   setMembers,
   updateTask,
 } from './support/fixtures.js';
@@ -57,13 +56,26 @@ async function getSyncedRecords(user: TestUser) {
 describe('the export', () => {
   test('holds more records than one batch', async () => {
     const user = await server.createUser();
-    await server.app.get(WriteService).run({ userId: user.id }, async (write) => {
-      for (let index = 0; index < 1001; index++) {
-        await insertTask(write, { id: randomUUID(), title: 'Task', sortIndex: 'a0' });
-      }
-    });
+    await insertTasks(server, user, 1001);
 
     expect((await getExport(user)).records.task).toHaveLength(1001);
+  });
+
+  test('holds more comments on former tasks than one batch', async () => {
+    const [user, creator] = [await server.createUser(), await server.createUser()];
+    const { id: taskId, createdAt } = await createTask(creator);
+    const comment = {
+      taskId,
+      authorId: user.id,
+      body: 'Note',
+      visibility: 'shared',
+      createdAt,
+    } as const;
+    await server.db
+      .insert(comments)
+      .values(Array.from({ length: 1001 }, () => ({ ...comment, id: randomUUID() })));
+
+    expect((await getExport(user)).commentsOnFormerTasks).toHaveLength(1001);
   });
 
   test('holds the user’s own records', async () => {
@@ -184,6 +196,35 @@ describe('deleting an account', () => {
     expect(await creator.getRecords('comment')).toMatchObject([{ authorId: null, authorName: '' }]);
     expect(await getSyncedRecords(creator)).toEqual(
       await getSyncedRecords(await server.createDevice(creator)),
+    );
+  });
+
+  /** Returns a creator and a reader of 501 tasks, which is more than one batch. */
+  async function shareManyTasks() {
+    const [creator, reader] = [await server.createUser(), await server.createUser('Noa')];
+    const taskIds = await insertTasks(server, creator, 501);
+    const member = { userId: reader.id, role: 'reader', addedAt: server.clock.getNow() } as const;
+    await server.db.insert(taskMembers).values(taskIds.map((taskId) => ({ ...member, taskId })));
+    await Promise.all([creator.pullChanges(), reader.pullChanges()]);
+    return { creator, reader };
+  }
+
+  test('of a creator sends a tombstone for each of many shared tasks', async () => {
+    const { creator, reader } = await shareManyTasks();
+
+    await requireSuccess(creator.delete('/me'));
+
+    const changes = await reader.pullChanges();
+    expect(changes.map(({ record }) => record)).toEqual(Array(501).fill(null));
+  });
+
+  test('of a reader edits each of many shared tasks once', async () => {
+    const { creator, reader } = await shareManyTasks();
+
+    await requireSuccess(reader.delete('/me'));
+
+    expect(await creator.getRecords('task')).toMatchObject(
+      Array(501).fill({ members: [], version: 2 }),
     );
   });
 

@@ -11,7 +11,7 @@ const server = useTestServer();
 let user: TestUser;
 
 beforeAll(async () => {
-  await seedAddresses(server.databaseUrl);
+  await seedAddresses(server.db);
   const town = { countryCode: 'CA', latitude: 43, longitude: -81, population: 400_000 };
   await storeAddresses(server.db, [
     buildTownAddress({ ...town, geonameId: 1, name: 'London' }),

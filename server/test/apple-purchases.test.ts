@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { DAY_MS } from '../src/common/clock.js';
 import { users } from '../src/database/schema/index.js';
 import { SubscriptionsService } from '../src/subscriptions/subscriptions.service.js';
+import { buildAppleNotification, buildTransaction } from './support/apple-payloads.js';
 import { createAppleSigner, createCertificate } from './support/apple-signer.js';
 import { useTemporaryFile } from './support/temporary-file.js';
 import { useTestServer } from './support/test-server.js';
@@ -17,32 +18,15 @@ const server = useTestServer({
 
 const getTimeInDays = (dayCount: number) => Date.now() + dayCount * DAY_MS;
 
-function buildTransaction(user: TestUser | null, fields = {}) {
-  const transactionId = randomUUID();
-  return {
-    transactionId,
-    originalTransactionId: transactionId,
-    bundleId: 'app.tendril',
-    productId: 'app.tendril.monthly',
-    environment: 'Production',
-    appAccountToken: user?.id,
-    expiresDate: getTimeInDays(30),
-    ...fields,
-  };
-}
-
 const postProof = (user: TestUser, proof: string) =>
   user.post('/purchases', { store: 'apple', proof });
 
 const postTransaction = async (user: TestUser, transaction: object) =>
   postProof(user, await signPayload(transaction));
 
-async function postNotification(transaction: object, renewalInfo = {}, sign = signPayload) {
-  const data = {
-    signedTransactionInfo: await sign(transaction),
-    signedRenewalInfo: await sign(renewalInfo),
-  };
-  return server.client.post('/store-notifications/apple', { signedPayload: await sign({ data }) });
+async function postNotification(transaction: object, renewalInfo = {}, signer = signPayload) {
+  const body = await buildAppleNotification(signer, transaction, renewalInfo);
+  return server.client.post('/store-notifications/apple', body);
 }
 
 const getSyncedPlan = async (user: TestUser) =>
@@ -103,8 +87,10 @@ test.each([
   ],
 ])('refuses a chain with %s', async (_name, createSigner) => {
   const user = await server.createUser();
-  const sign = await createSigner();
-  expect((await postProof(user, await sign(buildTransaction(user)))).code).toBe('purchase_invalid');
+  const signer = await createSigner();
+  expect((await postProof(user, await signer(buildTransaction(user)))).code).toBe(
+    'purchase_invalid',
+  );
 });
 
 test('refuses a payload that was changed after signing', async () => {
@@ -210,7 +196,7 @@ test('the expiry job syncs the ended entitlement', async () => {
 
 test('a notification under another root changes nothing', async () => {
   const { user, transaction } = await createSubscriber();
-  const sign = await createAppleSigner(await createCertificate('Root', null));
-  const response = await postNotification({ ...transaction, revocationDate: 1 }, {}, sign);
+  const signer = await createAppleSigner(await createCertificate('Root', null));
+  const response = await postNotification({ ...transaction, revocationDate: 1 }, {}, signer);
   expect([response.code, await getSyncedPlan(user)]).toEqual(['purchase_invalid', 'monthly']);
 });

@@ -11,6 +11,7 @@ import {
   createSuggestion,
   createTask,
   setMembers,
+  updateTask,
 } from './support/fixtures.js';
 import { SOURCE_ARGUMENTS, startServerProcess } from './support/server-process.js';
 import { useTestServer } from './support/test-server.js';
@@ -58,6 +59,17 @@ test("a write sends sync.required to the user's other device", async () => {
   await createInboxItem(user);
 
   await expect.poll(() => events).toContainEqual({ type: 'sync.required' });
+});
+
+test('an edit sends sync.required to the task’s members', async () => {
+  const { creator, reader, task } = await createSharedTask(server);
+  // A new application has no earlier message to deliver.
+  const { client } = await server.startApp({});
+  const { events } = await reader.openSocket(client.baseUrl);
+
+  await updateTask(creator, task, { title: 'Book hall' });
+
+  await expect.poll(() => events).toEqual([{ type: 'sync.required' }]);
 });
 
 test('each kind of notification has its event', async () => {

@@ -1,73 +1,31 @@
-import { generateKeyPairSync, randomUUID } from 'node:crypto';
-import { jwtVerify } from 'jose';
 import { afterAll, expect, test } from 'vitest';
 import { DAY_MS } from '../src/common/clock.js';
 import { SubscriptionsService } from '../src/subscriptions/subscriptions.service.js';
-import { startMockHttpServer, type MockResponse } from './support/mock-http-server.js';
+import {
+  buildGooglePush,
+  buildLineItems,
+  startGooglePlayMock,
+} from './support/google-play-mock.js';
 import { useTemporaryFile } from './support/temporary-file.js';
 import { useTestServer } from './support/test-server.js';
 import type { TestUser } from './support/test-user.js';
 
-const TOKENS_PATH =
-  '/androidpublisher/v3/applications/app.tendril/purchases/subscriptionsv2/tokens/';
-const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
-const responsesByPath = new Map<string, MockResponse>();
-
-const google = await startMockHttpServer(async ({ path, headers, body }) => {
-  if (path === '/token') {
-    const { payload } = await jwtVerify(
-      new URLSearchParams(body).get('assertion') ?? '',
-      publicKey,
-    );
-    const hasScope = payload.scope === 'https://www.googleapis.com/auth/androidpublisher';
-    return { body: { access_token: hasScope ? 'access-token' : '', expires_in: 3599 } };
-  }
-  if (headers.authorization !== 'Bearer access-token') return { status: 401, body: {} };
-  return responsesByPath.get(path) ?? { status: 400, body: {} };
-});
+const google = await startGooglePlayMock();
+const { setResponse, setSubscription } = google;
 afterAll(google.stop);
 
-const keyFile = {
-  client_email: 'tendril@example.com',
-  private_key: privateKey.export({ type: 'pkcs8', format: 'pem' }),
-  token_uri: `${google.url}/token`,
-};
 const server = useTestServer({
   environment: {
     GOOGLE_PLAY_API_URL: google.url,
-    GOOGLE_SERVICE_ACCOUNT_FILE: useTemporaryFile(JSON.stringify(keyFile)),
+    GOOGLE_SERVICE_ACCOUNT_FILE: useTemporaryFile(google.serviceAccountJson),
   },
 });
-
-const buildLineItems = (plan: string, year: number) => [
-  { productId: `app.tendril.${plan}`, expiryTime: `${year}-01-01T00:00:00.123456789Z` },
-];
-
-/** Sets Google's answer for `purchaseToken`, and returns the token. */
-function setSubscription(
-  user: TestUser,
-  state: string,
-  fields = {},
-  purchaseToken: string = randomUUID(),
-) {
-  responsesByPath.set(TOKENS_PATH + purchaseToken, {
-    body: {
-      subscriptionState: `SUBSCRIPTION_STATE_${state}`,
-      externalAccountIdentifiers: { obfuscatedExternalAccountId: user.id },
-      lineItems: buildLineItems('yearly', 2100),
-      ...fields,
-    },
-  });
-  return purchaseToken;
-}
 
 const postToken = (user: TestUser, proof: string) =>
   user.post('/purchases', { store: 'google', proof });
 
-function postNotification(notification: object) {
-  const data = Buffer.from(JSON.stringify(notification)).toString('base64');
-  return server.client.post('/store-notifications/google', { message: { data } });
-}
+const postNotification = (notification: object) =>
+  server.client.post('/store-notifications/google', buildGooglePush(notification));
 
 async function createSubscriber() {
   const user = await server.createUser();
@@ -98,7 +56,7 @@ test.each(['unknown-token', 'two words', 'a/b'])('refuses the token "%s"', async
 });
 
 test('an outage at Google is a 503, so that the device retries', async () => {
-  responsesByPath.set(`${TOKENS_PATH}outage`, { status: 503, body: {} });
+  setResponse('outage', { status: 503, body: {} });
   expect((await postToken(await server.createUser(), 'outage')).code).toBe('store_unavailable');
 });
 
@@ -145,7 +103,7 @@ test('a change of plan supersedes the linked purchase', async () => {
 
 test('a notification about a token that Google has dropped is acknowledged', async () => {
   const { purchaseToken } = await createSubscriber();
-  responsesByPath.set(TOKENS_PATH + purchaseToken, { status: 410, body: {} });
+  setResponse(purchaseToken, { status: 410, body: {} });
   expect((await postNotification({ subscriptionNotification: { purchaseToken } })).status).toBe(
     204,
   );

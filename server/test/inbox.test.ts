@@ -32,13 +32,13 @@ beforeEach(async () => {
   });
 });
 
-const createTaskBody = (fields = {}) => ({ id: randomUUID(), title: 'Book venue', ...fields });
-const createGoalBody = () => ({ id: randomUUID(), title: 'Launch' });
-const createCommentBody = (fields = {}) => ({ id: randomUUID(), body: 'Room for 80', ...fields });
-const clarify = (fields: object) => createClarification(user, item, fields);
+const buildTaskBody = (fields = {}) => ({ id: randomUUID(), title: 'Book venue', ...fields });
+const buildGoalBody = () => ({ id: randomUUID(), title: 'Launch' });
+const buildCommentBody = (fields = {}) => ({ id: randomUUID(), body: 'Room for 80', ...fields });
+const clarifyItem = (fields: object) => createClarification(user, item, fields);
 const postClarification = (device: TestUser, fields: object) =>
   device.post(`/inbox-items/${item.id}/clarifications`, { id: randomUUID(), ...fields });
-const undo = ({ id }: { id: string }) => user.delete(`/clarifications/${id}`);
+const undoClarification = ({ id }: { id: string }) => user.delete(`/clarifications/${id}`);
 
 describe('an inbox item', () => {
   test('keeps its text exactly as typed, its tokens and its capture time', () => {
@@ -65,7 +65,7 @@ describe('an inbox item', () => {
   });
 
   test('refuses an edit once clarified', async () => {
-    await clarify({ outcome: 'deleted' });
+    await clarifyItem({ outcome: 'deleted' });
 
     expect((await user.patch(`/inbox-items/${item.id}`, { version: 1, text: 'B' })).code).toBe(
       'already_clarified',
@@ -74,7 +74,7 @@ describe('an inbox item', () => {
 
   test('cannot be edited, clarified or restored by another user', async () => {
     const stranger = await server.createUser();
-    const snooze = await clarify({ outcome: 'snoozed', snoozedUntil: null });
+    const snooze = await clarifyItem({ outcome: 'snoozed', snoozedUntil: null });
 
     expect((await stranger.patch(`/inbox-items/${item.id}`, { version: 1 })).status).toBe(404);
     expect((await postClarification(stranger, { outcome: 'deleted' })).status).toBe(404);
@@ -86,10 +86,10 @@ describe('clarifying', () => {
   test('into a task keeps the details as a private comment dated at capture', async () => {
     const goal = await createGoal(user);
 
-    const { id } = await clarify({
+    const { id } = await clarifyItem({
       outcome: 'task',
-      task: createTaskBody({ goalId: goal.id }),
-      comment: createCommentBody(),
+      task: buildTaskBody({ goalId: goal.id }),
+      comment: buildCommentBody(),
     });
 
     expect(await user.getRecords('task')).toMatchObject([
@@ -102,7 +102,7 @@ describe('clarifying', () => {
   });
 
   test('as done already creates a completed task', async () => {
-    await clarify({ outcome: 'completed', task: createTaskBody() });
+    await clarifyItem({ outcome: 'completed', task: buildTaskBody() });
 
     expect(await user.getRecords('task')).toMatchObject([
       { status: 'done', completedAt: expect.any(String) },
@@ -110,15 +110,15 @@ describe('clarifying', () => {
   });
 
   test('into a goal files its first action in it', async () => {
-    const goal = createGoalBody();
+    const goal = buildGoalBody();
 
-    await clarify({ outcome: 'goal', goal, task: createTaskBody() });
+    await clarifyItem({ outcome: 'goal', goal, task: buildTaskBody() });
 
     expect(await user.getRecords('task')).toMatchObject([{ goalId: goal.id }]);
   });
 
   test('for later hides the item and leaves it open to clarifying', async () => {
-    await clarify({ outcome: 'snoozed', snoozedUntil: '2027-02-01' });
+    await clarifyItem({ outcome: 'snoozed', snoozedUntil: '2027-02-01' });
 
     expect(await user.getRecords('inboxItem')).toEqual([
       { ...item, snoozed: true, snoozedUntil: '2027-02-01' },
@@ -130,8 +130,8 @@ describe('clarifying', () => {
 
     const response = await postClarification(user, {
       outcome: 'goal',
-      goal: createGoalBody(),
-      task: createTaskBody({ contextIds: [randomUUID()] }),
+      goal: buildGoalBody(),
+      task: buildTaskBody({ contextIds: [randomUUID()] }),
     });
 
     expect(response.status).toBe(404);
@@ -145,7 +145,7 @@ describe('clarifying', () => {
       (
         await postClarification(user, {
           outcome: 'task',
-          task: createTaskBody(),
+          task: buildTaskBody(),
           createdGoalId: goal.id,
         })
       ).status,
@@ -157,7 +157,7 @@ describe('clarifying', () => {
 
     const responses = await Promise.all(
       devices.map((device) =>
-        postClarification(device, { outcome: 'task', task: createTaskBody() }),
+        postClarification(device, { outcome: 'task', task: buildTaskBody() }),
       ),
     );
 
@@ -168,16 +168,16 @@ describe('clarifying', () => {
 
 describe('Undo', () => {
   test.each([
-    ['task', () => ({ task: createTaskBody(), comment: createCommentBody() })],
-    ['completed', () => ({ task: createTaskBody(), comment: createCommentBody() })],
-    ['goal', () => ({ goal: createGoalBody(), task: createTaskBody() })],
+    ['task', () => ({ task: buildTaskBody(), comment: buildCommentBody() })],
+    ['completed', () => ({ task: buildTaskBody(), comment: buildCommentBody() })],
+    ['goal', () => ({ goal: buildGoalBody(), task: buildTaskBody() })],
     ['snoozed', () => ({ snoozedUntil: null })],
     ['deleted', () => ({})],
-  ])('of %s leaves the item as it was and nothing else', async (outcome, createFields) => {
-    const clarification = await clarify({ outcome, ...createFields() });
+  ])('of %s leaves the item as it was and nothing else', async (outcome, buildFields) => {
+    const clarification = await clarifyItem({ outcome, ...buildFields() });
     await user.pullChanges();
 
-    await undo(clarification);
+    await undoClarification(clarification);
 
     expect(await user.getRecords('inboxItem')).toEqual([item]);
     for (const type of ['clarification', 'task', 'goal', 'comment'] as const) {
@@ -188,8 +188,8 @@ describe('Undo', () => {
   test('of a note removes the comment and keeps its task', async () => {
     const task = await createTask(user);
 
-    await undo(
-      await clarify({ outcome: 'comment', comment: createCommentBody({ taskId: task.id }) }),
+    await undoClarification(
+      await clarifyItem({ outcome: 'comment', comment: buildCommentBody({ taskId: task.id }) }),
     );
 
     expect(await user.getRecords('comment')).toEqual([]);
@@ -199,13 +199,13 @@ describe('Undo', () => {
   test('of a note restores the item after its task was lost', async () => {
     const { creator, task } = await createSharedTask(server);
     await setMembers(creator, task, [[user, 'reader']]);
-    const clarification = await clarify({
+    const clarification = await clarifyItem({
       outcome: 'comment',
-      comment: createCommentBody({ taskId: task.id }),
+      comment: buildCommentBody({ taskId: task.id }),
     });
     await setMembers(creator, task, []);
 
-    await undo(clarification);
+    await undoClarification(clarification);
 
     expect(await user.getRecords('inboxItem')).toEqual([item]);
   });
@@ -217,14 +217,14 @@ describe('Undo', () => {
     'with %i other tasks in the new goal leaves %i goals',
     async (taskCount, expectedGoalCount) => {
       const { id: goalId } = await createGoal(user);
-      const clarification = await clarify({
+      const clarification = await clarifyItem({
         outcome: 'task',
-        task: createTaskBody({ goalId }),
+        task: buildTaskBody({ goalId }),
         createdGoalId: goalId,
       });
       if (taskCount > 0) await createTask(user, { goalId });
 
-      expect((await undo(clarification)).status).toBe(204);
+      expect((await undoClarification(clarification)).status).toBe(204);
       expect(await user.getRecords('goal')).toHaveLength(expectedGoalCount);
     },
   );
@@ -239,37 +239,37 @@ describe('Undo', () => {
       (_task, id) => user.patch(`/comments/${id}`, { version: 1, body: 'Room for 90' }),
     ],
   ])('is refused when the task %s', async (_name, changeResult) => {
-    const [task, comment] = [createTaskBody(), createCommentBody()];
-    const clarification = await clarify({ outcome: 'task', task, comment });
+    const [task, comment] = [buildTaskBody(), buildCommentBody()];
+    const clarification = await clarifyItem({ outcome: 'task', task, comment });
     await changeResult(task, comment.id);
 
-    expect((await undo(clarification)).code).toBe('result_changed');
+    expect((await undoClarification(clarification)).code).toBe('result_changed');
     expect(await user.getRecords('clarification')).toEqual([clarification]);
   });
 
   test('is refused when the goal gained a task, and keeps its first action', async () => {
-    const goal = createGoalBody();
-    const clarification = await clarify({ outcome: 'goal', goal, task: createTaskBody() });
+    const goal = buildGoalBody();
+    const clarification = await clarifyItem({ outcome: 'goal', goal, task: buildTaskBody() });
     await createTask(user, { goalId: goal.id });
 
-    expect((await undo(clarification)).code).toBe('result_changed');
+    expect((await undoClarification(clarification)).code).toBe('result_changed');
     expect(await user.getRecords('task')).toHaveLength(2);
   });
 
   test("of a refused clarification never removes the other device's result", async () => {
-    await clarify({ outcome: 'task', task: createTaskBody() });
+    await clarifyItem({ outcome: 'task', task: buildTaskBody() });
     const refused = { id: randomUUID(), outcome: 'deleted' };
     await postClarification(user, refused);
 
-    expect((await undo(refused)).status).toBe(404);
+    expect((await undoClarification(refused)).status).toBe(404);
     expect(await user.getRecords('task')).toHaveLength(1);
   });
 
   test('of an earlier snooze keeps the later one', async () => {
-    const earlier = await clarify({ outcome: 'snoozed', snoozedUntil: '2027-02-01' });
-    await clarify({ outcome: 'snoozed', snoozedUntil: '2027-03-01' });
+    const earlier = await clarifyItem({ outcome: 'snoozed', snoozedUntil: '2027-02-01' });
+    await clarifyItem({ outcome: 'snoozed', snoozedUntil: '2027-03-01' });
 
-    await undo(earlier);
+    await undoClarification(earlier);
 
     expect(await user.getRecords('inboxItem')).toMatchObject([
       { snoozed: true, snoozedUntil: '2027-03-01' },

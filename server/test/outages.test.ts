@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 import {
   createDatabaseIfAbsent,
   createTemporaryDatabaseUrl,
@@ -31,7 +31,7 @@ async function startAppBehindProxy() {
 describe('while PostgreSQL is down', () => {
   test('health, sign-in and sync answer 503 database_unavailable', async () => {
     const { proxy, client, user } = await startAppBehindProxy();
-    await proxy.stop();
+    proxy.startOutage();
 
     const responses = [
       await client.get('/health'),
@@ -58,10 +58,10 @@ describe('while PostgreSQL is down', () => {
       await db.execute('begin; lock table inbox_items');
       const response = sendItem();
       await expect.poll(countBlockedQueries).toBe(1);
-      await proxy.stop();
+      proxy.startOutage();
       expect((await response).code).toBe('database_unavailable');
     });
-    await proxy.start();
+    proxy.endOutage();
 
     expect((await sendItem()).status).toBe(201);
     expect(await user.getRecords('inboxItem')).toMatchObject([item]);
@@ -70,9 +70,9 @@ describe('while PostgreSQL is down', () => {
   test('sockets stay open, and are told to sync when it is back', async () => {
     const { proxy, user } = await startAppBehindProxy();
     const { events } = await user.openSocket();
-    await proxy.stop();
+    proxy.startOutage();
 
-    await proxy.start();
+    proxy.endOutage();
 
     await expect.poll(() => events).toEqual([{ type: 'sync.required' }]);
   });
@@ -93,21 +93,20 @@ test('health answers 503 until the database is migrated', async () => {
 });
 
 describe('while the SMTP server is down', () => {
-  async function stopMailServer() {
-    await server.mailServer.stop();
-    onTestFinished(() => server.mailServer.start());
-  }
+  beforeEach(() => {
+    server.mailServer.isAvailable = false;
+  });
+  afterEach(() => {
+    server.mailServer.isAvailable = true;
+  });
 
   test('a code request answers 503 mail_unavailable', async () => {
-    await stopMailServer();
-
     const { body } = await server.client.post('/auth/codes', { email: createEmail() });
 
     expect(body).toMatchObject({ statusCode: 503, code: 'mail_unavailable' });
   });
 
   test('an invitation still adds the member', async () => {
-    await stopMailServer();
     const user = await server.createUser();
     const email = createEmail();
 
@@ -129,10 +128,10 @@ describe('an invitation mail that failed', () => {
   async function inviteDuringOutage(failureCount: number) {
     const user = await server.createUser();
     const email = createEmail();
-    await server.mailServer.stop();
+    server.mailServer.isAvailable = false;
     await setMembers(user, await createTask(user), [[{ email }, 'reader']]);
     for (let index = 0; index < failureCount; index++) await retryMailAt(index * 3 * DAY_MS);
-    await server.mailServer.start();
+    server.mailServer.isAvailable = true;
     return email;
   }
 

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { MINUTE_MS } from '../src/common/clock.js';
 import { requireSuccess, type ApiClient } from './support/api-client.js';
 import { SoftwareAuthenticator } from './support/software-authenticator.js';
 import { createEmail, useTestServer } from './support/test-server.js';
@@ -79,7 +80,7 @@ describe('sign-in is refused', () => {
 
   test('after the challenge has expired', async () => {
     const assertion = await createAssertion((await registerPasskey()).authenticator);
-    server.clock.offsetMs = 5 * 60_000;
+    server.clock.offsetMs = 5 * MINUTE_MS;
 
     expect((await submitAssertion(assertion)).code).toBe('passkey_invalid');
   });

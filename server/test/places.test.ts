@@ -1,23 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
-import { requireSuccess } from './support/api-client.js';
+import { createPlace, OFFICE } from './support/fixtures.js';
 import { useTestServer } from './support/test-server.js';
-import type { TestUser } from './support/test-user.js';
 
 const server = useTestServer();
-const OFFICE = { label: 'Office', lat: 51.5226, lng: -0.0853, radiusM: 100 };
-
-async function createPlace(user: TestUser): Promise<string> {
-  const id = randomUUID();
-  await requireSuccess(user.post('/places', { id, ...OFFICE }));
-  return id;
-}
-
 const buildContext = (placeId: string) => ({ id: randomUUID(), name: 'A', type: 'place', placeId });
 
 test('a place syncs to its owner and to nobody else', async () => {
   const [owner, stranger] = [await server.createUser(), await server.createUser()];
-  const id = await createPlace(owner);
+  const { id } = await createPlace(owner);
 
   expect(await owner.getRecords('place')).toEqual([{ id, ...OFFICE, address: '' }]);
   expect(await stranger.getRecords('place')).toEqual([]);
@@ -25,7 +16,7 @@ test('a place syncs to its owner and to nobody else', async () => {
 
 test('an update changes only the given fields', async () => {
   const user = await server.createUser();
-  const id = await createPlace(user);
+  const { id } = await createPlace(user);
 
   await user.patch(`/places/${id}`, { radiusM: 2000 });
 
@@ -49,7 +40,7 @@ test.each([
 
 test("another user's place cannot be changed, deleted or given to a context", async () => {
   const [owner, stranger] = [await server.createUser(), await server.createUser()];
-  const placeId = await createPlace(owner);
+  const { id: placeId } = await createPlace(owner);
   const contextId = randomUUID();
   await stranger.post('/contexts', { id: contextId, name: 'Calls' });
 
@@ -65,7 +56,7 @@ test("another user's place cannot be changed, deleted or given to a context", as
 
 test('deleting a place keeps its context, without the place', async () => {
   const user = await server.createUser();
-  const placeId = await createPlace(user);
+  const { id: placeId } = await createPlace(user);
   const context = buildContext(placeId);
   await user.post('/contexts', context);
   await user.pullChanges();

@@ -6,6 +6,7 @@ import { WriteService } from '../src/sync/write.service.js';
 import type { ApiResponse } from './support/api-client.js';
 import {
   createComment,
+  createGoal,
   createSharedTask,
   createSuggestion,
   createTask,
@@ -19,13 +20,13 @@ async function getErrorCodes(requests: Promise<ApiResponse>[]) {
   return (await Promise.all(requests)).flatMap(({ code }) => code ?? []);
 }
 
-describe('a race has one winner', { repeats: 4 }, () => {
+describe('exactly one write succeeds in a race', { repeats: 4 }, () => {
   test('between two suggestions', async () => {
     const { delegate, task } = await createSharedTask(server);
-    const suggest = () =>
+    const postSuggestion = () =>
       delegate.post(`/tasks/${task.id}/suggestions`, { id: randomUUID(), version: 2 });
 
-    expect(await getErrorCodes([suggest(), suggest()])).toEqual(['version_conflict']);
+    expect(await getErrorCodes([postSuggestion(), postSuggestion()])).toEqual(['version_conflict']);
     expect(await delegate.getRecords('suggestion')).toHaveLength(1);
   });
 
@@ -103,6 +104,30 @@ test('archiving a goal and commenting on its task both succeed', { repeats: 2 },
 
   expect(codes).toEqual([]);
 });
+
+test(
+  'archiving a goal while tasks join it leaves no open task in an archived goal',
+  { repeats: 9 },
+  async () => {
+    const user = await server.createUser();
+    const otherDevice = await server.createDevice(user);
+    const { id: goalId } = await createGoal(user);
+    const movedTask = await createTask(user);
+
+    const codes = await getErrorCodes([
+      otherDevice.post('/tasks', { id: randomUUID(), title: 'Book band', goalId }),
+      user.patch(`/goals/${goalId}`, { version: 1, archived: true }),
+      otherDevice.patch(`/tasks/${movedTask.id}`, { version: 1, goalId }),
+    ]);
+
+    expect(codes).toEqual([]);
+    const statuses = (await user.getRecords('task')).map(({ status }) => status);
+    expect([(await user.getRecord('goal', goalId))?.archived, ...statuses]).toBeOneOf([
+      [true, 'archived', 'archived'],
+      [false, 'open', 'open'],
+    ]);
+  },
+);
 
 test('a write that PostgreSQL aborts in a deadlock runs again', async () => {
   const user = await server.createUser();

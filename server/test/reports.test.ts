@@ -4,18 +4,12 @@ import { SANDBOX_PURCHASE_PROVIDER } from '../dev/sandbox-purchase-verifier.js';
 import { DAY_MS } from '../src/common/clock.js';
 import type { Report } from '../src/reports/reports.schemas.js';
 import { requireSuccess } from './support/api-client.js';
-import { createComment, createSharedTask, createTask } from './support/fixtures.js';
+import { createComment, createSharedTask, createTask, subscribeUser } from './support/fixtures.js';
 import { startMockHttpServer, type MockResponse } from './support/mock-http-server.js';
 import { useTestServer } from './support/test-server.js';
 import type { TestUser } from './support/test-user.js';
 
 const server = useTestServer({ providers: [SANDBOX_PURCHASE_PROVIDER] });
-
-async function subscribeUser(user: TestUser): Promise<TestUser> {
-  const proof = `sandbox:app.tendril.monthly:${randomUUID()}`;
-  await requireSuccess(user.post('/purchases', { store: 'apple', proof }));
-  return user;
-}
 
 const postReport = (user: TestUser, sources: { id: string }[], fields = {}) =>
   user.post<Report>('/reports', { sourceIds: sources.map(({ id }) => id), ...fields });

@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import { request as createRequest } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { inspect } from 'node:util';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { createOpenApiDocument } from '../dev/openapi.js';
 import { describeError } from '../src/common/describe-error.js';
 import { parseConfig } from '../src/config/config.js';
@@ -50,13 +53,17 @@ describe.each(OPERATIONS.filter(({ requiresBody }) => requiresBody))(
 );
 
 describe('a bad request', () => {
-  test('with a body over 1 MiB gets 413', async () => {
-    const response = await user.post('/inbox-items', {
-      id: randomUUID(),
-      text: 'a'.repeat(1024 * 1024),
+  test('that announces a body over 1 MiB gets 413 before it sends the body', async () => {
+    const request = createRequest(`${user.baseUrl}/inbox-items`, {
+      method: 'POST',
+      headers: { 'Content-Type': 'application/json', 'Content-Length': 1024 * 1024 + 1 },
     });
+    onTestFinished(() => void request.destroy());
+    request.flushHeaders();
 
-    expect(response.body).toMatchObject({ statusCode: 413, code: 'payload_too_large' });
+    const [response] = await once(request, 'response');
+
+    expect(await json(response)).toMatchObject({ statusCode: 413, code: 'payload_too_large' });
   });
 
   test('with deeply nested JSON gets 400', async () => {

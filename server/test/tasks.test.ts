@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { DAY_MS } from '../src/common/clock.js';
 import {
-  createComment,
   createContext,
   createFollowUp,
   createGoal,
   createSharedTask,
-  createSuggestion,
   createTask,
   getTask,
   updateTask,
@@ -113,7 +110,7 @@ describe('a task', () => {
 });
 
 describe('a guided update', () => {
-  const createUpdate = (version: number) => ({
+  const buildUpdate = (version: number) => ({
     version,
     urgency: 'critical',
     nextUpdateAt: '2027-06-01',
@@ -123,7 +120,7 @@ describe('a guided update', () => {
   test('applies its message and fields as one edit', async () => {
     const { creator, delegate, task } = await createSharedTask(server);
 
-    await delegate.post(`/tasks/${task.id}/updates`, createUpdate(2));
+    await delegate.post(`/tasks/${task.id}/updates`, buildUpdate(2));
 
     expect(await getTask(creator, task)).toMatchObject({
       urgency: 'critical',
@@ -136,67 +133,9 @@ describe('a guided update', () => {
   test('posts no message when its version is stale', async () => {
     const { delegate, task } = await createSharedTask(server);
 
-    expect((await delegate.post(`/tasks/${task.id}/updates`, createUpdate(1))).status).toBe(409);
+    expect((await delegate.post(`/tasks/${task.id}/updates`, buildUpdate(1))).status).toBe(409);
     expect(await delegate.getRecords('comment')).toEqual([]);
   });
-});
-
-describe('a goal', () => {
-  test('archives its open tasks, and restores exactly those', async () => {
-    const { creator, delegate, goal, task } = await createSharedTask(server);
-    await createSuggestion(delegate, task);
-    const tasks = [task];
-    for (const status of ['open', 'done', 'archived']) {
-      tasks.push(
-        await updateTask(creator, await createTask(creator, { goalId: goal.id }), { status }),
-      );
-    }
-    const getStates = () =>
-      Promise.all(
-        tasks.map((each) =>
-          getTask(creator, each).then(({ status, version }) => `${status} ${version}`),
-        ),
-      );
-
-    await creator.patch(`/goals/${goal.id}`, { version: 1, archived: true });
-    expect(await getStates()).toEqual(['archived 4', 'archived 3', 'done 2', 'archived 2']);
-
-    await creator.patch(`/goals/${goal.id}`, { version: 2, archived: false });
-    expect(await getStates()).toEqual(['open 5', 'open 4', 'done 2', 'archived 2']);
-  });
-
-  type SharedTask = Awaited<ReturnType<typeof createSharedTask>>;
-
-  test.each<[string, number, (shared: SharedTask) => Promise<unknown>]>([
-    ['a check-in', 8, ({ creator, goal }) => creator.post(`/goals/${goal.id}/check-ins`)],
-    ['a new task', 8, ({ creator, goal }) => createTask(creator, { goalId: goal.id })],
-    [
-      "the delegate's edit",
-      8,
-      ({ delegate, task }) => updateTask(delegate, task, { urgency: 'low' }),
-    ],
-    ["a reader's shared comment", 8, ({ reader, task }) => createComment(reader, task)],
-    [
-      "a reader's private comment",
-      0,
-      ({ reader, task }) => createComment(reader, task, { visibility: 'private' }),
-    ],
-  ])(
-    'after %s on day 8 was last active on day %i, at the same version',
-    async (_name, expectedDay, act) => {
-      const shared = await createSharedTask(server);
-      server.clock.offsetMs = 8 * DAY_MS;
-
-      await act(shared);
-
-      const goals = await shared.creator.getRecords('goal');
-      const getActivityDay = (instant: string) =>
-        Math.round((Date.parse(instant) - Date.parse(shared.goal.createdAt)) / DAY_MS);
-      expect(goals.map((goal) => [getActivityDay(goal.lastActivityAt), goal.version])).toEqual([
-        [expectedDay, 1],
-      ]);
-    },
-  );
 });
 
 describe('contexts', () => {
@@ -252,18 +191,6 @@ test('only their owner can change a goal, a context or a follow-up', async () =>
   expect(responses.map(({ status }) => status)).toEqual([404, 404, 404, 404, 404, 404, 404]);
 });
 
-test.each([
-  [0, 0],
-  [1, 1],
-])('deleting a goal with %i tasks leaves %i goals', async (taskCount, expectedGoalCount) => {
-  const user = await server.createUser();
-  const { id: goalId } = await createGoal(user);
-  if (taskCount > 0) await createTask(user, { goalId });
-
-  expect((await user.delete(`/goals/${goalId}`)).status).toBe(204);
-  expect(await user.getRecords('goal')).toHaveLength(expectedGoalCount);
-});
-
 test('an edit with no fields leaves a user, a context and a follow-up as they are', async () => {
   const user = await server.createUser();
   const context = await createContext(user);
@@ -272,13 +199,4 @@ test('an edit with no fields leaves a user, a context and a follow-up as they ar
   expect((await user.patch('/me', {})).body).toMatchObject({ displayName: 'Maya' });
   expect((await user.patch(`/contexts/${context.id}`, {})).body).toEqual(context);
   expect((await user.patch(`/follow-ups/${followUp.id}`, {})).body).toEqual(followUp);
-});
-
-test('archivedWithGoal is true for the creator and false for a member', async () => {
-  const { creator, delegate, goal, task } = await createSharedTask(server);
-
-  await creator.patch(`/goals/${goal.id}`, { version: 1, archived: true });
-
-  expect((await getTask(creator, task)).archivedWithGoal).toBe(true);
-  expect((await getTask(delegate, task)).archivedWithGoal).toBe(false);
 });

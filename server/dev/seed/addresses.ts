@@ -1,7 +1,7 @@
 import { storeAddresses } from '../../src/addresses/store-addresses.js';
 import { buildStreetAddress } from '../../src/addresses/street-address.js';
 import { buildTownAddress } from '../../src/addresses/towns.js';
-import { useDatabase } from '../../src/database/database.js';
+import type { Database } from '../../src/database/database.js';
 
 /** From GeoNames (CC BY 4.0): id, name, country, latitude, longitude, population, other names. */
 const TOWNS: [number, string, string, number, number, number, string[]][] = [
@@ -49,7 +49,7 @@ const HOUSE_COUNT = 30;
 const HOUSE_SPACING_DEGREES = 0.00005;
 
 /** Stores a few towns and streets, since importing all towns takes longer than a start-up may. */
-export async function seedAddresses(databaseUrl: string): Promise<void> {
+export async function seedAddresses(db: Database): Promise<void> {
   const towns = TOWNS.map(
     ([geonameId, name, countryCode, latitude, longitude, population, alternateNames]) =>
       buildTownAddress({
@@ -76,5 +76,5 @@ export async function seedAddresses(databaseUrl: string): Promise<void> {
       }),
     ),
   );
-  await useDatabase(databaseUrl, (db) => storeAddresses(db, [...towns, ...houses]));
+  await storeAddresses(db, [...towns, ...houses]);
 }

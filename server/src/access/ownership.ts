@@ -1,4 +1,4 @@
-import { and, eq, type InferSelectModel } from 'drizzle-orm';
+import { and, eq, type InferSelectModel, type Placeholder, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { requireFound } from '../common/api-error.js';
 import { isAnyOf } from '../database/database.js';
@@ -6,9 +6,9 @@ import type { Write } from '../sync/write.js';
 
 type OwnedTable = PgTable & { id: PgColumn; ownerId: PgColumn };
 
-/** The condition for the rows among `ids` that belong to `ownerId`. */
-export function isOwned(table: OwnedTable, ownerId: string, ids: readonly string[]) {
-  return and(eq(table.ownerId, ownerId), isAnyOf(table.id, ids));
+/** The condition for the rows that match `condition` and belong to `ownerId`. */
+export function isOwned(table: OwnedTable, ownerId: string | Placeholder, condition: SQL) {
+  return and(condition, eq(table.ownerId, ownerId));
 }
 
 /** Locks and returns the actor's own row, or throws 404. */
@@ -20,7 +20,7 @@ export async function lockOwnedRow<T extends OwnedTable>(
   const [row] = await write.db
     .select()
     .from<PgTable>(table)
-    .where(isOwned(table, write.userId, [id]))
+    .where(isOwned(table, write.userId, eq(table.id, id)))
     .for('update');
   return requireFound(row, id) as InferSelectModel<T>;
 }
@@ -33,7 +33,7 @@ export async function deleteOwnedRow<T extends OwnedTable>(
 ): Promise<InferSelectModel<T>> {
   const [row] = await write.db
     .delete<PgTable>(table)
-    .where(isOwned(table, write.userId, [id]))
+    .where(isOwned(table, write.userId, eq(table.id, id)))
     .returning();
   return requireFound(row, id) as InferSelectModel<T>;
 }
@@ -48,7 +48,7 @@ export async function assertOwnedIds(
   const rows = await write.db
     .select({ id: table.id })
     .from(table)
-    .where(isOwned(table, write.userId, ids))
+    .where(isOwned(table, write.userId, isAnyOf(table.id, ids)))
     .for('key share');
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   for (const id of ids) requireFound(rowsById.get(id), id);

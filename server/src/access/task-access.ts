@@ -1,6 +1,6 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type Placeholder, type SQL } from 'drizzle-orm';
 import { requireFound } from '../common/api-error.js';
-import { isAnyOf } from '../database/database.js';
+import { defineStatement, isAnyOf, runPipeline, type Database } from '../database/database.js';
 import { comments, taskMembers, tasks } from '../database/schema/index.js';
 import type { Write } from '../sync/write.js';
 import type { TaskRole } from './permissions.js';
@@ -17,19 +17,37 @@ export interface TaskAccess {
   role: TaskRole;
 }
 
-/**
- * Locks the tasks that match `condition` and that the actor can see. Every write to a task or to
- * one of its records starts here, so its members cannot change before the commit.
- */
-export async function lockTasks(write: Write, condition: SQL | undefined): Promise<TaskAccess[]> {
-  const { db, userId } = write;
-  const rows = await db
+function selectTasksForUpdate(
+  db: Database,
+  userId: string | Placeholder,
+  condition: SQL | undefined,
+) {
+  return db
     .select()
     .from(tasks)
     .where(and(condition, isTaskVisible(userId)))
     .orderBy(tasks.id)
     .for('update');
+}
+
+/** Returns undefined if the user was removed from the task while waiting for its lock. */
+function buildAccess(userId: string, task: TaskRow, members: MemberRow[]): TaskAccess | undefined {
+  const role =
+    task.creatorId === userId
+      ? 'creator'
+      : members.find((member) => member.userId === userId)?.role;
+  return role && { task, members, role };
+}
+
+/**
+ * Locks the tasks that match `condition` and that the actor can see. Every write to a task or to
+ * one of its records takes this lock first, so its members cannot change before the commit.
+ */
+export async function lockTasks(write: Write, condition: SQL | undefined): Promise<TaskAccess[]> {
+  const { db, userId } = write;
+  const rows = await selectTasksForUpdate(db, userId, condition);
   const membersByTaskId = new Map<string, MemberRow[]>(rows.map(({ id }) => [id, []]));
+
   // A separate statement sees the members that the previous holder of the lock committed.
   const allMembers = await db
     .select()
@@ -37,20 +55,33 @@ export async function lockTasks(write: Write, condition: SQL | undefined): Promi
     .where(isAnyOf(taskMembers.taskId, [...membersByTaskId.keys()]));
   for (const member of allMembers) membersByTaskId.get(member.taskId)?.push(member);
 
-  return rows.flatMap((task): TaskAccess[] => {
-    const members = membersByTaskId.get(task.id) ?? [];
-    const role =
-      task.creatorId === userId
-        ? 'creator'
-        : members.find((member) => member.userId === userId)?.role;
-    return role ? [{ task, members, role }] : [];
-  });
+  return rows.flatMap(
+    (task) => buildAccess(userId, task, membersByTaskId.get(task.id) ?? []) ?? [],
+  );
 }
 
-/** Locks a task that the actor can see, or throws 404. */
-export async function lockTask(write: Write, taskId: string): Promise<TaskAccess> {
-  const [access] = await lockTasks(write, eq(tasks.id, taskId));
-  return requireFound(access, taskId);
+const getLockStatements = defineStatement((db) => {
+  const taskId = sql.placeholder('taskId');
+  return {
+    task: selectTasksForUpdate(db, sql.placeholder('userId'), eq(tasks.id, taskId)).prepare(
+      'lock_task',
+    ),
+    members: db
+      .select()
+      .from(taskMembers)
+      .where(eq(taskMembers.taskId, taskId))
+      .prepare('load_members'),
+  };
+});
+
+/** Like `lockTasks` for one task, in one round trip. Throws 404 unless the actor can see it. */
+export async function lockTask({ db, userId }: Write, taskId: string): Promise<TaskAccess> {
+  const statements = getLockStatements(db);
+  const [[task], members] = await runPipeline(db, () => [
+    statements.task.execute({ userId, taskId }),
+    statements.members.execute({ taskId }),
+  ]);
+  return requireFound(task && buildAccess(userId, task, members), taskId);
 }
 
 /** Locks the task of a comment that the actor can see, or throws 404. */

@@ -22,3 +22,11 @@ export function isCommentVisible(viewerId: ViewerId): SQL {
 export function selectForCreator<T>(viewerId: ViewerId, column: Column, fallback: T): SQL<T> {
   return sql`case when ${tasks.creatorId} = ${viewerId} then ${column} else ${fallback} end`;
 }
+
+/** A query for the `task_id` of each task that the user sees together with someone else. */
+export function selectSharedTaskIds(userId: string): SQL {
+  return sql`
+    select task_id from task_members where user_id = ${userId}
+    union
+    select task_id from task_members join tasks on id = task_id where creator_id = ${userId}`;
+}

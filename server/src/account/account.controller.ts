@@ -21,9 +21,9 @@ export class AccountController {
 
   @Get('export')
   @Returns(AccountExportSchema)
-  async getAccountExport(@CurrentActor() { userId }: Actor) {
-    const stream = await createExportStream(this.database.db, userId, this.clock.getNow());
-    // A later failure aborts the response, and bypasses the error filter.
+  getAccountExport(@CurrentActor() { userId }: Actor) {
+    const stream = createExportStream(this.database.db, userId, this.clock.getNow());
+    // A failure aborts the response, and bypasses the error filter.
     stream.on('error', (error) => this.logger.error(describeError(error)));
     return new StreamableFile(stream, { type: 'application/json; charset=utf-8' });
   }

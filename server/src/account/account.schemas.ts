@@ -3,7 +3,7 @@ import { defineComponent } from '../common/component.js';
 import { PasskeySchema } from '../passkeys/passkeys.schemas.js';
 import { RECORD_TYPES } from '../sync/record-types.js';
 
-const DatedTextSchema = v.object({ text: v.string(), createdAt: v.string() });
+export const DatedTextSchema = v.object({ text: v.string(), createdAt: v.string() });
 
 export const AccountExportSchema = defineComponent(
   'AccountExport',

@@ -1,25 +1,60 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { lockTasks, type TaskAccess } from '../access/task-access.js';
+import { selectSharedTaskIds } from '../access/visibility.js';
+import { isAnyOf } from '../database/database.js';
 import {
   comments,
   deletedAccountSessions,
   sessions,
   signInCodes,
+  tasks,
   users,
 } from '../database/schema/index.js';
-import {
-  deleteMemberRecords,
-  markAccessChanged,
-  replaceMembers,
-} from '../members/replace-members.js';
+import { deleteMemberRecords, markAccessChanged } from '../members/access-changes.js';
+import { removeActorFromTask } from '../members/replace-members.js';
 import type { Write } from '../sync/write.js';
+import { updateTaskRows } from '../tasks/tasks.writes.js';
 import { markUserReferencesChanged } from '../users/mark-user-references.js';
 
-/** Sends the members tombstones for a task that is deleted with its creator. */
-async function withdrawCreatedTask(write: Write, { task, members }: TaskAccess): Promise<void> {
-  const memberIds = members.map(({ userId }) => userId);
-  await deleteMemberRecords(write, task.id, memberIds);
-  await markAccessChanged(write, task.id, memberIds);
+const BATCH_SIZE = 500;
+
+/** Sends the members tombstones for tasks that are deleted with their creator. */
+async function withdrawCreatedTasks(write: Write, accesses: TaskAccess[]): Promise<void> {
+  const memberIdsByTaskId = new Map(
+    accesses.map(({ task, members }) => [task.id, members.map(({ userId }) => userId)]),
+  );
+  const memberIds = new Set([...memberIdsByTaskId.values()].flat());
+  await deleteMemberRecords(write, [...memberIdsByTaskId.keys()], [...memberIds]);
+  await markAccessChanged(write, memberIdsByTaskId);
+}
+
+/** The memberships are deleted with the user, so only a pending suggestion needs more than an edit. */
+async function leaveTasks(write: Write, accesses: TaskAccess[]): Promise<void> {
+  const isSuggested = ({ task }: TaskAccess) => task.status === 'suggested';
+  for (const access of accesses.filter(isSuggested)) await removeActorFromTask(write, access);
+  await updateTaskRows(
+    write,
+    accesses.filter((access) => !isSuggested(access)),
+  );
+}
+
+async function releaseSharedTasks(write: Write): Promise<void> {
+  const { rows } = await write.db.execute<{ task_id: string }>(selectSharedTaskIds(write.userId));
+  const taskIds = rows.map((row) => row.task_id).toSorted();
+  for (let start = 0; start < taskIds.length; start += BATCH_SIZE) {
+    const accesses = await lockTasks(
+      write,
+      isAnyOf(tasks.id, taskIds.slice(start, start + BATCH_SIZE)),
+    );
+    await withdrawCreatedTasks(
+      write,
+      accesses.filter(({ role }) => role === 'creator'),
+    );
+    await leaveTasks(
+      write,
+      accesses.filter(({ role }) => role !== 'creator'),
+    );
+  }
 }
 
 /** Sends tombstones for the actor's suggestions, also on tasks that the actor left earlier. */
@@ -55,21 +90,13 @@ export async function deleteAccountRows(write: Write): Promise<void> {
   const [user] = await db.select().from(users).where(eq(users.id, userId)).for('update');
   if (!user) return;
 
-  const sharedTasks = (await lockTasks(write, undefined)).filter(
-    ({ members }) => members.length > 0,
-  );
+  await releaseSharedTasks(write);
   await markUserReferencesChanged(write);
-  for (const access of sharedTasks) {
-    if (access.role === 'creator') {
-      await withdrawCreatedTask(write, access);
-    } else {
-      const otherMembers = access.members.filter((member) => member.userId !== userId);
-      await replaceMembers(write, access, otherMembers);
-    }
-  }
   await withdrawSuggestions(write);
 
   await endSessions(write);
+  // Before the goals, whose deletion would first update each of their tasks.
+  await db.delete(tasks).where(eq(tasks.creatorId, userId));
   await db
     .delete(comments)
     .where(and(eq(comments.authorId, userId), eq(comments.visibility, 'private')));

@@ -16,6 +16,6 @@ export class AddressesController {
   @Post()
   @Returns(AddressResultsSchema)
   async searchAddresses(@Body({ schema: AddressQuerySchema }) { text }: AddressQuery) {
-    return { addresses: await this.database.runTransaction((db) => searchAddresses(db, text)) };
+    return { addresses: await this.database.useConnection((db) => searchAddresses(db, text)) };
   }
 }

@@ -43,10 +43,10 @@ export async function correctTerms(db: Database, terms: string[]): Promise<strin
     .filter((term) => term.length >= MIN_CORRECTED_LENGTH)
     .toSorted((first, second) => second.length - first.length);
   const unknownWords = candidates.filter((term) => !knownWords.has(term));
-  const suspects = unknownWords.length > 0 ? unknownWords : candidates;
+  const wordsToCorrect = unknownWords.length > 0 ? unknownWords : candidates;
 
   const corrections = new Map<string, string[]>();
-  for (const term of suspects.slice(0, MAX_CORRECTED_COUNT)) {
+  for (const term of wordsToCorrect.slice(0, MAX_CORRECTED_COUNT)) {
     corrections.set(term, [...(await findSimilarWords(db, term)), ...listTranspositions(term)]);
   }
 

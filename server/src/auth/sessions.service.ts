@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, sql } from 'drizzle-orm';
+import { batchCalls } from '../common/batch-calls.js';
 import { addMilliseconds, Clock, DAY_MS } from '../common/clock.js';
 import { hashSha256 } from '../common/hash.js';
 import { defineStatement, isAnyOf } from '../database/database.js';
@@ -13,12 +14,12 @@ import type { Session } from './auth.schemas.js';
 /** A session ends after this long without a request. */
 const SESSION_LIFETIME_MS = 90 * DAY_MS;
 
-const getFindSessionStatement = defineStatement((db) =>
+const getFindSessionsStatement = defineStatement((db) =>
   db
-    .select({ sessionId: sessions.id, userId: sessions.userId, expiresAt: sessions.expiresAt })
+    .select()
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session'),
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
+    .prepare('find_sessions'),
 );
 
 export function parseBearerToken(authorization: string | undefined): string | undefined {
@@ -27,6 +28,12 @@ export function parseBearerToken(authorization: string | undefined): string | un
 
 @Injectable()
 export class SessionsService {
+  private readonly findSessionRow = batchCalls(async (tokenHashes: readonly string[]) => {
+    const rows = await getFindSessionsStatement(this.database.db).execute({ tokenHashes });
+    const rowsByHash = new Map(rows.map((row) => [row.tokenHash, row]));
+    return tokenHashes.map((tokenHash) => rowsByHash.get(tokenHash));
+  });
+
   constructor(
     private readonly database: DatabaseService,
     private readonly writes: WriteService,
@@ -50,16 +57,16 @@ export class SessionsService {
   async findSession(token: string): Promise<SessionActor | undefined> {
     const { db } = this.database;
     const now = this.clock.getNow();
-    const [session] = await getFindSessionStatement(db).execute({ tokenHash: hashSha256(token) });
+    const session = await this.findSessionRow(hashSha256(token));
     if (!session || session.expiresAt <= now) return undefined;
 
     if (session.expiresAt < addMilliseconds(now, SESSION_LIFETIME_MS - DAY_MS)) {
       await db
         .update(sessions)
         .set({ expiresAt: addMilliseconds(now, SESSION_LIFETIME_MS) })
-        .where(eq(sessions.id, session.sessionId));
+        .where(eq(sessions.id, session.id));
     }
-    return { sessionId: session.sessionId, userId: session.userId };
+    return { sessionId: session.id, userId: session.userId };
   }
 
   async isTokenOfDeletedAccount(token: string): Promise<boolean> {

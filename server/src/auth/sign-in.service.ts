@@ -51,7 +51,9 @@ export class SignInService {
       .insert(signInCodes)
       .values({ email, ...values })
       .onConflictDoUpdate({ target: signInCodes.email, set: values });
-    await this.mail.send(createSignInMail(email, locale ?? (await this.getLocale(email)), code));
+    await this.mail.sendMail(
+      createSignInMail(email, locale ?? (await this.getLocale(email)), code),
+    );
   }
 
   async signIn({ email, code, locale }: NewSession): Promise<Session> {

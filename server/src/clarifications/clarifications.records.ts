@@ -1,13 +1,13 @@
 import { getTableColumns } from 'drizzle-orm';
 import { isOwned } from '../access/ownership.js';
-import type { Database } from '../database/database.js';
 import { clarifications } from '../database/schema/index.js';
+import { defineLoader, VIEWER_ID } from '../sync/record-loader.js';
 
 const { ownerId, receivedAt, ...clarificationColumns } = getTableColumns(clarifications);
 
-export function loadClarifications(db: Database, viewerId: string, ids: string[]) {
-  return db
+export const loadClarifications = defineLoader(clarifications, (db, isRequested) =>
+  db
     .select(clarificationColumns)
     .from(clarifications)
-    .where(isOwned(clarifications, viewerId, ids));
-}
+    .where(isOwned(clarifications, VIEWER_ID, isRequested)),
+);

@@ -37,12 +37,12 @@ async function deleteClarifiedItems(write: Write, cutoff: string): Promise<void>
     .for('update');
   const itemIds = items.map(({ id }) => id);
 
-  const deleted = await db
+  const deletedClarifications = await db
     .delete(clarifications)
     .where(isAnyOf(clarifications.inboxItemId, itemIds))
-    .returning();
+    .returning({ id: clarifications.id });
   await db.delete(inboxItems).where(isAnyOf(inboxItems.id, itemIds));
-  for (const { id } of deleted) write.markChanged('clarification', id);
+  for (const { id } of deletedClarifications) write.markChanged('clarification', id);
   for (const id of itemIds) write.markChanged('inboxItem', id);
 }
 

@@ -1,11 +1,12 @@
-import { and, eq, getTableColumns, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, type Placeholder, type SQL } from 'drizzle-orm';
 import { isCommentVisible } from '../access/visibility.js';
-import { isAnyOf, type Database } from '../database/database.js';
+import type { Database } from '../database/database.js';
 import { comments, tasks, users } from '../database/schema/index.js';
+import { defineLoader, VIEWER_ID } from '../sync/record-loader.js';
 import { publicUserName } from '../users/users.records.js';
 
 /** Returns the comments that match `condition` and that the viewer may see, oldest first. */
-export function selectComments(db: Database, viewerId: string, condition: SQL) {
+export function selectComments(db: Database, viewerId: string | Placeholder, condition: SQL) {
   return db
     .select({ ...getTableColumns(comments), authorName: publicUserName })
     .from(comments)
@@ -15,6 +16,6 @@ export function selectComments(db: Database, viewerId: string, condition: SQL) {
     .orderBy(comments.createdAt, comments.id);
 }
 
-export function loadComments(db: Database, viewerId: string, ids: string[]) {
-  return selectComments(db, viewerId, isAnyOf(comments.id, ids));
-}
+export const loadComments = defineLoader(comments, (db, isRequested) =>
+  selectComments(db, VIEWER_ID, isRequested),
+);

@@ -25,3 +25,5 @@ export type TaskStatus = (typeof TASK_STATUSES)[number];
 export type MemberRole = (typeof MEMBER_ROLES)[number];
 export type SuggestionState = (typeof SUGGESTION_STATES)[number];
 export type NotificationKind = (typeof NOTIFICATION_KINDS)[number];
+
+export const OPEN_TASK_STATUSES: readonly TaskStatus[] = ['open', 'suggested'];

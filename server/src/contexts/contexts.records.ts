@@ -1,13 +1,13 @@
 import { getTableColumns } from 'drizzle-orm';
 import { isOwned } from '../access/ownership.js';
-import type { Database } from '../database/database.js';
 import { contexts } from '../database/schema/index.js';
+import { defineLoader, VIEWER_ID } from '../sync/record-loader.js';
 
 const { ownerId, ...contextColumns } = getTableColumns(contexts);
 
-export function loadContexts(db: Database, viewerId: string, ids: string[]) {
-  return db
+export const loadContexts = defineLoader(contexts, (db, isRequested) =>
+  db
     .select(contextColumns)
     .from(contexts)
-    .where(isOwned(contexts, viewerId, ids));
-}
+    .where(isOwned(contexts, VIEWER_ID, isRequested)),
+);

@@ -38,7 +38,7 @@ export class ContextsService {
       const links = await write.db
         .delete(taskContexts)
         .where(eq(taskContexts.contextId, id))
-        .returning();
+        .returning({ taskId: taskContexts.taskId });
       for (const { taskId } of links) write.markChanged('task', taskId);
       await write.db.delete(contexts).where(eq(contexts.id, id));
       write.markChanged('context', id);

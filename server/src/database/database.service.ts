@@ -3,7 +3,12 @@ import pg from 'pg';
 import { describeError } from '../common/describe-error.js';
 import { CONFIG, type Config } from '../config/config.js';
 import { DatabaseConnectionError } from './database-errors.js';
-import { CONNECTION_TIMEOUT_MS, createDatabase, type Database } from './database.js';
+import {
+  CONNECTION_TIMEOUT_MS,
+  createDatabase,
+  type Connection,
+  type Database,
+} from './database.js';
 
 /** Ends a query that PostgreSQL never answers, and frees the locks of a process that vanished. */
 const STALL_TIMEOUT_MS = 60_000;
@@ -13,7 +18,7 @@ export class DatabaseService implements OnApplicationShutdown {
   /** For reads. Changes to synced records go through `WriteService`. */
   readonly db: Database;
   private readonly pool: pg.Pool;
-  private readonly connectionDatabases = new WeakMap<pg.PoolClient, Database>();
+  private readonly connectionsByClient = new WeakMap<pg.PoolClient, Connection>();
   private readonly logger = new Logger(DatabaseService.name);
 
   constructor(@Inject(CONFIG) config: Config) {
@@ -22,6 +27,7 @@ export class DatabaseService implements OnApplicationShutdown {
       max: config.DATABASE_POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       keepAlive: true,
+      pipeline: true,
       query_timeout: STALL_TIMEOUT_MS,
       idle_in_transaction_session_timeout: STALL_TIMEOUT_MS,
     });
@@ -32,17 +38,18 @@ export class DatabaseService implements OnApplicationShutdown {
     this.db = createDatabase(this.pool);
   }
 
-  /** Unlike Drizzle's `transaction`, reuses the connection's prepared statements. */
-  async runTransaction<T>(operation: (db: Database) => Promise<T>): Promise<T> {
+  /**
+   * Runs `operation` on one connection, whose prepared statements it reuses, unlike Drizzle's
+   * `transaction`. If `operation` throws, its open transaction is rolled back.
+   */
+  async useConnection<T>(operation: (db: Connection) => Promise<T>): Promise<T> {
     const client = await this.pool.connect().catch((cause: unknown) => {
       throw new DatabaseConnectionError('No connection to PostgreSQL is available.', { cause });
     });
-    const db = this.connectionDatabases.get(client) ?? createDatabase(client);
-    this.connectionDatabases.set(client, db);
+    const db = this.connectionsByClient.get(client) ?? createDatabase(client);
+    this.connectionsByClient.set(client, db);
     try {
-      await db.execute('begin');
       const result = await operation(db);
-      await db.execute('commit');
       client.release();
       return result;
     } catch (error) {

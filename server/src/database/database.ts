@@ -2,12 +2,15 @@ import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
-/** Runs queries on the pool, or on the one connection of a transaction. */
+/** Runs queries on the pool, or on one connection. */
 export type Database = NodePgDatabase;
+
+/** A `Database` on one pooled connection, on which queries run in the order that they start. */
+export type Connection = Database & { $client: pg.PoolClient };
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
-export function createDatabase(client: pg.Pool | pg.PoolClient | pg.Client): Database {
+export function createDatabase<Client extends pg.Pool | pg.PoolClient | pg.Client>(client: Client) {
   return drizzle({ client, casing: 'snake_case' });
 }
 
@@ -36,6 +39,23 @@ export function defineStatement<T>(prepare: (db: Database) => T): (db: Database)
     statements.set(db, statement);
     return statement;
   };
+}
+
+/**
+ * Sends the queries that `startQueries` starts in one socket write, and so in one round trip. Each
+ * must start synchronously to keep its position: a Drizzle builder starts at `execute()`.
+ */
+export function runPipeline<Results extends unknown[] | []>(
+  db: Connection,
+  startQueries: () => Results,
+) {
+  const { stream } = db.$client.connection;
+  stream.cork();
+  try {
+    return Promise.all(startQueries());
+  } finally {
+    stream.uncork();
+  }
 }
 
 /** Like `inArray` for a UUID column, with one parameter however long `ids` is. */

@@ -29,3 +29,7 @@ export const EVENT_CHANNEL = 'tendril_events';
 /** A NOTIFY payload. The text limits keep each one far below PostgreSQL's 8,000 bytes. */
 export type ChannelMessage =
   { userId: string; event: ServerEvent } | { userId: string; endedSessionId: string };
+
+export function createSyncMessage(userId: string): ChannelMessage {
+  return { userId, event: { type: 'sync.required' } };
+}

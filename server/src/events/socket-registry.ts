@@ -4,7 +4,7 @@ import type { WebSocket } from 'ws';
 import type { SessionActor } from '../auth/actor.js';
 import { SessionsService } from '../auth/sessions.service.js';
 import { describeError } from '../common/describe-error.js';
-import type { ChannelMessage } from './events.schemas.js';
+import { createSyncMessage, type ChannelMessage } from './events.schemas.js';
 
 const HEARTBEAT_INTERVAL_MS = 30_000;
 const CLOSE_CODES = { goingAway: 1001, sessionEnded: 4401 };
@@ -44,7 +44,7 @@ export class SocketRegistry implements BeforeApplicationShutdown {
 
   broadcastSyncRequired(): void {
     for (const userId of this.connectionsByUserId.keys()) {
-      this.deliverMessage({ userId, event: { type: 'sync.required' } });
+      this.deliverMessage(createSyncMessage(userId));
     }
   }
 

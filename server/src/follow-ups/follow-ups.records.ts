@@ -1,13 +1,13 @@
 import { getTableColumns } from 'drizzle-orm';
 import { isOwned } from '../access/ownership.js';
-import type { Database } from '../database/database.js';
 import { followUps } from '../database/schema/index.js';
+import { defineLoader, VIEWER_ID } from '../sync/record-loader.js';
 
 const { ownerId, cancelled, ...followUpColumns } = getTableColumns(followUps);
 
-export function loadFollowUps(db: Database, viewerId: string, ids: string[]) {
-  return db
+export const loadFollowUps = defineLoader(followUps, (db, isRequested) =>
+  db
     .select(followUpColumns)
     .from(followUps)
-    .where(isOwned(followUps, viewerId, ids));
-}
+    .where(isOwned(followUps, VIEWER_ID, isRequested)),
+);

@@ -35,12 +35,12 @@ export function restoreFollowUps(write: Write, taskIds: string[]): Promise<void>
 
 export async function deleteFollowUps(
   write: Write,
-  taskId: string,
+  taskIds: string[],
   ownerIds: string[],
 ): Promise<void> {
   const rows = await write.db
     .delete(followUps)
-    .where(and(eq(followUps.taskId, taskId), isAnyOf(followUps.ownerId, ownerIds)))
+    .where(and(isAnyOf(followUps.taskId, taskIds), isAnyOf(followUps.ownerId, ownerIds)))
     .returning();
   markFollowUpsChanged(write, rows);
 }

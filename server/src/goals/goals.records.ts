@@ -1,13 +1,13 @@
 import { getTableColumns } from 'drizzle-orm';
 import { isOwned } from '../access/ownership.js';
-import type { Database } from '../database/database.js';
 import { goals } from '../database/schema/index.js';
+import { defineLoader, VIEWER_ID } from '../sync/record-loader.js';
 
 const { ownerId, ...goalColumns } = getTableColumns(goals);
 
-export function loadGoals(db: Database, viewerId: string, ids: string[]) {
-  return db
+export const loadGoals = defineLoader(goals, (db, isRequested) =>
+  db
     .select(goalColumns)
     .from(goals)
-    .where(isOwned(goals, viewerId, ids));
-}
+    .where(isOwned(goals, VIEWER_ID, isRequested)),
+);

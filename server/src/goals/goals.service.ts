@@ -6,7 +6,7 @@ import type { Actor } from '../auth/actor.js';
 import { assertVersion } from '../common/api-error.js';
 import { goals, tasks } from '../database/schema/index.js';
 import { WriteService } from '../sync/write.service.js';
-import { setGoalTasksArchived } from '../tasks/task-status.js';
+import { setGoalTasksArchived } from './goal-archiving.js';
 import type { GoalUpdate, NewGoal } from './goals.schemas.js';
 import { insertGoal, recordGoalActivity, removeGoalIfEmpty } from './goals.writes.js';
 

@@ -20,18 +20,22 @@ const getActivityStatement = defineStatement((db) =>
     .where(
       and(eq(goals.id, sql.placeholder('goalId')), eq(goals.ownerId, sql.placeholder('ownerId'))),
     )
-    .returning({ id: goals.id })
+    .returning({ archived: goals.archived })
     .prepare('record_goal_activity'),
 );
 
-/** Sets `lastActivityAt` without a version change. Throws 404 unless `ownerId` owns the goal. */
+/**
+ * Sets `lastActivityAt` without a version change, which locks the goal, and returns its state.
+ * Throws 404 unless `ownerId` owns the goal.
+ */
 export async function recordGoalActivity(
   write: Write,
   goalId: string,
   ownerId = write.userId,
-): Promise<void> {
+): Promise<{ archived: boolean }> {
   const [goal] = await getActivityStatement(write.db).execute({ goalId, ownerId, now: write.now });
-  write.markChanged('goal', requireFound(goal, goalId).id, [ownerId]);
+  write.markChanged('goal', goalId, [ownerId]);
+  return requireFound(goal, goalId);
 }
 
 /** Deletes the goal if it was never edited and has no tasks, and returns whether it did. */

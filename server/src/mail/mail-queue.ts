@@ -53,7 +53,7 @@ export class MailQueue implements BeforeApplicationShutdown {
     while (!this.isShuttingDown) {
       const row = await this.claimDueMail();
       if (!row) return;
-      const isSettled = await this.mail.send(row.mail).then(
+      const isSettled = await this.mail.sendMail(row.mail).then(
         () => true,
         (error) => error instanceof ApiError && error.code === 'email_rejected',
       );

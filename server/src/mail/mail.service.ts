@@ -32,7 +32,7 @@ export class MailService {
   }
 
   /** Resolves when the SMTP server has accepted the mail. */
-  async send(mail: Mail): Promise<void> {
+  async sendMail(mail: Mail): Promise<void> {
     try {
       await this.transport.sendMail(renderMail(mail));
     } catch (error) {

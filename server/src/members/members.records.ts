@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
 import { isOwned } from '../access/ownership.js';
-import type { Database } from '../database/database.js';
 import { blocks, users } from '../database/schema/index.js';
+import { defineLoader, VIEWER_ID } from '../sync/record-loader.js';
 
-export function loadBlocks(db: Database, viewerId: string, ids: string[]) {
-  return db
+export const loadBlocks = defineLoader(blocks, (db, isRequested) =>
+  db
     .select({ id: blocks.id, userId: users.id, email: users.email, displayName: users.displayName })
     .from(blocks)
     .innerJoin(users, eq(users.id, blocks.blockedUserId))
-    .where(isOwned(blocks, viewerId, ids));
-}
+    .where(isOwned(blocks, VIEWER_ID, isRequested)),
+);

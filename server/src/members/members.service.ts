@@ -14,7 +14,7 @@ import { WriteService } from '../sync/write.service.js';
 import { getUserProfile } from '../users/users.records.js';
 import { createInvitationMail } from './invitation-mail.js';
 import type { Departure, TaskMembersUpdate } from './members.schemas.js';
-import { replaceMembers } from './replace-members.js';
+import { removeActorFromTask, replaceMembers } from './replace-members.js';
 import { resolveMembers, type ResolvedMember } from './resolve-members.js';
 import { shareComments } from './share-comments.js';
 
@@ -65,11 +65,7 @@ export class MembersService {
     return this.writes.run(actor, async (write) => {
       const access = await lockTask(write, taskId);
       assertPermission(access.role, 'leave');
-      await replaceMembers(
-        write,
-        access,
-        access.members.filter(({ userId }) => userId !== write.userId),
-      );
+      await removeActorFromTask(write, access);
       if (!departure?.blockId) return;
 
       await write.db

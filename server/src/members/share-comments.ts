@@ -15,6 +15,7 @@ export async function shareComments(
   access: TaskAccess,
   commentIds: string[],
 ): Promise<CommentRow[]> {
+  if (commentIds.length === 0) return [];
   const visibleComments = await loadComments(write.db, write.userId, commentIds);
   const taskComments = new Map(
     visibleComments

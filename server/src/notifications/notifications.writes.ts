@@ -21,7 +21,7 @@ interface NotificationContent {
   suggestionState?: SuggestionState;
 }
 
-const addressColumns = { id: notifications.id, recipientId: notifications.recipientId };
+const recipientColumns = { id: notifications.id, recipientId: notifications.recipientId };
 
 function markNotificationsChanged(write: Write, rows: { id: string; recipientId: string }[]): void {
   for (const { id, recipientId } of rows) write.markChanged('notification', id, [recipientId]);
@@ -48,7 +48,7 @@ export async function notifyUsers(
   const rows = await write.db
     .insert(notifications)
     .values(recipientIds.map((recipientId) => ({ ...values, recipientId })))
-    .returning(addressColumns);
+    .returning(recipientColumns);
   markNotificationsChanged(write, rows);
 
   const author = await getUserProfile(write.db, write.userId);
@@ -64,13 +64,13 @@ export async function notifyUsers(
 
 /** Deletes the notifications that match `condition`, which withdraws them from devices. */
 export async function withdrawNotifications(write: Write, condition: SQL): Promise<void> {
-  const rows = await write.db.delete(notifications).where(condition).returning(addressColumns);
+  const rows = await write.db.delete(notifications).where(condition).returning(recipientColumns);
   markNotificationsChanged(write, rows);
 }
 
 export async function markSnippetsChanged(write: Write, commentId: string): Promise<void> {
   const rows = await write.db
-    .select(addressColumns)
+    .select(recipientColumns)
     .from(notifications)
     .where(eq(notifications.commentId, commentId));
   markNotificationsChanged(write, rows);

@@ -1,13 +1,13 @@
 import { getTableColumns } from 'drizzle-orm';
 import { isOwned } from '../access/ownership.js';
-import type { Database } from '../database/database.js';
 import { places } from '../database/schema/index.js';
+import { defineLoader, VIEWER_ID } from '../sync/record-loader.js';
 
 const { ownerId, ...placeColumns } = getTableColumns(places);
 
-export function loadPlaces(db: Database, viewerId: string, ids: string[]) {
-  return db
+export const loadPlaces = defineLoader(places, (db, isRequested) =>
+  db
     .select(placeColumns)
     .from(places)
-    .where(isOwned(places, viewerId, ids));
-}
+    .where(isOwned(places, VIEWER_ID, isRequested)),
+);

@@ -1,4 +1,4 @@
-import type { Locale } from '../common/enums.js';
+import { OPEN_TASK_STATUSES, type Locale } from '../common/enums.js';
 import type { RecordOf } from '../sync/record-types.js';
 import type { Report, ReportAction } from './reports.schemas.js';
 
@@ -37,7 +37,7 @@ export abstract class Summarizer {
 }
 
 export function isTaskOpen({ status }: Task): boolean {
-  return status === 'open' || status === 'suggested';
+  return OPEN_TASK_STATUSES.includes(status);
 }
 
 /** Neither a delegated task nor any of its comments may be the source of a next action. */

@@ -4,8 +4,8 @@ import { compactVerify, decodeJwt, decodeProtectedHeader } from 'jose';
 import * as v from 'valibot';
 
 // Apple's root also certifies developers' own keys. These extensions mark the App Store's chain.
-export const LEAF_MARKER_OID = '1.2.840.113635.100.6.11.1';
-export const INTERMEDIATE_MARKER_OID = '1.2.840.113635.100.6.2.1';
+const LEAF_MARKER_OID = '1.2.840.113635.100.6.11.1';
+const INTERMEDIATE_MARKER_OID = '1.2.840.113635.100.6.2.1';
 
 /** Leaf, intermediate and root. The root in the header is ignored: only configured ones count. */
 const HeaderSchema = v.object({ x5c: v.strictTuple([v.string(), v.string(), v.string()]) });

@@ -3,7 +3,7 @@ import { Cron, CronExpression } from '@nestjs/schedule';
 import { and, eq, lte, or } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.js';
 import { ApiError } from '../common/api-error.js';
-import { Clock, DAY_MS } from '../common/clock.js';
+import { addMilliseconds, Clock, DAY_MS } from '../common/clock.js';
 import { describeError } from '../common/describe-error.js';
 import { DatabaseService } from '../database/database.service.js';
 import { purchases } from '../database/schema/index.js';
@@ -82,7 +82,7 @@ export class SubscriptionsService {
   /** Finds the refunds and renewals whose notification was lost or is not configured. */
   async refreshGooglePurchases(): Promise<void> {
     const now = this.clock.getNow();
-    const staleAt = new Date(Date.parse(now) - DAY_MS).toISOString();
+    const staleAt = addMilliseconds(now, -DAY_MS);
     const stalePurchases = await this.database.db
       .select({ purchaseId: purchases.purchaseId })
       .from(purchases)

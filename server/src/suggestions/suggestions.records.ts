@@ -1,12 +1,12 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import { isTaskVisible } from '../access/visibility.js';
-import { isAnyOf, type Database } from '../database/database.js';
 import { suggestions, tasks } from '../database/schema/index.js';
+import { defineLoader, VIEWER_ID } from '../sync/record-loader.js';
 
-export function loadSuggestions(db: Database, viewerId: string, ids: string[]) {
-  return db
+export const loadSuggestions = defineLoader(suggestions, (db, isRequested) =>
+  db
     .select(getTableColumns(suggestions))
     .from(suggestions)
     .innerJoin(tasks, eq(tasks.id, suggestions.taskId))
-    .where(and(isAnyOf(suggestions.id, ids), isTaskVisible(viewerId)));
-}
+    .where(and(isRequested, isTaskVisible(VIEWER_ID))),
+);

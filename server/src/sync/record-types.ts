@@ -27,9 +27,7 @@ import { loadTasks } from '../tasks/tasks.records.js';
 import { TaskSchema } from '../tasks/tasks.schemas.js';
 import { loadUsers } from '../users/users.records.js';
 import { UserSchema } from '../users/users.schemas.js';
-
-/** Returns the records among `ids` that the viewer may see, as the viewer may see them. */
-type RecordLoader<T> = (db: Database, viewerId: string, ids: string[]) => Promise<T[]>;
+import type { RecordLoader } from './record-loader.js';
 
 function defineRecordType<S extends GenericSchema<unknown, { id: string }>>(
   schema: S,

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, gt } from 'drizzle-orm';
-import { getOnlyRow } from '../database/database.js';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { defineStatement, getOnlyRow } from '../database/database.js';
 import { DatabaseService } from '../database/database.service.js';
 import { syncChanges, syncCounters, syncEpoch } from '../database/schema/index.js';
 import { formatCursor, parseCursor, type SyncPosition } from './cursor.js';
@@ -8,6 +8,14 @@ import { RECORD_TYPES, type RecordOf, type RecordType } from './record-types.js'
 import type { ChangePage } from './sync.schemas.js';
 
 const PAGE_SIZE = 2000;
+
+const getHeadStatement = defineStatement((db) =>
+  db
+    .select({ epoch: syncEpoch.epoch, sequence: syncCounters.sequence })
+    .from(syncEpoch)
+    .leftJoin(syncCounters, eq(syncCounters.userId, sql.placeholder('userId')))
+    .prepare('load_sync_head'),
+);
 
 @Injectable()
 export class SyncService {
@@ -20,6 +28,9 @@ export class SyncService {
   async getChanges(userId: string, cursor?: string): Promise<ChangePage> {
     const head = await this.getHead(userId);
     const startSequence = cursor ? parseCursor(cursor, head) : 0;
+    if (startSequence === head.sequence)
+      return { changes: [], cursor: formatCursor(head), hasMore: false };
+
     const rows = await this.database.db
       .select({
         type: syncChanges.recordType,
@@ -36,7 +47,7 @@ export class SyncService {
       changes: page.map(({ type, id }) => ({
         type,
         id,
-        record: records.get(`${type} ${id}`) ?? null,
+        record: records.get(type)?.get(id) ?? null,
       })),
       cursor: formatCursor({ epoch: head.epoch, sequence: page.at(-1)?.sequence ?? startSequence }),
       hasMore: rows.length > PAGE_SIZE,
@@ -44,23 +55,19 @@ export class SyncService {
   }
 
   private async getHead(userId: string): Promise<SyncPosition> {
-    const { epoch, sequence } = await this.database.db
-      .select({ epoch: syncEpoch.epoch, sequence: syncCounters.sequence })
-      .from(syncEpoch)
-      .leftJoin(syncCounters, eq(syncCounters.userId, userId))
-      .then(getOnlyRow);
+    const rows = await getHeadStatement(this.database.db).execute({ userId });
+    const { epoch, sequence } = getOnlyRow(rows);
     return { epoch, sequence: sequence ?? 0 };
   }
 
+  /** Returns the visible records among `rows`, by type and id. */
   private async loadRecords(userId: string, rows: { type: string; id: string }[]) {
-    const records = new Map<string, RecordOf<RecordType>>();
-    for (const [type, { load }] of Object.entries(RECORD_TYPES)) {
+    const entries = Object.entries(RECORD_TYPES).map(async ([type, { load }]) => {
       const ids = rows.filter((row) => row.type === type).map((row) => row.id);
-      if (ids.length === 0) continue;
-      for (const record of await load(this.database.db, userId, ids)) {
-        records.set(`${type} ${record.id}`, record);
-      }
-    }
-    return records;
+      const records: RecordOf<RecordType>[] =
+        ids.length > 0 ? await load(this.database.db, userId, ids) : [];
+      return [type, new Map(records.map((record) => [record.id, record]))] as const;
+    });
+    return new Map(await Promise.all(entries));
   }
 }

@@ -1,34 +1,27 @@
 import { Injectable } from '@nestjs/common';
-import { sql } from 'drizzle-orm';
+
 import type { Actor } from '../auth/actor.js';
 import { ApiError } from '../common/api-error.js';
+import { batchCalls } from '../common/batch-calls.js';
 import { Clock } from '../common/clock.js';
 import { getPostgresError, SQLSTATE } from '../database/database-errors.js';
-import { defineStatement } from '../database/database.js';
+import { runPipeline, type Connection } from '../database/database.js';
 import { DatabaseService } from '../database/database.service.js';
-import { idempotencyKeys } from '../database/schema/index.js';
+
+import { createSyncMessage } from '../events/events.schemas.js';
+import { publishMessages } from '../events/publish-messages.js';
 import { enqueueMails, MailQueue } from '../mail/mail-queue.js';
-import { publishChanges } from './publish-changes.js';
+import { claimIdempotencyKey } from './idempotency-keys.js';
+
 import { findRecord, type RecordOf, type RecordType } from './record-types.js';
+import { storeChanges } from './store-changes.js';
 import { Write } from './write.js';
 
 type WriteOperation = (write: Write) => Promise<unknown>;
 
+type ResultLoader<T> = (db: Connection) => Promise<T>;
+
 const MAX_ATTEMPT_COUNT = 5;
-
-const getInsertKeyStatement = defineStatement((db) =>
-  db
-    .insert(idempotencyKeys)
-    .values({ userId: sql.placeholder('userId'), key: sql.placeholder('key') })
-    .onConflictDoNothing()
-    .prepare('insert_idempotency_key'),
-);
-
-/** A concurrent request with the same key waits here until the first one commits or rolls back. */
-async function claimIdempotencyKey({ db, userId }: Write, key: string): Promise<boolean> {
-  const { rowCount } = await getInsertKeyStatement(db).execute({ userId, key });
-  return rowCount === 1;
-}
 
 function convertConstraintError(error: unknown): unknown {
   const { code, constraint } = getPostgresError(error) ?? {};
@@ -44,6 +37,15 @@ function convertConstraintError(error: unknown): unknown {
 /** The one way to change synced records. */
 @Injectable()
 export class WriteService {
+  /**
+   * Tells a user's devices to sync. PostgreSQL commits the transactions that NOTIFY one at a time,
+   * so the message that nearly every write has is sent after the commit, and before the response.
+   */
+  private readonly requestSync = batchCalls(async (userIds: readonly string[]) => {
+    await publishMessages(this.database.db, userIds.map(createSyncMessage));
+    return [...userIds];
+  });
+
   constructor(
     private readonly database: DatabaseService,
     private readonly mailQueue: MailQueue,
@@ -55,15 +57,8 @@ export class WriteService {
    * queued mail. A repeated key skips `operation`, and a deadlock runs it again, so it must have no
    * effect but through its `Write`.
    */
-  async run(actor: Actor, operation: WriteOperation): Promise<void> {
-    for (let attemptCount = 1; ; attemptCount++) {
-      try {
-        return await this.runOnce(actor, operation);
-      } catch (error) {
-        const isDeadlock = getPostgresError(error)?.code === SQLSTATE.deadlockDetected;
-        if (!isDeadlock || attemptCount === MAX_ATTEMPT_COUNT) throw convertConstraintError(error);
-      }
-    }
+  run(actor: Actor, operation: WriteOperation): Promise<void> {
+    return this.runWithRetries(actor, operation, () => Promise.resolve());
   }
 
   /**
@@ -76,23 +71,52 @@ export class WriteService {
     recordId: string,
     operation: WriteOperation,
   ): Promise<RecordOf<T>> {
-    await this.run(actor, operation);
-    const record = await findRecord(this.database.db, recordType, actor.userId, recordId);
+    const record = await this.runWithRetries(actor, operation, (db) =>
+      findRecord(db, recordType, actor.userId, recordId),
+    );
     if (!record) {
       throw new ApiError('result_gone', `The write was applied, but record ${recordId} is gone.`);
     }
     return record;
   }
 
-  private async runOnce({ userId, idempotencyKey }: Actor, operation: WriteOperation) {
-    const hasMail = await this.database.runTransaction(async (db) => {
-      const write = new Write(db, userId, this.clock.getNow());
-      if (idempotencyKey && !(await claimIdempotencyKey(write, idempotencyKey))) return false;
-      await operation(write);
+  private async runWithRetries<T>(
+    actor: Actor,
+    operation: WriteOperation,
+    loadResult: ResultLoader<T>,
+  ): Promise<T> {
+    for (let attemptCount = 1; ; attemptCount++) {
+      try {
+        return await this.runOnce(actor, operation, loadResult);
+      } catch (error) {
+        const isDeadlock = getPostgresError(error)?.code === SQLSTATE.deadlockDetected;
+        if (!isDeadlock || attemptCount === MAX_ATTEMPT_COUNT) throw convertConstraintError(error);
+      }
+    }
+  }
+
+  private async runOnce<T>(actor: Actor, operation: WriteOperation, loadResult: ResultLoader<T>) {
+    const { result, isSyncRequired } = await this.database.useConnection(async (db) => {
+      const write = new Write(db, actor.userId, this.clock.getNow());
+      const [, isFirstRequest] = await runPipeline(db, () => [
+        db.execute('begin').execute(),
+        claimIdempotencyKey(db, actor),
+      ]);
+      if (isFirstRequest) await operation(write);
       await enqueueMails(write);
-      await publishChanges(write);
-      return write.mails.length > 0;
+
+      // After a failed statement, PostgreSQL answers the commit with a rollback.
+      const [result] = await runPipeline(db, () => [
+        loadResult(db),
+        storeChanges(write),
+        publishMessages(db, write.getMessages()),
+        db.execute('commit').execute(),
+      ]);
+      if (write.mails.length > 0) this.mailQueue.startDelivery();
+      // The first request may have ended between its commit and its `sync.required`.
+      return { result, isSyncRequired: !isFirstRequest || write.isActorAffected() };
     });
-    if (hasMail) this.mailQueue.startDelivery();
+    if (isSyncRequired) await this.requestSync(actor.userId);
+    return result;
   }
 }

@@ -1,22 +1,27 @@
-import type { Database } from '../database/database.js';
-import type { ChannelMessage, ServerEvent } from '../events/events.schemas.js';
+import type { Connection } from '../database/database.js';
+import {
+  createSyncMessage,
+  type ChannelMessage,
+  type ServerEvent,
+} from '../events/events.schemas.js';
 import type { Mail } from '../mail/mail.js';
 import type { RecordType } from './record-types.js';
 
-export interface RecordChange {
+export type RecordChange = {
   userId: string;
   recordType: RecordType;
   recordId: string;
-}
+};
 
 /** One transaction on behalf of one user, and the effects that `WriteService` applies with it. */
 export class Write {
   readonly mails: Mail[] = [];
   private readonly changes = new Map<string, RecordChange>();
+  private readonly affectedUserIds = new Set<string>();
   private readonly messages: ChannelMessage[] = [];
 
   constructor(
-    readonly db: Database,
+    readonly db: Connection,
     readonly userId: string,
     readonly now: string,
   ) {}
@@ -32,6 +37,7 @@ export class Write {
   ): void {
     for (const userId of userIds) {
       this.changes.set(`${userId} ${recordType} ${recordId}`, { userId, recordType, recordId });
+      this.affectedUserIds.add(userId);
     }
   }
 
@@ -53,12 +59,17 @@ export class Write {
     return [...this.changes.values()];
   }
 
+  isActorAffected(): boolean {
+    return this.affectedUserIds.has(this.userId);
+  }
+
+  /** Returns the messages to send on commit. They omit the actor's own `sync.required`. */
   getMessages(): ChannelMessage[] {
-    const userIdsWithoutEvent = new Set(this.getChanges().map((change) => change.userId));
+    const userIdsWithoutEvent = new Set(this.affectedUserIds);
+    userIdsWithoutEvent.delete(this.userId);
     for (const message of this.messages) {
       if ('event' in message) userIdsWithoutEvent.delete(message.userId);
     }
-    const event = { type: 'sync.required' } as const;
-    return [...this.messages, ...[...userIdsWithoutEvent].map((userId) => ({ userId, event }))];
+    return [...this.messages, ...[...userIdsWithoutEvent].map(createSyncMessage)];
   }
 }

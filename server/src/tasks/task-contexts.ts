@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and } from 'drizzle-orm';
 import { assertOwnedIds } from '../access/ownership.js';
 import { isAnyOf } from '../database/database.js';
 import { contexts, taskContexts } from '../database/schema/index.js';
@@ -23,10 +23,10 @@ export async function insertTaskContexts(
 
 export async function deleteTaskContexts(
   write: Write,
-  taskId: string,
+  taskIds: string[],
   ownerIds: string[],
 ): Promise<void> {
   await write.db
     .delete(taskContexts)
-    .where(and(eq(taskContexts.taskId, taskId), isAnyOf(taskContexts.ownerId, ownerIds)));
+    .where(and(isAnyOf(taskContexts.taskId, taskIds), isAnyOf(taskContexts.ownerId, ownerIds)));
 }

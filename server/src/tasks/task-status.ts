@@ -1,5 +1,5 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import { lockTasks, type TaskAccess } from '../access/task-access.js';
+import { sql } from 'drizzle-orm';
+import type { TaskAccess } from '../access/task-access.js';
 import type { TaskStatus } from '../common/enums.js';
 import { isAnyOf } from '../database/database.js';
 import { notifications, tasks } from '../database/schema/index.js';
@@ -7,9 +7,7 @@ import { cancelFollowUps, restoreFollowUps } from '../follow-ups/follow-ups.writ
 import { withdrawNotifications } from '../notifications/notifications.writes.js';
 import { settleSuggestion, type Decision } from '../suggestions/suggestions.writes.js';
 import type { Write } from '../sync/write.js';
-import { updateTaskRows, type TaskChanges } from './tasks.writes.js';
-
-const OPEN_STATUSES: TaskStatus[] = ['open', 'suggested'];
+import type { TaskChanges } from './tasks.writes.js';
 
 /**
  * Applies what a new status does to the tasks' notifications, follow-ups and pending suggestions,
@@ -38,18 +36,4 @@ export async function prepareStatusChange(
     archived: undefined,
   }[status];
   return { status, completedAt, archivedWithGoal: false };
-}
-
-/** Archives a goal's open tasks, or reopens exactly those that were archived with it. */
-export async function setGoalTasksArchived(
-  write: Write,
-  goalId: string,
-  archived: boolean,
-): Promise<void> {
-  const isAffected = archived
-    ? inArray(tasks.status, OPEN_STATUSES)
-    : eq(tasks.archivedWithGoal, true);
-  const accesses = await lockTasks(write, and(eq(tasks.goalId, goalId), isAffected));
-  const changes = await prepareStatusChange(write, accesses, archived ? 'archived' : 'open');
-  await updateTaskRows(write, accesses, { ...changes, archivedWithGoal: archived });
 }

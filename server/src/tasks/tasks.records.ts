@@ -1,12 +1,11 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { isCommentVisible, isTaskVisible, selectForCreator } from '../access/visibility.js';
-import { defineStatement, isAnyOf, type Database } from '../database/database.js';
+import type { Database } from '../database/database.js';
 import { comments, tasks, users } from '../database/schema/index.js';
 import type { TaskMember } from '../members/members.schemas.js';
+import { defineLoader, VIEWER_ID } from '../sync/record-loader.js';
 import { publicUserName } from '../users/users.records.js';
 import { MEMBER_SORT_INDEX } from './sort-index.js';
-
-const viewerId = sql.placeholder('viewerId');
 
 const members = sql<TaskMember[]>`(
   select coalesce(json_agg(json_build_object(
@@ -18,35 +17,34 @@ const members = sql<TaskMember[]>`(
 
 const contextIds = sql<string[]>`array(
   select context_id from task_contexts
-  where task_id = ${tasks.id} and owner_id = ${viewerId} order by position)`;
+  where task_id = ${tasks.id} and owner_id = ${VIEWER_ID} order by position)`;
 
 const latestCommentAt = sql`(
   select max(${comments.createdAt}) from ${comments}
-  where ${comments.taskId} = ${tasks.id} and ${isCommentVisible(viewerId)})`.mapWith(
+  where ${comments.taskId} = ${tasks.id} and ${isCommentVisible(VIEWER_ID)})`.mapWith(
   comments.createdAt,
 );
 
-const getLoadStatement = defineStatement((db) =>
+const loadTaskRows = defineLoader(tasks, (db, isRequested) =>
   db
     .select({
       ...getTableColumns(tasks),
       creatorName: publicUserName,
       creatorEmail: users.email,
-      goalId: selectForCreator<string | null>(viewerId, tasks.goalId, null),
-      sortIndex: selectForCreator(viewerId, tasks.sortIndex, MEMBER_SORT_INDEX),
-      archivedWithGoal: selectForCreator(viewerId, tasks.archivedWithGoal, false),
+      goalId: selectForCreator<string | null>(VIEWER_ID, tasks.goalId, null),
+      sortIndex: selectForCreator(VIEWER_ID, tasks.sortIndex, MEMBER_SORT_INDEX),
+      archivedWithGoal: selectForCreator(VIEWER_ID, tasks.archivedWithGoal, false),
       contextIds,
       members,
       latestCommentAt,
     })
     .from(tasks)
     .innerJoin(users, eq(users.id, tasks.creatorId))
-    .where(and(isAnyOf(tasks.id, sql.placeholder('ids')), isTaskVisible(viewerId)))
-    .prepare('load_tasks'),
+    .where(and(isRequested, isTaskVisible(VIEWER_ID))),
 );
 
 export async function loadTasks(db: Database, viewerId: string, ids: string[]) {
-  const rows = await getLoadStatement(db).execute({ viewerId, ids });
+  const rows = await loadTaskRows(db, viewerId, ids);
   return rows.map((row) => ({
     ...row,
     delegateId: row.members.find((member) => member.role === 'delegate')?.userId ?? null,

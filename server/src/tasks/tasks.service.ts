@@ -1,16 +1,19 @@
 import { Injectable } from '@nestjs/common';
 import { assertPermission } from '../access/permissions.js';
-import { lockTask } from '../access/task-access.js';
+import { lockTask, type TaskAccess } from '../access/task-access.js';
 import type { Actor } from '../auth/actor.js';
 import { postComment } from '../comments/comments.writes.js';
 import { assertVersion } from '../common/api-error.js';
+import { OPEN_TASK_STATUSES } from '../common/enums.js';
 import { DatabaseService } from '../database/database.service.js';
+import { restoreGoalIfArchived } from '../goals/goal-archiving.js';
 import { recordGoalActivity } from '../goals/goals.writes.js';
 import { loadRecord } from '../sync/record-types.js';
 import type { Write } from '../sync/write.js';
 import { WriteService } from '../sync/write.service.js';
-import { getNextSortIndex, insertTask } from './insert-task.js';
+import { insertTask } from './insert-task.js';
 import { deleteTaskContexts, insertTaskContexts } from './task-contexts.js';
+import { preparePlacement } from './task-placement.js';
 import { prepareStatusChange } from './task-status.js';
 import type { GuidedUpdate, NewTask, TaskContexts, TaskUpdate } from './tasks.schemas.js';
 import { updateTaskRows, type TaskChanges } from './tasks.writes.js';
@@ -24,9 +27,24 @@ async function lockTaskForUpdate(write: Write, id: string, update: TaskUpdate) {
   return access;
 }
 
-async function prepareMove(write: Write, goalId: string | null): Promise<TaskChanges> {
-  if (goalId) await recordGoalActivity(write, goalId);
-  return { sortIndex: await getNextSortIndex(write, goalId), archivedWithGoal: false };
+async function applyUpdate(write: Write, access: TaskAccess, update: TaskUpdate): Promise<void> {
+  const { task } = access;
+  const { version, status, ...fields } = update;
+  const { goalId = task.goalId } = fields;
+  const isMoved = goalId !== task.goalId;
+  const hasNewStatus = status !== undefined && status !== task.status;
+
+  const changes: TaskChanges = fields;
+  if (isMoved) {
+    const { sortIndex } = await preparePlacement(write, goalId, fields.sortIndex);
+    Object.assign(changes, { sortIndex, archivedWithGoal: false });
+  }
+  if (hasNewStatus) Object.assign(changes, await prepareStatusChange(write, [access], status));
+  await updateTaskRows(write, [access], changes);
+
+  // After the update, so that the restore does not raise this task's version a second time.
+  const isOpen = OPEN_TASK_STATUSES.includes(status ?? task.status);
+  if (goalId && isOpen && (isMoved || hasNewStatus)) await restoreGoalIfArchived(write, goalId);
 }
 
 @Injectable()
@@ -46,15 +64,7 @@ export class TasksService {
 
   updateTask(actor: Actor, id: string, update: TaskUpdate) {
     return this.writes.runAndLoad(actor, 'task', id, async (write) => {
-      const access = await lockTaskForUpdate(write, id, update);
-      const { version, status, ...fields } = update;
-      const { goalId = access.task.goalId } = fields;
-      const moveChanges = goalId === access.task.goalId ? {} : await prepareMove(write, goalId);
-      const statusChanges =
-        status && status !== access.task.status
-          ? await prepareStatusChange(write, [access], status)
-          : {};
-      await updateTaskRows(write, [access], { ...moveChanges, ...statusChanges, ...fields });
+      await applyUpdate(write, await lockTaskForUpdate(write, id, update), update);
     });
   }
 
@@ -70,7 +80,7 @@ export class TasksService {
   setTaskContexts(actor: Actor, id: string, { contextIds }: TaskContexts) {
     return this.writes.runAndLoad(actor, 'task', id, async (write) => {
       const { task, role } = await lockTask(write, id);
-      await deleteTaskContexts(write, id, [write.userId]);
+      await deleteTaskContexts(write, [id], [write.userId]);
       await insertTaskContexts(write, id, contextIds);
       write.markChanged('task', id);
       if (role === 'creator' && task.goalId) await recordGoalActivity(write, task.goalId);

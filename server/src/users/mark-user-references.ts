@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { selectSharedTaskIds } from '../access/visibility.js';
 import type { RecordChange, Write } from '../sync/write.js';
 
 /**
@@ -8,14 +9,10 @@ import type { RecordChange, Write } from '../sync/write.js';
  */
 export async function markUserReferencesChanged(write: Write): Promise<void> {
   const { userId } = write;
-  const { rows } = await write.db.execute<Pick<RecordChange, keyof RecordChange>>(sql`
+  const { rows } = await write.db.execute<RecordChange>(sql`
     with audience (task_id, user_id) as not materialized (
       select id, creator_id from tasks union all select task_id, user_id from task_members
-    ), shared_task as (
-      select task_id from task_members where user_id = ${userId}
-      union
-      select task_id from task_members join tasks on id = task_id where creator_id = ${userId}
-    )
+    ), shared_task as (${selectSharedTaskIds(userId)})
     select 'task' as "recordType", task_id as "recordId", user_id as "userId"
     from shared_task join audience using (task_id)
     union all

@@ -1,18 +1,19 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { getOnlyRow, isAnyOf, type Database } from '../database/database.js';
+import { getOnlyRow, type Database } from '../database/database.js';
 import { users } from '../database/schema/index.js';
+import { defineLoader, VIEWER_ID } from '../sync/record-loader.js';
 
 const { firstSignInAt, ...userColumns } = getTableColumns(users);
 
 /** How others see a user: by address until they choose a name, and as '' once deleted. */
 export const publicUserName = sql<string>`coalesce(${users.displayName}, ${users.email}, '')`;
 
-export function loadUsers(db: Database, viewerId: string, ids: string[]) {
-  return db
+export const loadUsers = defineLoader(users, (db, isRequested) =>
+  db
     .select(userColumns)
     .from(users)
-    .where(and(eq(users.id, viewerId), isAnyOf(users.id, ids)));
-}
+    .where(and(isRequested, eq(users.id, VIEWER_ID))),
+);
 
 export function getUserProfile(db: Database, userId: string) {
   return db

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { eq } from 'drizzle-orm';
 import type { Actor } from '../auth/actor.js';
+import { requireFound } from '../common/api-error.js';
 import { Clock } from '../common/clock.js';
 import type { Locale } from '../common/enums.js';
 import { getOnlyRow } from '../database/database.js';
@@ -45,10 +46,13 @@ export class UsersService {
 
   updateUser(actor: Actor, changes: UserUpdate) {
     return this.writes.runAndLoad(actor, 'user', actor.userId, async (write) => {
-      if (Object.keys(changes).length === 0) return;
-      await write.db.update(users).set(changes).where(eq(users.id, write.userId));
-      write.markChanged('user', write.userId);
-      if (changes.displayName !== undefined) await markUserReferencesChanged(write);
+      const { db, userId } = write;
+      const [row] = await db.select().from(users).where(eq(users.id, userId)).for('no key update');
+      const user = requireFound(row, userId);
+      const { displayName, locale } = { ...user, ...changes };
+      await db.update(users).set({ displayName, locale }).where(eq(users.id, userId));
+      write.markChanged('user', userId);
+      if (displayName !== user.displayName) await markUserReferencesChanged(write);
     });
   }
 }

@@ -12,7 +12,9 @@ interface CertificateOptions {
   notAfter?: Date;
 }
 
-export type Issuer = { name: string; keys: webcrypto.CryptoKeyPair; der: Buffer };
+export type AppleSigner = (payload: object) => Promise<string>;
+
+type Issuer = { name: string; keys: webcrypto.CryptoKeyPair; der: Buffer };
 
 export async function createCertificate(
   name: string,
@@ -44,7 +46,7 @@ export async function createCertificate(
 export async function createAppleSigner(
   root: Issuer,
   overrides: { intermediate?: CertificateOptions; leaf?: CertificateOptions } = {},
-) {
+): Promise<AppleSigner> {
   const intermediate = await createCertificate('Intermediate', root, {
     markerOid: '1.2.840.113635.100.6.2.1',
     ...overrides.intermediate,

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { MemberRole } from '../../src/common/enums.js';
 import type { RecordOf, RecordType } from '../../src/sync/record-types.js';
+import { WriteService } from '../../src/sync/write.service.js';
+import { insertTask } from '../../src/tasks/insert-task.js';
 import { requireSuccess, type ApiClient } from './api-client.js';
 import type { TestServer } from './test-server.js';
 
@@ -19,6 +21,10 @@ export const createTask = (user: ApiClient, fields = {}) =>
 
 export const createContext = (user: ApiClient, fields = {}) =>
   createRecord<'context'>(user, '/contexts', { name: 'Home', ...fields });
+
+export const OFFICE = { label: 'Office', lat: 51.5226, lng: -0.0853, radiusM: 100 };
+
+export const createPlace = (user: ApiClient) => createRecord<'place'>(user, '/places', OFFICE);
 
 export const createInboxItem = (user: ApiClient, fields = {}) =>
   createRecord<'inboxItem'>(user, '/inbox-items', { text: 'Book venue', ...fields });
@@ -40,6 +46,22 @@ export const createFollowUp = (user: ApiClient, task: Identified) =>
 
 export const getTask = (user: ApiClient, task: Identified) =>
   requireSuccess(user.get<Task>(`/tasks/${task.id}`));
+
+/** The server must use the sandbox purchase verifier. */
+export async function subscribeUser<User extends ApiClient>(user: User): Promise<User> {
+  const proof = `sandbox:app.tendril.monthly:${randomUUID()}`;
+  await requireSuccess(user.post('/purchases', { store: 'apple', proof }));
+  return user;
+}
+
+/** Inserts tasks in one write, which is faster than the API, and returns their ids. */
+export async function insertTasks(server: TestServer, user: Identified, length: number) {
+  const ids = Array.from({ length }, () => randomUUID());
+  await server.app.get(WriteService).run({ userId: user.id }, async (write) => {
+    for (const id of ids) await insertTask(write, { id, title: 'Task', sortIndex: 'a0' });
+  });
+  return ids;
+}
 
 // The functions below act on the task's current version.
 

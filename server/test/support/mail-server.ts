@@ -11,16 +11,23 @@ export class MailServer {
   private readonly deliveries: { recipients: string[]; mail: ParsedMail }[] = [];
   private server?: SMTPServer;
   private port = 0;
+  /** While false, connections are refused with 421. The server keeps its port. */
+  isAvailable = true;
 
   get url(): string {
     return `smtp://127.0.0.1:${this.port}`;
   }
 
-  /** After `stop`, starts again on the same port. */
   async start(): Promise<void> {
     this.server = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
       disableReverseLookup: true,
+      onConnect: (_session, done) =>
+        done(
+          this.isAvailable
+            ? undefined
+            : Object.assign(new Error('Unavailable'), { responseCode: 421 }),
+        ),
       onRcptTo: ({ address }, _session, done) =>
         done(address === REJECTED_ADDRESS ? new Error('No such mailbox') : undefined),
       onData: (stream, { envelope }, done) => {
@@ -31,7 +38,7 @@ export class MailServer {
         }, done);
       },
     });
-    const listener = this.server.listen(this.port, '127.0.0.1');
+    const listener = this.server.listen(0, '127.0.0.1');
     await once(listener, 'listening');
     this.port = (listener.address() as AddressInfo).port;
   }

@@ -56,7 +56,7 @@ export class SharingSimulation {
       const goal = await createGoal(creator, { title: randomUUID() });
       const unsharedTask = await createTask(creator, { title: randomUUID(), goalId: goal.id });
       const { id } = await createTask(creator, { goalId: goal.id });
-      this.entitle([creator], [goal.id, goal.title, unsharedTask.id, unsharedTask.title]);
+      this.grantSecrets([creator], [goal.id, goal.title, unsharedTask.id, unsharedTask.title]);
       this.tasks.push({ id, creator, members: [], comments: [] });
     }
   }
@@ -81,10 +81,10 @@ export class SharingSimulation {
 
   async runStep([name, choices]: Step): Promise<void> {
     this.choices = [...choices];
-    const task = this.choose(this.tasks);
-    await this.createActions(task, this.choose(this.users))[name]();
+    const task = this.chooseOption(this.tasks);
+    await this.createActions(task, this.chooseOption(this.users))[name]();
     for (const { id, body, author, isShared } of task.comments) {
-      this.entitle(isShared ? [task.creator, ...task.members] : [author], [id, body]);
+      this.grantSecrets(isShared ? [task.creator, ...task.members] : [author], [id, body]);
     }
   }
 
@@ -95,7 +95,7 @@ export class SharingSimulation {
     const path = `/tasks/${task.id}`;
     const hasAccess = [task.creator, ...task.members].includes(user);
     const getVersion = async () => (await task.creator.get(path)).body.version;
-    const comment = task.comments.length > 0 ? this.choose(task.comments) : undefined;
+    const comment = task.comments.length > 0 ? this.chooseOption(task.comments) : undefined;
     const isAuthor = hasAccess && comment?.author === user;
     return {
       share: () => this.shareTask(task),
@@ -105,7 +105,7 @@ export class SharingSimulation {
       },
       comment: async () => {
         if (!hasAccess) return;
-        const isShared = this.choose([true, false]);
+        const isShared = this.chooseOption([true, false]);
         const { id, body } = await createComment(user, task, {
           body: randomUUID(),
           visibility: isShared ? 'shared' : 'private',
@@ -124,7 +124,7 @@ export class SharingSimulation {
         task.comments = task.comments.filter((other) => other !== comment);
       },
       editTask: async () => {
-        const changes = this.choose([
+        const changes = this.chooseOption([
           { urgency: 'high' },
           { status: 'done' },
           { status: 'open' },
@@ -136,7 +136,10 @@ export class SharingSimulation {
         if (!hasAccess) return;
         const context = await createContext(user, { name: randomUUID() });
         await user.put(`${path}/contexts`, { contextIds: [context.id] });
-        this.entitle([user], [context.id, context.name, (await createFollowUp(user, task)).id]);
+        this.grantSecrets(
+          [user],
+          [context.id, context.name, (await createFollowUp(user, task)).id],
+        );
       },
       suggest: async () =>
         user.post(`${path}/suggestions`, { id: randomUUID(), version: await getVersion() }),
@@ -153,13 +156,13 @@ export class SharingSimulation {
 
   private async shareTask(task: SimulatedTask): Promise<void> {
     task.members = this.users.filter(
-      (user) => user !== task.creator && this.choose([true, true, false]),
+      (user) => user !== task.creator && this.chooseOption([true, true, false]),
     );
-    const people = [...task.members, ...this.choose([[], [this.invitee]])];
-    const delegate = this.choose([undefined, ...people]);
+    const people = [...task.members, ...this.chooseOption([[], [this.invitee]])];
+    const delegate = this.chooseOption([undefined, ...people]);
     const tickedComments = task.comments
       .filter(({ author }) => author === task.creator)
-      .slice(0, this.choose([0, 1, 2]));
+      .slice(0, this.chooseOption([0, 1, 2]));
     const roles = people.map((person): [{ email: string }, MemberRole] => [
       person,
       person === delegate ? 'delegate' : 'reader',
@@ -173,11 +176,11 @@ export class SharingSimulation {
     for (const comment of tickedComments) comment.isShared = true;
   }
 
-  private choose<T>(options: T[]): T {
+  private chooseOption<T>(options: T[]): T {
     return options[(this.choices.pop() ?? 0) % options.length] as T;
   }
 
-  private entitle(users: TestUser[], secrets: string[]): void {
+  private grantSecrets(users: TestUser[], secrets: string[]): void {
     for (const secret of secrets) {
       this.entitledUsersBySecret.set(
         secret,

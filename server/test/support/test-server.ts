@@ -89,12 +89,13 @@ export class TestServer {
 
   /** Returns an address's mail, once the mail of finished requests has been sent. */
   async getMails(address: string) {
-    await this.app.get(MailQueue).waitUntilIdle();
+    // Any application's periodic delivery may have claimed the mail.
+    for (const app of this.apps) await app.get(MailQueue).waitUntilIdle();
     return this.mailServer.getMails(address);
   }
 }
 
-/** Starts one server for the calling test file. Tests stay apart by creating users of their own. */
+/** Starts one server for the calling test file. Tests are isolated by creating users of their own. */
 export function useTestServer(options: TestServerOptions = {}): TestServer {
   const server = new TestServer();
   beforeAll(() => server.start(options));

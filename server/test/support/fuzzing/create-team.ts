@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { requireSuccess } from '../api-client.js';
 import {
   createClarification,
   createComment,
@@ -7,18 +6,18 @@ import {
   createFollowUp,
   createGoal,
   createInboxItem,
+  createPlace,
   createSuggestion,
   createTask,
   setMembers,
+  subscribeUser,
 } from '../fixtures.js';
 import type { TestServer } from '../test-server.js';
 import type { TestUser } from '../test-user.js';
 
 async function createRecords(user: TestUser, delegate: TestUser, reader: TestUser) {
-  const proof = `sandbox:app.tendril.monthly:${randomUUID()}`;
-  await requireSuccess(user.post('/purchases', { store: 'apple', proof }));
-  const place = { id: randomUUID(), label: 'Office', lat: 0, lng: 0, radiusM: 100 };
-  await requireSuccess(user.post('/places', place));
+  await subscribeUser(user);
+  const place = await createPlace(user);
   const context = await createContext(user, { placeId: place.id });
   const goal = await createGoal(user);
   await createInboxItem(user);

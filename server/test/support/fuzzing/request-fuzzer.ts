@@ -46,12 +46,12 @@ export class RequestFuzzer {
           ? fc.constantFrom(...candidates.map(({ id }) => id))
           : fc.constant(randomUUID());
       // `id` names a new record, and an id of no synced type (`recipientIds`) names a user.
-      const expected =
+      const matchingRecords =
         name === 'id'
           ? []
           : (type ? records : allRecords).filter((record) => record.type === (type ?? 'user'));
       return fc.oneof(
-        { weight: 18, arbitrary: pickId(expected) },
+        { weight: 18, arbitrary: pickId(matchingRecords) },
         { weight: 1, arbitrary: pickId(allRecords.filter((record) => record.type === type)) },
         { weight: 1, arbitrary: pickId(allRecords) },
       );
@@ -66,7 +66,7 @@ export class RequestFuzzer {
       if (format === 'uuid') return createIdArbitrary(name);
       if (name === 'email') return fc.constantFrom(...emails);
       if (name !== 'version') return undefined;
-      return fc.nat(9).map((draw) => (draw === 0 ? version + 1 : version));
+      return fc.nat(9).map((sample) => (sample === 0 ? version + 1 : version));
     };
 
     const { bodySchema, queryParameters } = operation;

@@ -1,18 +1,18 @@
-import { sql } from 'drizzle-orm';
+import { count, sql } from 'drizzle-orm';
 import { defineStatement } from '../database/database.js';
-import { EVENT_CHANNEL } from '../events/events.schemas.js';
+
 import type { Write } from './write.js';
 
-const getPublishStatement = defineStatement((db) => {
+const getStoreStatement = defineStatement((db) => {
+  // The parameter is JSON and not an array, whose length would make PostgreSQL plan each call.
   // The changes of a user whom this write deleted are skipped.
   const changes = db.$with('changes', {}).as(sql`
     select *, row_number() over (partition by user_id order by position desc) - 1 as distance
-    from unnest(
-      ${sql.placeholder('userIds')}::uuid[],
-      ${sql.placeholder('recordTypes')}::text[],
-      ${sql.placeholder('recordIds')}::uuid[]
+    from rows from (
+      json_to_recordset(${sql.placeholder('changes')})
+        as ("userId" uuid, "recordType" text, "recordId" uuid)
     ) with ordinality as change (user_id, record_type, record_id, position)
-    where exists (select from users where id = user_id)`);
+    where (select true from users where id = user_id)`);
 
   // A user's counter stays locked until the commit, so their sequences become visible in order.
   // Counters are locked in id order, so two writes cannot deadlock on them.
@@ -30,18 +30,14 @@ const getPublishStatement = defineStatement((db) => {
 
   return db
     .with(changes, counters, storedChanges)
-    .select({ messageCount: sql`count(pg_notify(${EVENT_CHANNEL}, payload))` })
-    .from(sql`unnest(${sql.placeholder('payloads')}::text[]) as payload`)
-    .prepare('publish_changes');
+    .select({ userCount: count() })
+    .from(sql`counters`)
+    .prepare('store_changes');
 });
 
-/** Stores the write's sync rows and queues its NOTIFY messages, in one round trip. */
-export async function publishChanges(write: Write): Promise<void> {
+/** Stores the write's sync rows, in one statement. */
+export async function storeChanges(write: Write): Promise<void> {
   const changes = write.getChanges();
-  await getPublishStatement(write.db).execute({
-    userIds: changes.map((change) => change.userId),
-    recordTypes: changes.map((change) => change.recordType),
-    recordIds: changes.map((change) => change.recordId),
-    payloads: write.getMessages().map((message) => JSON.stringify(message)),
-  });
+  if (changes.length === 0) return;
+  await getStoreStatement(write.db).execute({ changes: JSON.stringify(changes) });
 }
