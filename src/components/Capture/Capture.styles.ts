@@ -15,9 +15,7 @@ export const createStyles = ({ colors }: Theme) =>
     highlights: { position: 'absolute', top: 0, start: 0, end: 0, pointerEvents: 'none' },
 
     panel: { gap: SPACING.sm },
-    row: { flexDirection: 'row', alignItems: 'center', minHeight: SIZES.touchTarget },
     detailsButton: {
-      flex: 1,
       flexDirection: 'row',
       alignItems: 'center',
       gap: 10,

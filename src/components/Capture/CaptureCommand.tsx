@@ -31,7 +31,7 @@ function KeyBuffer() {
 
   useEffect(() => {
     navigation.navigate('Tabs', { screen: 'Inbox' }, { pop: true });
-    // The field is out of reach under a sheet, or behind a screen that refuses to be left.
+    // The field cannot take the focus under a sheet, or behind a screen that prevents removal.
     const timer = setTimeout(() => dispatch(sheetOpened('capture')), FOCUS_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [dispatch, navigation]);

@@ -47,14 +47,12 @@ export function CapturePanel({ editor }: { editor: CaptureEditor }) {
         />
       )}
       {!completion && !hasDetails && (
-        <View style={styles.row}>
-          <Touchable feedback="dim" onPress={editor.openDetails} style={styles.detailsButton}>
-            <Icon name="text-align-start" size={20} color="textMuted" />
-            <Text color="textMuted" style={styles.fill}>
-              {t('addDetails')}
-            </Text>
-          </Touchable>
-        </View>
+        <Touchable feedback="dim" onPress={editor.openDetails} style={styles.detailsButton}>
+          <Icon name="text-align-start" size={20} color="textMuted" />
+          <Text color="textMuted" style={styles.fill}>
+            {t('addDetails')}
+          </Text>
+        </Touchable>
       )}
       <LengthCounter text={joinDraft(draft)} limit={TEXT_LIMITS.inboxItemText} />
       <View style={styles.footer}>

@@ -41,7 +41,7 @@ function QuickAddEditor({ onAdded }: QuickAddFieldProps) {
     if (!isRequested || !isVisible) {
       return;
     }
-    // A view ignores `focus` until its screen is attached. React Native then believes it focused,
+    // A view ignores `focus` until its screen is attached. React Native still marks it focused,
     // and ignores every later call until `blur`.
     const timer = setInterval(() => {
       titleRef.current?.blur();

@@ -1,6 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import type { TextInputSelectionChangeEvent } from 'react-native';
 import { applyCompletion, getCompletion } from '../../domain/capture/completion';
+import type { MarkerKind } from '../../domain/capture/markers';
 import { parseCapture } from '../../domain/capture/parseCapture';
 import { findTextEdit } from '../../domain/capture/textEdits';
 import type { TextRange } from '../../domain/capture/types';
@@ -13,7 +14,6 @@ import {
   mergeList,
 } from '../../domain/captureDraft/captureDraft';
 import { insertMarker, isCompletionUseful } from '../../domain/captureDraft/markerInput';
-import type { MarkerKind } from '../../domain/capture/markers';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useLocalValue } from '../../hooks/useLocalValue';
 import { useServices } from '../../hooks/useServices';
@@ -63,8 +63,8 @@ export function useCaptureEditor(
   }, [dismissedRanges, draft, isParsed, localization, names, referenceDate]);
 
   const candidate = isParsed && getCompletion(draft.text, cursorIndex, { ...names, language });
-  const offerOptions = { tokens, dismissedRanges, canNameGoal: goalId === null };
-  const completion = candidate && isCompletionUseful(candidate, offerOptions) ? candidate : null;
+  const completionState = { tokens, dismissedRanges, canNameGoal: goalId === null };
+  const completion = candidate && isCompletionUseful(candidate, completionState) ? candidate : null;
 
   function replaceTitle(edit: { text: string; cursorIndex: number }) {
     setDraft(editDraft(draft, { text: edit.text }));

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TEXT_LIMITS } from '../../domain/limits';
-import { countCodePoints } from '../../domain/text/countCodePoints';
 import { foldText } from '../../domain/text/foldText';
+import { isValidText } from '../../domain/text/isValidText';
+import { toSingleLine } from '../../domain/text/toSingleLine';
 import { useAppStore } from '../../hooks/useAppStore';
 import { buildGoal } from '../../redux/mutations/goals';
 import { selectActiveGoals } from '../../redux/selectors/goals';
@@ -38,10 +39,6 @@ interface NewGoalFormProps extends Pick<NewGoalSheetProps, 'onSelect'> {
   onChangeTitle: (title: string) => void;
 }
 
-function isValidTitle(text: string): boolean {
-  return text.trim() !== '' && countCodePoints(text) <= TEXT_LIMITS.goalTitle;
-}
-
 function NewGoalForm({ initialTitle, onChangeTitle, onSelect }: NewGoalFormProps) {
   const { t } = useTranslation('inbox');
   const store = useAppStore();
@@ -49,10 +46,10 @@ function NewGoalForm({ initialTitle, onChangeTitle, onSelect }: NewGoalFormProps
 
   /** The title of an active goal selects that goal instead of creating a duplicate. */
   function submitTitle(submittedText: string) {
-    if (!isValidTitle(submittedText)) {
+    if (!isValidText(submittedText, TEXT_LIMITS.goalTitle)) {
       return;
     }
-    const title = submittedText.trim();
+    const title = toSingleLine(submittedText);
     const state = store.getState();
     const goal = selectActiveGoals(state).find(
       (entry) => foldText(entry.title) === foldText(title),
@@ -81,7 +78,7 @@ function NewGoalForm({ initialTitle, onChangeTitle, onSelect }: NewGoalFormProps
       />
       <Button
         label={t('picker.create')}
-        isDisabled={!isValidTitle(text)}
+        isDisabled={!isValidText(text, TEXT_LIMITS.goalTitle)}
         onPress={() => submitTitle(text)}
       />
     </>

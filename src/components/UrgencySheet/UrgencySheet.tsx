@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import type { Urgency } from '../../domain/capture/types';
+import { URGENCIES } from '../../domain/capture/urgencyWords';
 import { OptionSheet, type Option } from '../OptionSheet/OptionSheet';
 import type { SheetStateProps } from '../Sheet/Sheet';
-import { URGENCY_TONES, type Urgency } from '../UrgencyTag/urgencyTones';
-
-const URGENCIES = ['critical', 'high', 'normal', 'low'] as const;
+import { URGENCY_TONES } from '../UrgencyTag/urgencyTones';
 
 export interface UrgencySheetProps extends SheetStateProps {
   value: Urgency;

@@ -1,4 +1,4 @@
-import type { TextRange } from './types';
+import type { CaptureToken, TextRange } from './types';
 
 export interface Link extends TextRange {
   url: string;
@@ -32,6 +32,10 @@ export function findLinks(text: string): Link[] {
     const url = text.slice(start, end).replace(/^https?/i, (scheme) => scheme.toLowerCase());
     return { start, end, url };
   });
+}
+
+export function toLinkToken({ start, end, url }: Link): CaptureToken {
+  return { kind: 'link', start, end, value: url };
 }
 
 /** Returns the host of `url` without "www.", as a link's short label. */

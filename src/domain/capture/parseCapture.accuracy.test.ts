@@ -18,6 +18,13 @@ test.each(sampleSet.cases)('$id: $text', ({ text, regionCode, expectedDueAt, exp
   expect(parseDueDate(text, regionCode)).toEqual([expectedDueAt, expectedTitle]);
 });
 
+test('no phrase throws while it is being typed', () => {
+  const prefixes = tuningSet.cases.flatMap(({ text }) =>
+    Array.from(text, (_character, index) => text.slice(0, index)),
+  );
+  expect(() => prefixes.forEach((prefix) => parseDueDate(prefix, 'US'))).not.toThrow();
+});
+
 describe.each([
   ['tuning', tuningSet.cases],
   ['validation', validationSet.cases],

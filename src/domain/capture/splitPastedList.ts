@@ -1,5 +1,3 @@
-import { findTextEdit } from './textEdits';
-import type { TextEdit } from './textEdits';
 import { isBlank, LINE_BREAK } from './textRanges';
 
 /** A paste with more items than this is refused. */
@@ -69,10 +67,4 @@ export function splitPastedList(text: string): string[] {
     .map(cleanLine)
     .filter((item) => !isBlank(item) && !MARKUP_LINE.test(item));
   return removeSequenceMarkers(items);
-}
-
-/** Returns the edit from `previousText` to `newText` if it inserts more than one item. */
-export function findMultilinePaste(previousText: string, newText: string): TextEdit | null {
-  const edit = findTextEdit(previousText, newText);
-  return splitPastedList(edit.insertedText).length > 1 ? edit : null;
 }

@@ -11,14 +11,14 @@ export function insertMarker(
   cursorIndex: number,
   kind: MarkerKind,
 ): { text: string; cursorIndex: number } {
-  // A sign that still has no name is replaced, so that changing one's mind leaves nothing behind.
+  // A sign without a name is replaced, so that a second marker button overrides the first.
   const prefix = text.slice(0, cursorIndex).replace(/(^|\s)[#@!]$/, '$1');
   const suffix = text.slice(cursorIndex);
   const head = prefix + (/\S$/.test(prefix) ? ' ' : '') + SIGNS[kind];
   return { text: head + (/^\S/.test(suffix) ? ' ' : '') + suffix, cursorIndex: head.length };
 }
 
-interface OfferOptions {
+interface CompletionState {
   tokens: readonly CaptureToken[];
   dismissedRanges: readonly TextRange[];
   canNameGoal: boolean;
@@ -27,7 +27,7 @@ interface OfferOptions {
 /** A completion is useless for a dismissed name, and once its only match is recognised. */
 export function isCompletionUseful(
   completion: Completion,
-  { tokens, dismissedRanges, canNameGoal }: OfferOptions,
+  { tokens, dismissedRanges, canNameGoal }: CompletionState,
 ): boolean {
   if (
     (completion.kind === 'goal' && !canNameGoal) ||

@@ -7,7 +7,7 @@ interface SharedParts {
   url: string;
 }
 
-/** From the most to the least preferred place to end an item. */
+/** The characters at which an item may end, most preferred first. */
 const SEPARATORS = ['\n', '。', ' '];
 
 /** Joins the parts of a share, title first, omitting each one that another part already holds. */

@@ -1,11 +1,8 @@
-import { findLinks } from '../capture/findLinks';
+import { findLinks, toLinkToken } from '../capture/findLinks';
 import { LINE_BREAK } from '../capture/textRanges';
 import type { CaptureNames, CaptureToken, CaptureTokenKind, Urgency } from '../capture/types';
 import type { CalendarDate } from '../dates/calendarDate';
-import { getItemCapture } from '../inbox/inboxItem';
-import type { InboxItem } from '../records';
-
-type CapturedText = Pick<InboxItem, 'text' | 'tokens'>;
+import { getItemCapture, type CapturedText } from '../inbox/inboxItem';
 
 /** An inbox item as the clarify form edits it. */
 export interface ItemFields {
@@ -75,6 +72,6 @@ export function writeItemFields(
   const dismissedLinks = findLinks(item.text).filter(({ url }) => !links.includes(url));
   const linkTokens = findLinks(text)
     .filter(({ url }) => dismissedLinks.every((link) => link.url !== url))
-    .map(({ start, end, url }): CaptureToken => ({ kind: 'link', start, end, value: url }));
+    .map(toLinkToken);
   return { text, tokens: [...tokens, ...linkTokens] };
 }

@@ -3,7 +3,7 @@ import type { Capture } from '../capture/types';
 import type { CalendarDate } from '../dates/calendarDate';
 import type { InboxItem } from '../records';
 
-type CapturedText = Pick<InboxItem, 'text' | 'tokens'>;
+export type CapturedText = Pick<InboxItem, 'text' | 'tokens'>;
 
 const capturesByItem = new WeakMap<CapturedText, Capture>();
 

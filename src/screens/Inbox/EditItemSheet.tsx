@@ -5,10 +5,9 @@ import { FormSheet } from '../../components/FormSheet/FormSheet';
 import { CaptureTags } from '../../components/InboxItemSummary/CaptureTags';
 import { TextField } from '../../components/TextField/TextField';
 import { reparseCapture } from '../../domain/capture/reparseCapture';
-import { isBlank } from '../../domain/capture/textRanges';
 import { TEXT_LIMITS } from '../../domain/limits';
 import type { InboxItem } from '../../domain/records';
-import { countCodePoints } from '../../domain/text/countCodePoints';
+import { isValidText } from '../../domain/text/isValidText';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
@@ -78,7 +77,7 @@ function EditItemForm({ item, onDirtyChange, onClose }: EditItemFormProps) {
       <CaptureTags capture={capture} />
       <Button
         label={t('common:actions.save')}
-        isDisabled={isBlank(text) || countCodePoints(text) > TEXT_LIMITS.inboxItemText}
+        isDisabled={!isValidText(text, TEXT_LIMITS.inboxItemText)}
         onPress={saveText}
       />
     </>

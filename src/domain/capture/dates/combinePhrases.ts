@@ -19,7 +19,8 @@ function removeOverlappingMatches(phrases: DatePhrase[]): DatePhrase[] {
 
 /**
  * Of overlapping phrases, keeps the first and longest accepted one, even if its date is null, so
- * that "last Friday" hides "Friday". Others stay where there is room: a neighbour may confirm them.
+ * that "last Friday" hides "Friday". A rejected phrase that overlaps none stays, because an
+ * adjacent phrase may confirm it.
  */
 function selectLongestPhrases(phrases: DatePhrase[]): DatePhrase[] {
   const acceptedPhrases = removeOverlappingMatches(phrases.filter(({ isAccepted }) => isAccepted));

@@ -1,68 +1,73 @@
-import type { DateFields, DateRule } from './types';
-
-/** The words or digits that give one field its value. */
-export interface Term {
-  field: keyof DateFields;
-  pattern: string;
-  parse: (text: string) => number;
-}
-
-/** Maps spellings, separated by `|`, to their value. */
-export type Lexicon = Record<string, number>;
+import { createPrefilter, type Prefilter } from './createPrefilter';
+import { buildTermPattern, getTerm, type Term } from './defineTerm';
+import type { DateFields, DateRule, RuleMatch } from './types';
 
 export interface RuleDefinition extends Pick<DateRule, 'resolve' | 'prefix' | 'accept'> {
-  /** A regular expression on normalized text. `{name}` is a term, and groups do not capture. */
+  /**
+   * A regular expression on normalized text, without lazy quantifiers. `{name}` is a term, and
+   * groups do not capture.
+   */
   template: string;
   /** Values of the fields that the phrase implies. */
   defaults?: DateFields;
 }
 
-/** Numbers `spellings` consecutively from `firstValue`. */
-export function enumerateWords(spellings: readonly string[], firstValue: number): Lexicon {
-  return Object.fromEntries(spellings.map((words, index) => [words, firstValue + index]));
-}
+function compileTemplate(
+  template: string,
+  terms: Record<string, Term>,
+  defaults: DateFields | undefined,
+): DateRule['findMatches'] {
+  const capturedTerms: Term[] = [];
+  const source = template
+    .replace(/\\.|\[[^\]]*\]|\((?!\?)/g, (syntax) => (syntax === '(' ? '(?:' : syntax))
+    .replace(/\{[a-z]+\}/gi, (placeholder) => {
+      const term = getTerm(terms, placeholder);
+      capturedTerms.push(term);
+      return `(${buildTermPattern(term)})`;
+    });
+  const pattern = new RegExp(source, 'g');
 
-/** `digitPattern` must match text that starts with the digits of its value. */
-export function defineTerm(field: keyof DateFields, lexicon: Lexicon, digitPattern?: string): Term {
-  const values = new Map(
-    Object.entries(lexicon).flatMap(([words, value]) =>
-      words.split('|').map((word): [string, number] => [word, value]),
-    ),
-  );
-  const words = Array.from(values.keys()).sort((first, second) => second.length - first.length);
-  return {
-    field,
-    pattern: (digitPattern ? [digitPattern, ...words] : words).join('|'),
-    parse: (text) => values.get(text) ?? parseInt(text, 10),
+  function readFields(match: RegExpExecArray): DateFields {
+    const fields = { ...defaults };
+    capturedTerms.forEach(({ field, parse }, index) => {
+      const text = match[index + 1];
+      if (text !== undefined) fields[field] = parse(text);
+    });
+    return fields;
+  }
+
+  return (line) => {
+    const matches: RuleMatch[] = [];
+    // `exec` resets `lastIndex` when it fails. `matchAll` would copy the pattern on every call.
+    for (let match = pattern.exec(line); match; match = pattern.exec(line)) {
+      matches.push({ start: match.index, end: pattern.lastIndex, fields: readFields(match) });
+    }
+    return matches;
   };
 }
 
-/** Compiles `definitions`, each enclosed by the language's word boundary assertions. */
+/**
+ * Returns a rule for each of `definitions`, enclosed by the language's word boundary assertions.
+ * A rule is compiled for the first line that passes its prefilter: compiling all of them at once
+ * would stall the first keystroke.
+ */
 export function defineRules(
   terms: Record<string, Term>,
   [leadingBoundary, trailingBoundary]: readonly [string, string],
   definitions: readonly RuleDefinition[],
 ): DateRule[] {
   return definitions.map(({ template, defaults, ...rule }) => {
-    const capturedTerms: Term[] = [];
-    const source = `${leadingBoundary}(${template})${trailingBoundary}`
-      .replace(/\\.|\[[^\]]*\]|\((?!\?)/g, (syntax) => (syntax === '(' ? '(?:' : syntax))
-      .replace(/\{([a-z]+)\}/gi, (_placeholder, name: string) => {
-        const term = terms[name];
-        if (!term) throw new Error(`Unknown term "${name}" in date template "${template}"`);
-        capturedTerms.push(term);
-        return `(${term.pattern})`;
-      });
+    const boundedTemplate = `${leadingBoundary}(${template})${trailingBoundary}`;
+    let canMatch: Prefilter | undefined;
+    let matchPattern: DateRule['findMatches'] | undefined;
 
-    function readFields(match: RegExpExecArray): DateFields {
-      const fields = { ...defaults };
-      capturedTerms.forEach(({ field, parse }, index) => {
-        const text = match[index + 1];
-        if (text !== undefined) fields[field] = parse(text);
-      });
-      return fields;
+    function findMatches(line: string): RuleMatch[] {
+      canMatch ??= createPrefilter(template, terms);
+      if (!canMatch(line)) return [];
+      matchPattern ??= compileTemplate(boundedTemplate, terms, defaults);
+      return matchPattern(line);
     }
 
-    return { ...rule, pattern: new RegExp(source, 'g'), readFields };
+    return { ...rule, findMatches };
   });
 }

@@ -10,22 +10,11 @@ import type { DateGrammar, DateMatch, DateRule } from './types';
 const GRAMMARS = [ENGLISH_GRAMMAR, SPANISH_GRAMMAR, HEBREW_GRAMMAR, JAPANESE_GRAMMAR];
 
 function matchRule(line: string, rule: DateRule, grammars: DateGrammar[], options: DateOptions) {
-  const matches: DateMatch[] = [];
-  const { pattern, readFields, resolve } = rule;
-  // `exec` resets `lastIndex` when it fails. `matchAll` would copy the pattern on every call.
-  for (let match = pattern.exec(line); match; match = pattern.exec(line)) {
-    const fields = readFields(match);
-    const date = resolve(fields, options);
-    matches.push({
-      start: match.index,
-      end: pattern.lastIndex,
-      rule,
-      grammars,
-      fields,
-      date: date && date >= getEarliestDueDate(fields, options.referenceDate) ? date : null,
-    });
-  }
-  return matches;
+  return rule.findMatches(line).map((match): DateMatch => {
+    const date = rule.resolve(match.fields, options);
+    const isPast = date !== null && date < getEarliestDueDate(match.fields, options.referenceDate);
+    return { ...match, rule, grammars, date: isPast ? null : date };
+  });
 }
 
 /** Finds every match of every rule in a normalized `line`, including those that overlap. */

@@ -1,4 +1,5 @@
-import { defineRules, defineTerm } from './defineRules';
+import { defineRules } from './defineRules';
+import { defineTerm } from './defineTerm';
 import { isAtClauseEnd, isAtClauseStart, isBeforeTime, isComplete } from './phraseContext';
 import { isYearFirstRegion } from './regions';
 import { resolveDay, resolveNumericDate } from './resolveCalendarDates';

@@ -1,17 +1,12 @@
 import { addDays, getWeekday } from '../../dates/calendarDate';
 import type { CalendarDate } from '../../dates/calendarDate';
+import { getIndexInWeek } from '../../dates/workingWeek';
 import type { DateOptions } from '../types';
 import { addMonths } from './monthArithmetic';
-import { getFirstWorkingWeekday } from './regions';
 import { PERIOD_PART } from './types';
 import type { DateResolver } from './types';
 
 const WORKING_DAY_COUNT = 5;
-
-/** Returns how many days `weekday` lies after the first working day of its week. */
-function getIndexInWeek(weekday: number, regionCode: string): number {
-  return (weekday - getFirstWorkingWeekday(regionCode) + 7) % 7;
-}
 
 function getDayOfWeek(weekOffset: number, index: number, options: DateOptions): CalendarDate {
   const referenceIndex = getIndexInWeek(getWeekday(options.referenceDate), options.regionCode);

@@ -49,9 +49,14 @@ export interface PhraseContext {
   isDeadline: boolean;
 }
 
+/** The range is normalized and excludes prepositions and particles. */
+export interface RuleMatch extends TextRange {
+  fields: DateFields;
+}
+
 export interface DateRule {
-  pattern: RegExp;
-  readFields: (match: RegExpExecArray) => DateFields;
+  /** Finds the rule's phrases in a normalized line. */
+  findMatches: (line: string) => RuleMatch[];
   resolve: DateResolver;
   /** Replaces the grammar's `prefix`. */
   prefix?: RegExp;
@@ -78,12 +83,10 @@ export interface DateGrammar {
   subjectBefore?: RegExp;
 }
 
-/** A rule's match. The range is normalized and excludes prepositions and particles. */
-export interface DateMatch extends TextRange {
+export interface DateMatch extends RuleMatch {
   rule: DateRule;
   /** The languages whose prepositions and rejections apply. */
   grammars: DateGrammar[];
-  fields: DateFields;
   /** Null if the phrase names no valid date, or one in the past. */
   date: CalendarDate | null;
 }

@@ -18,7 +18,7 @@ const NOUN_OR_VERB_CUE =
 const RANKED_NOUN =
   /^ (?:floor|street|st|avenue|ave|page|line|hole|tee|green|grade|anniversary|birthday|edition|century|try|attempt|day|week|item|slide|row|chapter|episode|amendment)/;
 
-/** A verb that is still waiting for its object, so a day after it starts a noun phrase. */
+/** A transitive verb without its object, so a day after it starts a noun phrase. */
 const TRANSITIVE_VERB =
   /(?:^|\bto )(?:add|book|buy|cancel|edit|find|fix|get|make|order|plan|prep|read|record|renew|review|update|watch|write) $/;
 

@@ -124,8 +124,8 @@ test.each([
   expect(parseDueDate(text, 'US')).toEqual([null, text]);
 });
 
-test.each(['pay feb 30'])('gives no date for a day that does not exist: %s', (text) => {
-  expect(parseDueDate(text, 'US')).toEqual([null, text]);
+test('gives no date for a day that does not exist', () => {
+  expect(parseDueDate('pay feb 30', 'US')).toEqual([null, 'pay feb 30']);
 });
 
 test.each([

@@ -1,5 +1,5 @@
-import { defineTerm, enumerateWords } from '../defineRules';
-import type { Lexicon } from '../defineRules';
+import { defineTerm, enumerateWords } from '../defineTerm';
+import type { Lexicon } from '../defineTerm';
 import { LAST_ORDINAL, PERIOD_PART } from '../types';
 
 const CARDINALS = (

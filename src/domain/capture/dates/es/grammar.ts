@@ -3,7 +3,7 @@ import { isPast } from './pastTense';
 import { SPANISH_RULES } from './rules';
 
 const DEADLINE =
-  'antes del?|(?:para antes del?)|hasta|a mas tardar|como (?:muy tarde|maximo|tarde)|no mas tarde del?|vence|(?:fecha )?limite:?|plazo:?|para';
+  'antes del?|para antes del?|hasta|a mas tardar|como (?:muy tarde|maximo|tarde)|no mas tarde del?|vence|(?:fecha )?limite:?|plazo:?|para';
 const NOT_DUE =
   'cada|todos los|los|las|del?|desde|sobre|entre|hace|un|una|ese|aquel|mi|su|nuestro|menos|excepto|salvo|no';
 
@@ -16,9 +16,7 @@ export const SPANISH_GRAMMAR: DateGrammar = {
   suffix: /^ (?:a mas tardar|como (?:muy tarde|maximo))/,
   deadlineAffix: /\b(?:antes|hasta|tardar|tarde|maximo|vence|limite|plazo)\b/,
   rejectedBefore: new RegExp(`\\b(?:${NOT_DUE}) $`),
-  rejectedAfter: new RegExp(
-    `^(?: ?%| (?:de cada|de todos los|por ciento|pasado|veces|euros|pesos)\\b)`,
-  ),
+  rejectedAfter: /^(?: ?%| (?:de cada|de todos los|por ciento|pasado|veces|euros|pesos)\b)/,
   isPast,
   subjectBefore: /\b(?:para(?: el)?|sobre(?: \w+){1,4}) $/,
 };

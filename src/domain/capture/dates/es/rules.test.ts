@@ -30,6 +30,14 @@ test.each([
 });
 
 test.each([
+  ['llamar la próx. semana', '2027-03-15'],
+  ['llamar la semana próxi', null],
+  ['pagar el mes proxi', null],
+])('the dot of "próx." matches no letter of a half-typed word: %s', (text, expectedDueAt) => {
+  expect(parseDueDate(text, 'ES')[0]).toBe(expectedDueAt);
+});
+
+test.each([
   ['analítica dentro de quince días', '2027-03-25', 'analítica'],
   ['prueba en una semana y media', '2027-03-21', 'prueba'],
   ['responder en 3 días hábiles', '2027-03-15', 'responder'],

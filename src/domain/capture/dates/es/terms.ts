@@ -1,4 +1,4 @@
-import { defineTerm, enumerateWords } from '../defineRules';
+import { defineTerm, enumerateWords } from '../defineTerm';
 import { LAST_ORDINAL, PERIOD_PART } from '../types';
 
 const CARDINALS = enumerateWords(

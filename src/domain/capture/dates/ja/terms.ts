@@ -1,5 +1,5 @@
-import { defineTerm, enumerateWords } from '../defineRules';
-import type { Term } from '../defineRules';
+import { defineTerm, enumerateWords } from '../defineTerm';
+import type { Term } from '../defineTerm';
 import { LAST_ORDINAL, PERIOD_PART } from '../types';
 import type { DateFields } from '../types';
 
@@ -18,8 +18,8 @@ function parseNumber(text: string): number {
   return Number(digits);
 }
 
-function defineNumberTerm(field: keyof DateFields, pattern = NUMBER): Term {
-  return { field, pattern, parse: parseNumber };
+function defineNumberTerm(field: keyof DateFields, numeralPattern = NUMBER): Term {
+  return { field, words: [], numeralPattern, parse: parseNumber };
 }
 
 export const JAPANESE_TERMS = {
@@ -54,8 +54,7 @@ export const JAPANESE_TERMS = {
   }),
   year: defineNumberTerm('year', '(?:19|20)\\d\\d|二〇[〇一二三四五六七八九]{2}'),
   reiwaYear: {
-    field: 'year',
-    pattern: NUMBER,
+    ...defineNumberTerm('year'),
     parse: (text) => REIWA_YEAR_OFFSET + parseNumber(text),
   },
   month: defineNumberTerm('month'),
