@@ -25,13 +25,16 @@ async function getTouchableBounds(locator: Locator) {
 async function performTouch(page: Page, start: Point, offset: Point, holdMs = 0): Promise<void> {
   const session = await page.context().newCDPSession(page);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [start] });
-  // A timer in the page fires after the app's own, however busy the machine is.
-  await page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), holdMs);
+  if (holdMs > 0) {
+    // A timer in the page fires after the app's own, however busy the machine is.
+    await page.evaluate((delay) => new Promise((resolve) => setTimeout(resolve, delay)), holdMs);
+  }
 
   const moveCount = offset.x === 0 && offset.y === 0 ? 0 : MOVE_COUNT;
   for (let index = 1; index <= moveCount; index += 1) {
-    // Easing to a stop leaves the outcome to the distance, and not to the machine's speed.
-    const progress = (1 - Math.cos((Math.PI * index) / moveCount)) / 2;
+    // Easing out makes the outcome independent of the machine's speed: the first move cancels a
+    // long press, and the last has no velocity.
+    const progress = Math.sin(((Math.PI / 2) * index) / moveCount);
     const point = { x: start.x + offset.x * progress, y: start.y + offset.y * progress };
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [point] });
     await page.evaluate(() => new Promise(requestAnimationFrame));

@@ -1,42 +1,9 @@
-import { randomUUID } from 'node:crypto';
+import { CURSOR_KEY } from '../../src/sync/storageFormat';
 import { createAccount, expect, longPress, saveScreenshot, swipe, test } from '../harness';
 import { seedGoals, seedItem } from '../data/inbox';
+import { createBacklogAccount, createBusyAccount } from '../data/inboxAccounts';
 
-const MINUTES_PER_DAY = 1440;
-const GOAL_TITLES = ['Launch', 'Kitchen', 'Spanish', 'Run 10K', 'Taxes', 'Japan trip', 'Family'];
 const INITIAL_URL = { initialUrl: 'tendril://inbox' };
-
-async function createBusyAccount() {
-  const account = await createAccount();
-  const home = { id: randomUUID(), name: 'Home' };
-  await account.api.call('createContext', { body: home });
-  const goalIds = await seedGoals(account, GOAL_TITLES);
-  const taskTitles = ['Write the press kit', 'Choose tiles', 'Lesson 12', 'Buy shoes', 'Receipts'];
-  for (const [index, title] of taskTitles.entries()) {
-    await account.api.call('createTask', {
-      body: { id: randomUUID(), title, goalId: goalIds[index] },
-    });
-  }
-  for (const goalId of goalIds.filter((_id, index) => index !== 3 && index !== 5)) {
-    const id = randomUUID();
-    await account.api.call('createTask', { body: { id, title: 'Make a plan', goalId } });
-    await account.api.call('updateTask', { path: { id }, body: { version: 1, status: 'done' } });
-  }
-  await seedItem(
-    account,
-    'Renew passport !high\nPhotos first, the form is in the desk drawer',
-    9 * MINUTES_PER_DAY,
-  );
-  await seedItem(account, 'Learn to bake sourdough', 2 * MINUTES_PER_DAY);
-  await seedItem(account, 'Ask the plumber about the tap @Home', 30, [home]);
-  await seedItem(account, 'Send press kit to the paper', 12);
-  await seedItem(
-    account,
-    'Book venue by Friday\nRoom for 80, step-free, near the station https://thehall.example/rooms',
-    2,
-  );
-  return account;
-}
 
 test('inbox', async ({ openDevice, t }) => {
   const device = await openDevice(await createBusyAccount(), INITIAL_URL);
@@ -63,10 +30,6 @@ test('inbox', async ({ openDevice, t }) => {
   await getButton(t('inbox:picker.create')).tap();
   await expect(getRow('Send press kit')).toBeHidden();
 
-  await swipe(getRow('Book venue'), 'end');
-  await getButton(t('inbox:picker.search')).tap();
-  await saveScreenshot(page, 'goalSearch');
-  await device.launchApp(INITIAL_URL.initialUrl);
   await swipe(getRow('Book venue'), 'end');
   await getButton(t('inbox:actionLabels.edit')).tap();
   await expect(getButton(t('actions.save'))).toBeVisible();
@@ -101,39 +64,17 @@ test('inbox', async ({ openDevice, t }) => {
   await saveScreenshot(page, 'recentlyClarified');
 });
 
-test('clarify', async ({ openDevice, t }) => {
-  const { page } = await openDevice(await createBusyAccount(), INITIAL_URL);
-  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
-  const titleField = page.getByRole('textbox', {
-    name: t('inbox:clarify.titleLabel'),
-    exact: true,
-  });
-  await getButton(t('inbox:clarify.title')).tap();
-  await expect(titleField).toHaveValue('Renew passport');
-  await saveScreenshot(page, 'clarifyTask');
-
-  await page.getByRole('radio', { name: t('inbox:clarify.modes.comment') }).tap();
-  await saveScreenshot(page, 'clarifyNote');
-  await page.getByRole('radio', { name: t('inbox:clarify.modes.goal') }).tap();
-  await saveScreenshot(page, 'clarifyGoal');
-  await getButton(t('inbox:clarify.doneAlready')).tap();
-  for (const goalTitle of ['Family', 'Taxes', 'Japan trip']) {
-    await getButton(goalTitle).tap();
-    await expect(page.getByRole('status')).toContainText(goalTitle);
-  }
-  await expect(titleField).toHaveValue('Book venue');
-  await saveScreenshot(page, 'clarifyToast');
-
-  await getButton(t('inbox:clarify.noGoal')).tap();
-  await expect(page.getByText(t('inbox:zero.title'))).toBeVisible();
-  await saveScreenshot(page, 'inboxZero');
-});
-
 test('welcome and long text', async ({ openDevice, t }) => {
   const account = await createAccount();
   const { page } = await openDevice(account, INITIAL_URL);
   await expect(page.getByText(t('inbox:zero.welcome'))).toBeVisible();
   await saveScreenshot(page, 'welcome');
+  await page.getByRole('button', { name: t('inbox:history') }).tap();
+  await saveScreenshot(page, 'historyMenu');
+  await page.getByRole('button', { name: t('inbox:recent.description') }).tap();
+  await expect(page.getByText(t('inbox:recent.emptyTitle'))).toBeVisible();
+  await saveScreenshot(page, 'recentlyClarifiedEmpty');
+  await page.getByRole('button', { name: t('inbox:backToInbox') }).tap();
 
   await seedGoals(account, [
     'Renovate the kitchen and the hallway',
@@ -150,4 +91,58 @@ test('welcome and long text', async ({ openDevice, t }) => {
   await page.getByText('relatives').first().tap();
   await expect(page.getByText(t('inbox:clarify.noGoal'))).toBeVisible();
   await saveScreenshot(page, 'clarifyLongText');
+});
+
+test('a year of items and goals', async ({ openDevice, t }) => {
+  const device = await openDevice(await createBacklogAccount(), INITIAL_URL);
+  const { page } = device;
+  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
+  const getRow = (name: string) => page.getByRole('button', { name });
+  await expect(getRow('Hallway paint')).toBeVisible();
+  await saveScreenshot(page, 'backlog');
+
+  await swipe(getRow('Hallway paint'), 'start');
+  await getButton(t('inbox:actions.later')).tap();
+  await getButton(t('inbox:later.pickDate')).tap();
+  await saveScreenshot(page, 'snoozeCalendar');
+  await page.keyboard.press('Escape');
+
+  await swipe(getRow('Hallway paint'), 'end');
+  await expect(getButton(t('inbox:makeGoal'))).toBeVisible();
+  await saveScreenshot(page, 'backlogGoalPicker');
+  await getButton(t('inbox:picker.search')).tap();
+  await saveScreenshot(page, 'goalSearch');
+  await page.getByRole('searchbox').fill('zebra');
+  await saveScreenshot(page, 'goalSearchEmpty');
+  await page.getByRole('searchbox').fill('birthday');
+  await getRow('ninetieth').tap();
+  await expect(page.getByRole('status')).toContainText('ninetieth');
+
+  await longPress(page.getByText('news.example/2027'));
+  await getButton(t('inbox:selection.selectAll')).tap();
+  await saveScreenshot(page, 'backlogSelection');
+  await getButton(t('inbox:actions.later')).tap();
+  await expect(page.getByText(t('inbox:later.alreadyDue', { count: 1 }))).toBeVisible();
+  await saveScreenshot(page, 'snoozeDue');
+  await page.keyboard.press('Escape');
+  await getButton(t('inbox:selection.clear')).tap();
+
+  await getButton(t('inbox:clarify.title')).tap();
+  await expect(page.getByText(t('inbox:clarify.noGoal'))).toBeVisible();
+  await saveScreenshot(page, 'backlogClarify');
+});
+
+test('first sync and a server error', async ({ openDevice, t }) => {
+  const device = await openDevice(await createAccount());
+  const { page } = device;
+  await page.route('**/sync*', () => {});
+  await page.evaluate((key) => window.tendrilPreview.storage.removeMany([key]), CURSOR_KEY);
+  await device.launchApp(INITIAL_URL.initialUrl);
+  await expect(page.getByLabel(t('loading')).last()).toBeVisible();
+  await saveScreenshot(page, 'firstSync');
+
+  await page.route('**/sync*', (route) => route.fulfill({ status: 503 }));
+  await device.launchApp(INITIAL_URL.initialUrl);
+  await expect(page.getByText(t('inbox:notLoaded.title'))).toBeVisible();
+  await saveScreenshot(page, 'serverError');
 });

@@ -18,6 +18,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children' | 'disabled
   endIcon?: IconName;
   /** Shows a spinner in place of `icon` and ignores presses. */
   isLoading?: boolean;
+  /** Default: 2. */
+  numberOfLines?: number;
   isDisabled?: boolean;
 }
 
@@ -29,6 +31,7 @@ export function Button({
   icon,
   endIcon,
   isLoading = false,
+  numberOfLines = 2,
   isDisabled = false,
   style,
   ...props
@@ -53,7 +56,7 @@ export function Button({
         weight={variant === 'secondary' || size === 'small' ? 'medium' : 'semiBold'}
         color={color}
         align="center"
-        numberOfLines={2}
+        numberOfLines={numberOfLines}
         style={styles.label}
       >
         {label}

@@ -36,7 +36,6 @@ export const createStyles = ({ colors }: Theme) =>
       minHeight: SIZES.touchTarget,
       paddingHorizontal: FIELD_PADDING,
     },
-    completionChip: { maxWidth: 280 },
     footer: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
     chipScroll: { flex: 1, maxHeight: 156 },
     chips: { paddingVertical: 3 },

@@ -9,9 +9,13 @@ import {
   renderCaptureSheet,
   typeText,
 } from '../../../test/capture';
+import { getOutboxRequests } from '../../../test/createTestStore';
 import { pressButton } from '../../../test/interactions';
 import { flushPromises, launchApp, renderApp } from '../../../test/renderApp';
 import { languagePreference } from '../../redux/localValues/preferences';
+
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 2, 10, 9) }));
+afterEach(() => jest.useRealTimers());
 
 test('the tab bar opens the sheet, and Return saves and stays ready for the next item', async () => {
   const { store } = await renderApp();
@@ -21,7 +25,7 @@ test('the tab bar opens the sheet, and Return saves and stays ready for the next
   await captureText('Buy stamps');
   await captureText('  Call Noa ');
 
-  expect(getInboxTexts(store)).toEqual(['Buy stamps', '  Call Noa ']);
+  expect(getOutboxRequests(store)).toMatchObject([{ body: { text: 'Buy stamps' } }, { body: { text: '  Call Noa ' } }]);
   expect(screen.getByText('2 added')).toBeOnTheScreen();
   expect(field).toHaveDisplayValue('');
   expect(field).toHaveProp('submitBehavior', 'submit');
@@ -69,7 +73,7 @@ test('the text returns to the field when storage fails', async () => {
   expect(screen.queryByText('1 added')).toBeNull();
 });
 
-test('F4: Return saves the word that is still underlined and leaves none behind', async () => {
+test('F4: Return saves the word that is still underlined and clears the field', async () => {
   const { store } = await renderCaptureSheet();
   await typeText('Water the fer');
 
@@ -80,9 +84,6 @@ test('F4: Return saves the word that is still underlined and leaves none behind'
 });
 
 describe('after Return', () => {
-  beforeEach(() => void jest.spyOn(Date, 'now').mockReturnValue(0));
-  afterEach(() => jest.mocked(Date.now).mockRestore());
-
   test('F4: keys that reach the field before it is cleared start the next item', async () => {
     const { store } = await renderCaptureSheet();
     await captureText('Buy stamps');
@@ -91,14 +92,14 @@ describe('after Return', () => {
     await typeText('Buy stampsGo');
     await pressReturn(getTitleField(), 'Buy stampsGo');
 
-    expect(getInboxTexts(store)).toEqual(['Buy stamps', 'Go']);
+    expect(getOutboxRequests(store)).toMatchObject([{ body: { text: 'Buy stamps' } }, { body: { text: 'Go' } }]);
   });
 
   test('a later paste that begins with the saved text stays whole', async () => {
     await renderCaptureSheet();
     await captureText('Chapter 1');
 
-    jest.mocked(Date.now).mockReturnValue(500);
+    await act(() => jest.advanceTimersByTimeAsync(500));
     await typeText('Chapter 12');
 
     expect(getTitleField()).toHaveDisplayValue('Chapter 12');
@@ -121,7 +122,7 @@ test('F5: a two-line draft survives a language switch and a restart', async () =
   expect(screen.getByLabelText('Detalles')).toHaveDisplayValue('Room for 80');
 });
 
-test('F15: going offline and online leaves the field, its text and its cursor alone', async () => {
+test('F15: going offline and online changes neither the field, its text nor its cursor', async () => {
   const { services } = await renderCaptureSheet();
   await typeText('Call the plumber');
   const field = getTitleField();

@@ -1,17 +1,21 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 // Unlike React Native's, this ScrollView scrolls inside a sheet on Android.
 import { ScrollView } from 'react-native-gesture-handler';
 import type { Completion } from '../../domain/capture/completion';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
 import { buildContext, buildCreateContextMutation } from '../../redux/mutations/contexts';
 import { buildCreateGoalMutation, buildGoal } from '../../redux/mutations/goals';
+import { selectContexts } from '../../redux/selectors/contexts';
 import { enqueueMutations } from '../../redux/thunks/outbox';
 import { useStyles } from '../../theme';
 import { Chip } from '../Chip/Chip';
 import { createStyles } from './Capture.styles';
-import { TOKEN_ICONS } from './tokenIcons';
+import { getTokenIcon } from './getTokenIcon';
 
 const MAX_MATCH_COUNT = 12;
+/** At a font scale of 1. */
+const MAX_CHIP_WIDTH = 280;
 
 interface CompletionsProps {
   completion: Completion;
@@ -26,6 +30,8 @@ export function Completions({
   const { t } = useTranslation('capture');
   const styles = useStyles(createStyles);
   const store = useAppStore();
+  const contexts = useAppSelector(selectContexts);
+  const chipStyle = { maxWidth: MAX_CHIP_WIDTH * useWindowDimensions().fontScale };
 
   function createRecord(name: string) {
     const mutation =
@@ -47,10 +53,10 @@ export function Completions({
       {matches.slice(0, MAX_MATCH_COUNT).map(({ value, name }) => (
         <Chip
           key={value}
-          icon={TOKEN_ICONS[kind]}
+          icon={getTokenIcon({ kind, value }, contexts)}
           label={name}
           onPress={() => onSelect(name)}
-          style={styles.completionChip}
+          style={chipStyle}
         />
       ))}
       {newName !== null && kind !== 'urgency' && (
@@ -58,7 +64,7 @@ export function Completions({
           icon="plus"
           label={t(`create.${kind}`, { name: newName })}
           onPress={() => createRecord(newName)}
-          style={styles.completionChip}
+          style={chipStyle}
         />
       )}
     </ScrollView>

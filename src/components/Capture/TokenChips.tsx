@@ -7,13 +7,14 @@ import { isUrgency } from '../../domain/capture/urgencyWords';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useOpenLink } from '../../hooks/useOpenLink';
 import { useFormatters } from '../../i18n';
-import { selectCaptureNames } from '../../redux/selectors/capture';
+import { selectContexts } from '../../redux/selectors/contexts';
+import { selectActiveGoals } from '../../redux/selectors/goals';
 import { useStyles } from '../../theme';
 import { Chip } from '../Chip/Chip';
 import { WrapRow } from '../WrapRow/WrapRow';
 import { createStyles } from './Capture.styles';
+import { getTokenIcon } from './getTokenIcon';
 import { getTokenTone } from './getTokenTone';
-import { TOKEN_ICONS } from './tokenIcons';
 import { useAnnouncement } from './useAnnouncement';
 import type { CaptureEditor } from './useCaptureEditor';
 
@@ -23,7 +24,8 @@ export function TokenChips({ editor }: { editor: CaptureEditor }) {
   const styles = useStyles(createStyles);
   const openLink = useOpenLink();
   const { formatDate, formatList } = useFormatters();
-  const { goals, contexts } = useAppSelector((state) => selectCaptureNames(state, null));
+  const goals = useAppSelector(selectActiveGoals);
+  const contexts = useAppSelector(selectContexts);
 
   function getLabel({ kind, value }: CaptureToken): string {
     switch (kind) {
@@ -51,7 +53,7 @@ export function TokenChips({ editor }: { editor: CaptureEditor }) {
         {editor.tokens.map((token) => (
           <Chip
             key={token.start}
-            icon={TOKEN_ICONS[token.kind]}
+            icon={getTokenIcon(token, contexts)}
             tone={getTokenTone(token)}
             label={getLabel(token)}
             onPress={token.kind === 'link' ? () => openLink(token.value) : undefined}

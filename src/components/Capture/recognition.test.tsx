@@ -26,7 +26,7 @@ const records = { goal: [launch, japanTrip], context: [office] };
 const getCaptures = (store: AppStore) => getInboxItems(store).map(getItemCapture);
 const getTasks = (store: AppStore) => selectRecords(store.getState(), 'task');
 
-beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 2, 10, 9), advanceTimers: true }));
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 2, 10, 9) }));
 afterEach(() => jest.useRealTimers());
 
 test('recognised parts become chips, and are announced', async () => {
@@ -61,21 +61,18 @@ test('a link chip opens its link', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('https://www.example.com/hall?day=2');
 });
 
-test('F1: words and numbers that resemble dates give none', async () => {
+test.each([
+  'Buy sunscreen',
+  'Draft marketing plan',
+  'Book the 3rd floor room',
+  'Order 3/4 inch pipe',
+  'Find a 24h pharmacy',
+])('F1: "%s" is stored without a date', async (title) => {
   const { store } = await renderCaptureSheet();
-  const titles = [
-    'Buy sunscreen',
-    'Draft marketing plan',
-    'Book the 3rd floor room',
-    'Order 3/4 inch pipe',
-    'Find a 24h pharmacy',
-  ];
 
-  for (const title of titles) {
-    await captureText(title);
-  }
+  await captureText(title);
 
-  expect(getCaptures(store)).toMatchObject(titles.map((title) => ({ title, dueAt: null })));
+  expect(getCaptures(store)).toMatchObject([{ title, dueAt: null }]);
 });
 
 test('F2: a dismissed date stays plain text through further typing', async () => {
@@ -90,26 +87,17 @@ test('F2: a dismissed date stays plain text through further typing', async () =>
   ]);
 });
 
-test('F3: signs inside ordinary text name no goal or context', async () => {
+test.each([
+  ['Learn C# generics', []],
+  ['Close ticket #12', []],
+  ['Write to sales@example.com', []],
+  ['Read https://example.com/guide#launch', [{ kind: 'link' }]],
+])('F3: the sign in "%s" names no goal or context', async (text, tokens) => {
   const { store } = await renderCaptureSheet(records);
-  const texts = [
-    'Learn C# generics',
-    'Close ticket #12',
-    'Write to sales@example.com',
-    'Read https://example.com/guide#launch',
-  ];
 
-  for (const text of texts) {
-    await captureText(text);
-  }
+  await captureText(text);
 
-  expect(getInboxTexts(store)).toEqual(texts);
-  expect(getInboxItems(store).map(({ tokens }) => tokens.map(({ kind }) => kind))).toEqual([
-    [],
-    [],
-    [],
-    ['link'],
-  ]);
+  expect(getInboxItems(store)).toMatchObject([{ text, tokens }]);
 });
 
 test.each([

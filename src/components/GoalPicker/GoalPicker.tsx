@@ -1,20 +1,19 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { choosePickerGoals } from '../../domain/clarify/pickerGoals';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectActiveGoals } from '../../redux/selectors/goals';
 import { useStyles } from '../../theme';
-import { Button } from '../Button/Button';
-import { GoalPlant } from '../GoalPlant/GoalPlant';
+import { Chip } from '../Chip/Chip';
 import { Icon } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
-import { UserText } from '../UserText/UserText';
 import type { GoalChoice } from './goalChoice';
-import { createStyles } from './GoalPicker.styles';
+import { createStyles, MAX_LABEL_FONT_SCALE } from './GoalPicker.styles';
 import { GoalSearchSheet } from './GoalSearchSheet';
+import { GoalTile } from './GoalTile';
 import { NewGoalSheet } from './NewGoalSheet';
 
 export interface GoalPickerProps {
@@ -30,9 +29,6 @@ export interface GoalPickerProps {
   onSelect: (choice: GoalChoice) => void;
 }
 
-const MAX_LABEL_FONT_SCALE = 1.4;
-const MIN_REGULAR_WINDOW_HEIGHT = 700;
-
 /** A grid of at most seven plants, which keep their cells while it is mounted, and "New goal". */
 export function GoalPicker({
   label,
@@ -44,7 +40,6 @@ export function GoalPicker({
 }: GoalPickerProps) {
   const { t } = useTranslation('inbox');
   const styles = useStyles(createStyles);
-  const plantSize = useWindowDimensions().height < MIN_REGULAR_WINDOW_HEIGHT ? 40 : 56;
   const [openSheet, setOpenSheet] = useState<'new' | 'search' | null>(null);
   const goals = useAppSelector(selectActiveGoals);
   const [pinnedIds, setPinnedIds] = useState<string[]>([]);
@@ -67,9 +62,8 @@ export function GoalPicker({
       <View style={[styles.header, Boolean(accessory) && styles.tallHeader]}>
         <View style={styles.label}>
           {overflowProposal ? (
-            <Button
-              size="small"
-              variant="tint"
+            <Chip
+              tone="tint"
               icon="sprout"
               label={overflowProposal.title}
               accessibilityLabel={t('picker.proposedGoal', { goal: overflowProposal.title })}
@@ -77,7 +71,12 @@ export function GoalPicker({
               style={styles.proposal}
             />
           ) : (
-            <Text role="heading" variant="label" color="textMuted">
+            <Text
+              role="heading"
+              variant="label"
+              color="textMuted"
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+            >
               {label !== undefined && goals.length > 0 ? label : t('picker.label')}
             </Text>
           )}
@@ -97,31 +96,15 @@ export function GoalPicker({
           const isProposed = goal.id === proposedGoalId;
           const isSelected = goal.id === selectedGoalId;
           return (
-            <View key={goal.id} style={styles.cell}>
-              <Touchable
-                aria-label={
-                  isProposed ? t('picker.proposedGoal', { goal: goal.title }) : goal.title
-                }
-                aria-selected={isSelected}
-                onPress={() => onSelect({ goalId: goal.id })}
-                style={[
-                  styles.tile,
-                  isInSheet && styles.tileInSheet,
-                  (isProposed || isSelected) && styles.highlightedTile,
-                ]}
-              >
-                <GoalPlant goal={goal} size={plantSize} />
-                <UserText
-                  variant="tag"
-                  align="center"
-                  numberOfLines={2}
-                  maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-                  style={styles.tileLabel}
-                >
-                  {goal.title}
-                </UserText>
-              </Touchable>
-            </View>
+            <GoalTile
+              key={goal.id}
+              goal={goal}
+              aria-label={isProposed ? t('picker.proposedGoal', { goal: goal.title }) : goal.title}
+              aria-selected={isSelected}
+              isHighlighted={isProposed || isSelected}
+              isInSheet={isInSheet}
+              onPress={() => onSelect({ goalId: goal.id })}
+            />
           );
         })}
         <View style={[styles.cell, goals.length === 0 && styles.onlyCell]}>

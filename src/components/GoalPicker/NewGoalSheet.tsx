@@ -1,16 +1,12 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TEXT_LIMITS } from '../../domain/limits';
-import { foldText } from '../../domain/text/foldText';
 import { isValidText } from '../../domain/text/isValidText';
-import { toSingleLine } from '../../domain/text/toSingleLine';
 import { useAppStore } from '../../hooks/useAppStore';
-import { buildGoal } from '../../redux/mutations/goals';
-import { selectActiveGoals } from '../../redux/selectors/goals';
 import { Button } from '../Button/Button';
 import { Sheet, type SheetStateProps } from '../Sheet/Sheet';
 import { TextField } from '../TextField/TextField';
-import type { GoalChoice } from './goalChoice';
+import { chooseGoalByTitle, type GoalChoice } from './goalChoice';
 
 interface NewGoalSheetProps extends SheetStateProps {
   onSelect: (choice: GoalChoice) => void;
@@ -44,18 +40,10 @@ function NewGoalForm({ initialTitle, onChangeTitle, onSelect }: NewGoalFormProps
   const store = useAppStore();
   const [text, setText] = useState(initialTitle);
 
-  /** The title of an active goal selects that goal instead of creating a duplicate. */
   function submitTitle(submittedText: string) {
-    if (!isValidText(submittedText, TEXT_LIMITS.goalTitle)) {
-      return;
+    if (isValidText(submittedText, TEXT_LIMITS.goalTitle)) {
+      onSelect(chooseGoalByTitle(store.getState(), submittedText));
     }
-    const title = toSingleLine(submittedText);
-    const state = store.getState();
-    const goal = selectActiveGoals(state).find(
-      (entry) => foldText(entry.title) === foldText(title),
-    );
-    const newGoal = buildGoal(state, { title });
-    onSelect(goal ? { goalId: goal.id } : { goalId: newGoal.id, newGoal });
   }
 
   return (

@@ -56,6 +56,7 @@ function SnoozeChoices({ items, onSelect, onSkip, onClose }: Omit<SnoozeSheetPro
       )}
       {dueCount === 0 && dueAt !== null && (
         <Banner
+          tone="info"
           icon="calendar"
           message={t('later.returnsByDueDate', { date: formatDate(dueAt) })}
         />

@@ -32,11 +32,11 @@ function scoreHistory(history: GoalHistory) {
 describe.each([englishHistory, spanishHistory, hebrewHistory, japaneseHistory])(
   'the $locale history',
   (history) => {
-    it('has a precision of at least 75%', () => {
+    test('has a precision of at least 75%', () => {
       expect(scoreHistory(history).precision).toBeGreaterThanOrEqual(0.75);
     });
 
-    it('has a coverage of at least 10%', () => {
+    test('has a coverage of at least 10%', () => {
       expect(scoreHistory(history).coverage).toBeGreaterThanOrEqual(0.1);
     });
   },

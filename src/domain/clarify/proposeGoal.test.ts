@@ -14,7 +14,7 @@ function createTasks(taskCount: number, title: string, goalId: string | null): I
 }
 
 describe('proposeGoal with no history', () => {
-  it.each([
+  test.each([
     ['Kitchen remodel', 'paint the KITCHEN'],
     ["Mom's care", 'groceries for mom'],
     ['Taxes', 'find tax forms'],
@@ -27,7 +27,7 @@ describe('proposeGoal with no history', () => {
     expect(proposeGoal(buildGoalIndex([{ id: 'expected', title }], []), text)).toBe('expected');
   });
 
-  it.each([
+  test.each([
     ["Mom's care", 'wash the car'],
     ['Art', 'start the party'],
     ['家', '家賃を払う'],
@@ -38,22 +38,22 @@ describe('proposeGoal with no history', () => {
     expect(proposeGoal(buildGoalIndex([{ id: 'unrelated', title }], []), text)).toBeNull();
   });
 
-  it('returns null when there are no goals', () => {
+  test('returns null when there are no goals', () => {
     expect(proposeGoal(buildGoalIndex([], []), 'paint the kitchen')).toBeNull();
   });
 
-  it('returns null when the text names two goals', () => {
+  test('returns null when the text names two goals', () => {
     expect(proposeFromTasks([], 'kitchen remodel or Japan trip?')).toBeNull();
   });
 
-  it('prefers the longer of two nested titles', () => {
+  test('prefers the longer of two nested titles', () => {
     const goalIndex = buildGoalIndex([...GOALS, { id: 'country', title: 'Japan' }], []);
     expect(proposeGoal(goalIndex, 'Japan trip budget')).toBe('japan');
   });
 });
 
 describe('proposeGoal with a history', () => {
-  it.each([
+  test.each([
     ['an English plural', 'tile samples', 'tiles are late'],
     ['a Spanish plural without its accent', 'colchón', 'medir colchones'],
     ['a Hebrew prefix', 'מוטי הקבלן', 'מקדמה למוטי'],
@@ -66,7 +66,7 @@ describe('proposeGoal with a history', () => {
     expect(proposeFromTasks([{ title, goalId: 'kitchen' }], text)).toBe('kitchen');
   });
 
-  it.each([
+  test.each([
     ['call Dave', 'call the dentist'],
     ['llamar a Paco', 'llamar al dentista'],
     ['להתקשר למוטי', 'להתקשר לסבתא'],
@@ -77,19 +77,19 @@ describe('proposeGoal with a history', () => {
     expect(proposeFromTasks([{ title, goalId: 'kitchen' }], text)).toBeNull();
   });
 
-  it('returns null for a term seen once in a long title', () => {
+  test('returns null for a term seen once in a long title', () => {
     expect(
       proposeFromTasks(createTasks(1, 'measure wall behind fridge', 'kitchen'), 'wall clock'),
     ).toBeNull();
   });
 
-  it('proposes for a term seen twice in long titles', () => {
+  test('proposes for a term seen twice in long titles', () => {
     expect(
       proposeFromTasks(createTasks(2, 'measure wall behind fridge', 'kitchen'), 'wall clock'),
     ).toBe('kitchen');
   });
 
-  it.each(['japan', null])(
+  test.each(['japan', null])(
     'returns null for a term that is as frequent under goalId %s',
     (goalId) => {
       const tasks = [
@@ -100,11 +100,11 @@ describe('proposeGoal with a history', () => {
     },
   );
 
-  it('returns null for a term seen only in tasks without a goal', () => {
+  test('returns null for a term seen only in tasks without a goal', () => {
     expect(proposeFromTasks(createTasks(3, 'milk', null), 'milk')).toBeNull();
   });
 
-  it("ranks a goal's whole title above a frequent term of another goal", () => {
+  test("ranks a goal's whole title above a frequent term of another goal", () => {
     expect(
       proposeFromTasks(createTasks(20, 'Dave', 'kitchen'), 'tell Dave about the Japan trip'),
     ).toBe('japan');
@@ -112,11 +112,11 @@ describe('proposeGoal with a history', () => {
 });
 
 describe('buildGoalIndex', () => {
-  it('omits tasks of a goal that is not a candidate', () => {
+  test('omits tasks of a goal that is not a candidate', () => {
     expect(proposeFromTasks(createTasks(3, 'tiles', 'archived'), 'tiles')).toBeNull();
   });
 
-  it.each([
+  test.each([
     [49, 'kitchen'],
     [50, null],
   ])(
@@ -130,7 +130,7 @@ describe('buildGoalIndex', () => {
     },
   );
 
-  it('keeps an old task of one goal after many newer tasks of another', () => {
+  test('keeps an old task of one goal after many newer tasks of another', () => {
     const tasks = [{ title: 'yen', goalId: 'japan' }, ...createTasks(2000, 'cabinets', 'kitchen')];
     expect(proposeFromTasks(tasks, 'yen')).toBe('japan');
   });

@@ -16,9 +16,18 @@ function replaceLinks(
     .trim();
 }
 
+/** Removes each of `links` that ends a line of `details`, and shortens the others to their host. */
+export function summarizeDetails(details: string, links: readonly string[]): string {
+  return details
+    .split('\n')
+    .map((line) => replaceLinks(line, links, (url, isLast) => (isLast ? '' : getLinkHost(url))))
+    .filter((line) => line !== '')
+    .join('\n');
+}
+
 /**
- * Returns the texts for a row that also shows `links` as tags. A link shrinks to its host, and
- * leaves the details if it ends a line. A title that is only a link keeps its path.
+ * Returns the texts for a row that also shows `links` as tags. A link in the title is shortened to
+ * its host, or to its host and path if it is the whole title.
  */
 export function summarizeCapture({
   title,
@@ -29,10 +38,6 @@ export function summarizeCapture({
     title: links.includes(title)
       ? title.slice(title.indexOf('//') + 2)
       : replaceLinks(title, links, getLinkHost),
-    details: details
-      .split('\n')
-      .map((line) => replaceLinks(line, links, (url, isLast) => (isLast ? '' : getLinkHost(url))))
-      .filter((line) => line !== '')
-      .join('\n'),
+    details: summarizeDetails(details, links),
   };
 }

@@ -64,11 +64,11 @@ export function ClarifyForm({ item, hasNextItem, isFinished, ...callbacks }: Cla
   );
   useEffect(() => () => void dispatch(saveItemDraft(item.id)), [dispatch, item.id]);
 
-  const [itemId, setItemId] = useState(item.id);
+  const [previousItemId, setPreviousItemId] = useState(item.id);
   const [mode, setMode] = useState<(typeof MODES)[number]>('task');
   const [shouldShare, setShouldShare] = useState(false);
-  if (itemId !== item.id) {
-    setItemId(item.id);
+  if (previousItemId !== item.id) {
+    setPreviousItemId(item.id);
     setMode('task');
     setShouldShare(false);
   }

@@ -5,16 +5,17 @@ import { Card } from '../../components/Card/Card';
 import { LinkTag } from '../../components/InboxItemSummary/LinkTag';
 import { LengthCounter } from '../../components/LengthCounter/LengthCounter';
 import { Text } from '../../components/Text/Text';
-import { TextInput, type TextInputProps } from '../../components/TextInput/TextInput';
+import { TextInput } from '../../components/TextInput/TextInput';
 import { WrapRow } from '../../components/WrapRow/WrapRow';
 import { findLinks } from '../../domain/capture/findLinks';
 import type { ItemFields } from '../../domain/clarify/itemFields';
-import { getItemCapture } from '../../domain/inbox/inboxItem';
+import { getItemCapture, type CapturedText } from '../../domain/inbox/inboxItem';
 import { TEXT_LIMITS } from '../../domain/limits';
 import type { InboxItem } from '../../domain/records';
 import { useFormatters } from '../../i18n';
-import { useStyles, useTheme } from '../../theme';
+import { useStyles } from '../../theme';
 import { createStyles } from './ClarifyScreen.styles';
+import { DetailsField } from './DetailsField';
 
 const ENTERING_ANIMATION = FadeInDown.duration(200);
 const MAX_HEADING_LENGTH = 60;
@@ -23,16 +24,15 @@ interface ItemCardProps {
   item: InboxItem;
   fields: ItemFields;
   /** The item's text and tokens with `fields` applied. */
-  drafted: Pick<InboxItem, 'text' | 'tokens'>;
+  drafted: CapturedText;
   hasNextItem: boolean;
   onChange: (changes: Partial<ItemFields>) => void;
 }
 
-/** The item's editable title and details, and its links. */
+/** The item's editable title and details, and its links. The inputs grow; the form scrolls. */
 export function ItemCard({ item, fields, drafted, hasNextItem, onChange }: ItemCardProps) {
   const { t } = useTranslation('inbox');
   const styles = useStyles(createStyles);
-  const { colors } = useTheme();
   const { formatDateTime } = useFormatters();
   const storedTitle = getItemCapture(item).title;
   const { links } = getItemCapture(drafted);
@@ -46,22 +46,21 @@ export function ItemCard({ item, fields, drafted, hasNextItem, onChange }: ItemC
           <Text variant="caption" color="textMuted">
             {t('capturedAt', { dateTime: formatDateTime(item.capturedAt) })}
           </Text>
-          <GrowingInput
+          <TextInput
             aria-label={t('clarify.titleLabel')}
             variant={isTitleLong ? 'subtitle' : 'heading'}
+            multiline
+            scrollEnabled={false}
             placeholder={storedTitle}
             returnKeyType="done"
             submitBehavior="blurAndSubmit"
             value={fields.title}
             onChangeText={(title) => onChange({ title })}
           />
-          <GrowingInput
-            aria-label={t('clarify.detailsLabel')}
-            variant="body"
-            placeholder={t('clarify.detailsPlaceholder')}
-            value={fields.details}
-            onChangeText={(details) => onChange({ details })}
-            style={{ color: colors.textMuted }}
+          <DetailsField
+            details={fields.details}
+            links={links}
+            onChange={(details) => onChange({ details })}
           />
           <LengthCounter text={drafted.text} limit={TEXT_LIMITS.inboxItemText} />
           {links.length > 0 && (
@@ -75,9 +74,4 @@ export function ItemCard({ item, fields, drafted, hasNextItem, onChange }: ItemC
       </Animated.View>
     </View>
   );
-}
-
-/** A multi-line input that is as tall as its text, so that only the form scrolls. */
-function GrowingInput(props: TextInputProps) {
-  return <TextInput multiline scrollEnabled={false} {...props} />;
 }

@@ -26,8 +26,12 @@ export function NoteTargetList({ onSelect }: NoteTargetListProps) {
   const tasks = useMemo(() => findNoteTargets(allTasks, query), [allTasks, query]);
   return (
     <>
-      <SectionHeader title={t('clarify.noteLabel')} />
-      <SearchField label={t('clarify.searchTasks')} value={query} onChangeText={setQuery} />
+      {allTasks.length > 0 && (
+        <>
+          <SectionHeader title={t('clarify.noteLabel')} />
+          <SearchField label={t('clarify.searchTasks')} value={query} onChangeText={setQuery} />
+        </>
+      )}
       {tasks.length > 0 ? (
         <Card style={styles.taskList}>
           {tasks.map((task) => (
@@ -35,7 +39,7 @@ export function NoteTargetList({ onSelect }: NoteTargetListProps) {
           ))}
         </Card>
       ) : (
-        <Text color="textMuted" align="center">
+        <Text color="textMuted" align="center" style={styles.noTasks}>
           {t(query.trim() ? 'clarify.noMatchingTasks' : 'clarify.noTasks')}
         </Text>
       )}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { FORM_BOTTOM_PADDING } from './ClarifyScreen.styles';
 
-/** Detects that controls lie below the fold of the `ScrollView` that receives `scrollViewProps`. */
+/** Detects that controls lie below the viewport of the `ScrollView` that receives `scrollViewProps`. */
 export function useFormOverflow() {
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);

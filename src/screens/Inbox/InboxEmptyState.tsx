@@ -1,33 +1,32 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Plant } from '../../components/Plant/Plant';
+import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectRecords } from '../../redux/selectors/records';
 import { sheetOpened } from '../../redux/slices/shellSlice';
-import { useStyles, useTheme } from '../../theme';
+import { useStyles } from '../../theme';
 import { createStyles } from './InboxScreen.styles';
 import { InboxZero } from './InboxZero';
 
 interface InboxEmptyStateProps {
-  isLoading: boolean;
+  /** False until the first pull has been stored. */
+  isLoaded: boolean;
   isSearching: boolean;
   isCelebrating: boolean;
 }
 
-export function InboxEmptyState({ isLoading, isSearching, isCelebrating }: InboxEmptyStateProps) {
-  const { t } = useTranslation(['inbox', 'common']);
+export function InboxEmptyState({ isLoaded, isSearching, isCelebrating }: InboxEmptyStateProps) {
+  const { t } = useTranslation('inbox');
   const styles = useStyles(createStyles);
-  const { colors } = useTheme();
   const dispatch = useAppDispatch();
   const hasCaptured = useAppSelector((state) => selectRecords(state, 'inboxItem').length > 0);
-  if (isLoading) {
+  if (!isLoaded) {
     return (
-      <ActivityIndicator
-        aria-label={t('common:loading')}
-        size="large"
-        color={colors.primary}
-        style={styles.spinner}
+      <SyncedEmptyState
+        icon="cloud-off"
+        title={t('notLoaded.title')}
+        message={t('notLoaded.message')}
       />
     );
   }

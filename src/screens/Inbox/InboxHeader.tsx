@@ -14,17 +14,17 @@ const MIN_WIDTH_FOR_ICON_AND_LABEL = 390;
 interface InboxHeaderProps {
   itemCount: number;
   laterCount: number;
-  isLoading: boolean;
+  isLoaded: boolean;
   onSearch: () => void;
 }
 
-export function InboxHeader({ itemCount, laterCount, isLoading, onSearch }: InboxHeaderProps) {
+export function InboxHeader({ itemCount, laterCount, isLoaded, onSearch }: InboxHeaderProps) {
   const { t } = useTranslation(['inbox', 'common']);
   const navigation = useNavigation();
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = width / fontScale;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const emptyGreeting = isLoading ? t('common:loading') : t('allClear');
+  const emptyGreeting = t(isLoaded ? 'allClear' : 'notLoaded.greeting');
   const clarifyProps = {
     icon: 'wand-sparkles',
     label: t('clarify.title'),

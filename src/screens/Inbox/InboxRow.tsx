@@ -11,7 +11,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { selectProposedGoalId } from '../../redux/selectors/inbox';
 import { selectRecord } from '../../redux/selectors/records';
 import { useStyles } from '../../theme';
-import { createStyles } from './InboxScreen.styles';
+import { CHECKBOX_SIZE, createStyles } from './InboxScreen.styles';
 import { FILING_ACTIONS, type RowAction } from './rowActions';
 import { SwipeRow } from './SwipeRow';
 import type { RowPosition } from './useRowSwipe';
@@ -72,19 +72,22 @@ export const InboxRow = memo(function InboxRow({
             onLongPress={() => onAction(itemId, 'select')}
             style={styles.cardContent}
           >
-            {isSelecting && <CheckboxIndicator isChecked={isSelected} size={22} />}
+            {isSelecting && <CheckboxIndicator isChecked={isSelected} size={CHECKBOX_SIZE} />}
             <InboxItemSummary item={item} />
           </Touchable>
           {goalId && (
-            <Button
-              size="small"
-              variant="outline"
-              icon="sprout"
-              label={t('addToGoal', { goal: goalTitle })}
-              isDisabled={isSelecting}
-              onPress={() => onAcceptProposal(itemId, goalId)}
-              style={styles.proposal}
-            />
+            <View style={[styles.proposal, isSelecting && styles.indentedProposal]}>
+              <Button
+                size="small"
+                variant="outline"
+                icon="sprout"
+                label={t('addToGoal', { goal: goalTitle })}
+                numberOfLines={1}
+                isDisabled={isSelecting}
+                onPress={() => onAcceptProposal(itemId, goalId)}
+                style={styles.proposalButton}
+              />
+            </View>
           )}
         </Card>
       </SwipeRow>

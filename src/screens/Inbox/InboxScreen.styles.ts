@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { RADII, SHADOWS, SIZES, SPACING, type Theme } from '../../theme';
 
+export const CHECKBOX_SIZE = 22;
+
 export const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     field: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
@@ -17,16 +19,17 @@ export const createStyles = ({ colors }: Theme) =>
       borderRadius: RADII.card,
     },
     proposal: {
-      alignSelf: 'flex-start',
+      flexDirection: 'row',
       marginTop: -SPACING.xs,
-      marginBottom: 14,
-      marginHorizontal: SPACING.lg,
+      paddingBottom: 14,
+      paddingHorizontal: SPACING.lg,
     },
+    indentedProposal: { marginStart: CHECKBOX_SIZE + SPACING.md },
+    proposalButton: { flexShrink: 1 },
     laterButton: { alignSelf: 'center' },
     welcomePlant: { marginBottom: SPACING.xl },
-    spinner: { paddingVertical: 4 * SPACING.xl },
     sheetButtons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-    sheetButton: { flexGrow: 1 },
+    sheetButton: { flexGrow: 1, paddingHorizontal: SPACING.md },
     selectionBar: {
       position: 'absolute',
       start: SPACING.lg,

@@ -1,15 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { State } from 'react-native-gesture-handler';
-import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { openCaptureSheet, typeText } from '../../../test/capture';
-import { createSignedInServices, getOutboxRequests } from '../../../test/createTestStore';
+import { createSignedInServices } from '../../../test/createTestStore';
 import { createParsedItem, performRowAction, renderInbox } from '../../../test/inbox';
 import { pressButton } from '../../../test/interactions';
 import { createTestGoal, createTestInboxItem, createTestTask } from '../../../test/records';
-import { flushPromises, launchApp } from '../../../test/renderApp';
+import { launchApp } from '../../../test/renderApp';
 import * as summaryModule from '../../components/InboxItemSummary/InboxItemSummary';
 import { showToast } from '../../components/Toast/showToast';
-import type { InboxItem } from '../../domain/records';
 import { i18n } from '../../i18n';
 import { CURSOR_KEY } from '../../sync/storageFormat';
 
@@ -17,23 +14,8 @@ const launch = createTestGoal({ title: 'Launch' });
 const venue = createTestInboxItem({ text: 'Book venue\nRoom for 80' });
 const passport = createTestInboxItem({ text: 'Renew passport' });
 
-afterEach(() => jest.restoreAllMocks());
-
-async function swipeRow(
-  { id }: InboxItem,
-  translationX: number,
-  { state = State.END, velocityX = 0 }: { state?: State; velocityX?: number } = {},
-) {
-  act(() =>
-    fireGestureHandler(getByGestureTestId(`swipe-${id}`), [
-      { state: State.BEGAN, translationX: 0 },
-      { state: State.ACTIVE, translationX: 0 },
-      { translationX },
-      { state, translationX, velocityX },
-    ]),
-  );
-  await flushPromises();
-}
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 2, 10, 9) }));
+afterEach(() => jest.useRealTimers());
 
 test('a new account is welcomed under "Inbox zero", with no celebration', async () => {
   const { services } = await renderInbox();
@@ -42,13 +24,24 @@ test('a new account is welcomed under "Inbox zero", with no celebration', async 
   expect(services.haptics.playedEffects).toEqual([]);
 });
 
-test('the first sync shows a spinner instead of "Inbox zero"', async () => {
+async function launchBeforeFirstSync() {
   const services = await createSignedInServices();
   await services.storage.removeMany([CURSOR_KEY]);
   services.deepLinks.getInitialUrl = async () => 'tendril://inbox';
-  await launchApp(services);
+  return launchApp(services);
+}
+
+test('the first sync shows a spinner instead of "Inbox zero"', async () => {
+  await launchBeforeFirstSync();
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
   expect(screen.queryByText('Inbox zero')).toBeNull();
+});
+
+test('an Inbox that could not be loaded is not called empty', async () => {
+  const { services } = await launchBeforeFirstSync();
+  act(() => services.network.setOnline(false));
+  expect(screen.getByRole('heading', { name: 'Your Inbox isn’t here yet' })).toBeOnTheScreen();
+  expect(screen.queryByText(/Inbox zero|All clear/)).toBeNull();
 });
 
 test('a row shows title, details, recognised parts and age', async () => {
@@ -84,55 +77,10 @@ test('Command-N closes the search, which hides the quick-add field', async () =>
   expect(screen.getByLabelText('What’s on your mind?')).toBeOnTheScreen();
 });
 
-test('a swipe toward the end ticks at its threshold and files with one more tap', async () => {
-  const { store, services } = await renderInbox({ inboxItem: [venue], goal: [launch] });
-  await swipeRow(venue, 100);
-  expect(services.haptics.playedEffects).toEqual(['selection']);
-  await pressButton('Launch');
-
-  expect(await screen.findByText('Added to Launch')).toBeOnTheScreen();
-  expect(getOutboxRequests(store)).toMatchObject([{ body: { task: { goalId: launch.id } } }]);
-});
-
-test.each([
-  [40, 900, 1],
-  [40, 100, 0],
-  [10, 900, 0],
-])('a swipe of %i points at %i a second opens %i pickers', async (distance, velocityX, count) => {
-  await renderInbox({ inboxItem: [venue] });
-  await swipeRow(venue, distance, { velocityX });
-  expect(screen.queryAllByText('Make it a goal')).toHaveLength(count);
-});
-
-test('F7: a swipe that the system cancels does nothing', async () => {
-  await renderInbox({ inboxItem: [venue] });
-  await swipeRow(venue, 200, { state: State.CANCELLED });
-  expect(screen.queryByText('Make it a goal')).toBeNull();
-});
-
-test('closing an open row with a long swipe does not open the goal picker', async () => {
-  await renderInbox({ inboxItem: [venue] });
-  await swipeRow(venue, -150);
-  expect(screen.getByRole('button', { name: 'Delete' })).toBeOnTheScreen();
-  await swipeRow(venue, 300);
-  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
-  expect(screen.queryByText('Make it a goal')).toBeNull();
-});
-
-test('leaving the Inbox closes the open row', async () => {
-  await renderInbox({ inboxItem: [venue] });
-  await swipeRow(venue, -150);
-  fireEvent.press(screen.getByRole('tab', { name: 'Garden' }));
-  fireEvent.press(screen.getByRole('tab', { name: 'Inbox' }));
-  expect(screen.queryByRole('button', { name: 'Delete' })).toBeNull();
-});
-
 test('a toast from the list does not cover the goal picker of Clarify', async () => {
   await renderInbox({ inboxItem: [venue, passport] });
-  jest.useFakeTimers();
   act(() => showToast({ message: 'Added to Launch' }));
   act(() => jest.advanceTimersByTime(1000));
-  jest.useRealTimers();
   await pressButton('Clarify');
   expect(screen.queryByText('Added to Launch')).toBeNull();
 });
@@ -151,6 +99,12 @@ test('the proposed goal files in one tap', async () => {
   await renderInbox({ inboxItem: [item], goal: [launch], task: [task] });
   await pressButton('Add to Launch');
   expect(await screen.findByText('Added to Launch')).toBeOnTheScreen();
+});
+
+test('a proposed goal with a long title takes one line', async () => {
+  const goal = createTestGoal({ title: 'Renovate the kitchen and the hallway before winter' });
+  await renderInbox({ inboxItem: [createTestInboxItem({ text: 'Hallway paint' })], goal: [goal] });
+  expect(screen.getByText(`Add to ${goal.title}`)).toHaveProp('numberOfLines', 1);
 });
 
 test('a long press selects items, which one action files and one Undo restores', async () => {
@@ -240,7 +194,7 @@ test('F9: of 1,000 items only visible rows render, none on a keystroke, few on f
   await performRowAction('Item 999', 'task');
   await screen.findByText('999 to clarify');
   expect([...listRenderedTexts()].filter((text) => visibleTexts.has(text))).toEqual(['Item 999']);
-}, 30_000);
+});
 
 test.each([
   ['en', 'לקנות 2 כבלי USB!', 'rtl'],

@@ -7,9 +7,7 @@ import { LayoutAnimation, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../components/Button/Button';
 import { QuickAddField } from '../../components/Capture/QuickAddField';
-import { IconButton } from '../../components/IconButton/IconButton';
 import { Screen } from '../../components/Screen/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader/ScreenHeader';
 import { SearchField } from '../../components/SearchField/SearchField';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { SyncBanner } from '../../components/Sync/SyncBanner';
@@ -21,7 +19,6 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useToday } from '../../hooks/useToday';
 import type { TabRoutes } from '../../navigation/routes';
 import { selectInboxItems, selectUnclarifiedItems } from '../../redux/selectors/inbox';
-import { selectIsFirstSync } from '../../redux/selectors/sync';
 import { useStyles } from '../../theme';
 import { InboxEmptyState } from './InboxEmptyState';
 import { InboxHeader } from './InboxHeader';
@@ -30,6 +27,7 @@ import { createStyles } from './InboxScreen.styles';
 import { InboxSheets } from './InboxSheets';
 import { LaterButton } from './LaterButton';
 import { SelectionBar } from './SelectionBar';
+import { SelectionHeader } from './SelectionHeader';
 import { useCelebration } from './useCelebration';
 import { useInboxActions } from './useInboxActions';
 import { SLIDE_DURATION_MS } from './useRowSwipe';
@@ -44,7 +42,7 @@ export function InboxScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Inb
   const paddingBottom = useTabBarInset();
   const today = useToday();
   const isFocused = useIsFocused();
-  const isLoading = useAppSelector(selectIsFirstSync);
+  const isLoaded = useAppSelector((state) => state.sync.cursor !== null);
   const unclarifiedItems = useAppSelector(selectUnclarifiedItems);
   const itemCount = useAppSelector((state) => selectInboxItems(state, today).length);
   const laterCount = unclarifiedItems.length - itemCount;
@@ -90,25 +88,16 @@ export function InboxScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Inb
   return (
     <Screen>
       {isSelecting ? (
-        <ScreenHeader
-          greeting={t('common:tabs.inbox')}
-          title={t('selection.count', { count: selectedIds.length })}
-          actions={
-            <>
-              <IconButton
-                icon="list-checks"
-                label={t('selection.selectAll')}
-                onPress={() => actions.setSelectedIds(rowIds)}
-              />
-              <IconButton icon="x" label={t('selection.clear')} onPress={clearSelection} />
-            </>
-          }
+        <SelectionHeader
+          selectedCount={selectedIds.length}
+          onSelectAll={() => actions.setSelectedIds(rowIds)}
+          onClear={clearSelection}
         />
       ) : (
         <InboxHeader
           itemCount={itemCount}
           laterCount={laterCount}
-          isLoading={isLoading}
+          isLoaded={isLoaded}
           onSearch={() => setQuery(query ?? '')}
         />
       )}
@@ -159,7 +148,7 @@ export function InboxScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Inb
         }
         ListEmptyComponent={
           <InboxEmptyState
-            isLoading={isLoading}
+            isLoaded={isLoaded}
             isSearching={Boolean(query?.trim())}
             isCelebrating={isCelebrating}
           />

@@ -15,7 +15,7 @@ import { createStyles } from './InboxZero.styles';
 import { PetalBurst } from './PetalBurst';
 
 const MIN_REGULAR_WINDOW_HEIGHT = 780;
-const PLANT_TO_CIRCLE_RATIO = 0.88;
+const PLANT_TO_CIRCLE_RATIO = 0.8;
 
 export function InboxZero({ isCelebrating }: { isCelebrating: boolean }) {
   const { t } = useTranslation('inbox');

@@ -57,7 +57,7 @@ interface SwipePanelsProps extends Pick<SwipeRowProps, 'position' | 'onAction'> 
   zone: SharedValue<SwipeZone>;
 }
 
-/** What lies under the card. It mounts on the first swipe, which keeps scrolling cheap. */
+/** The panels under the card. They mount on the first swipe, which keeps scrolling cheap. */
 function SwipePanels({ offset, zone, position, onAction }: SwipePanelsProps) {
   const { t } = useTranslation('inbox');
   const styles = useStyles(createStyles);

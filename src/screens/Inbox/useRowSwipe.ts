@@ -51,7 +51,7 @@ export function useRowSwipe({ itemId, position, isEnabled, onRelease }: RowSwipe
   const directionSign = useTheme().direction === 'rtl' ? -1 : 1;
   const offset = useSharedValue(0);
   const zone = useSharedValue<SwipeZone>('none');
-  const [touchedItemId, setTouchedItemId] = useState<string | null>(null);
+  const [swipedItemId, setSwipedItemId] = useState<string | null>(null);
   const restOffset = { closed: 0, open: -ACTIONS_WIDTH, start: -width, end: width }[position];
   const taskThreshold = Math.max(MIN_TASK_THRESHOLD, width * TASK_THRESHOLD_RATIO);
 
@@ -64,7 +64,7 @@ export function useRowSwipe({ itemId, position, isEnabled, onRelease }: RowSwipe
     offset.set(withTiming(restOffset, { duration: SLIDE_DURATION_MS }));
   }, [offset, restOffset]);
 
-  function playTick() {
+  function playThresholdHaptic() {
     haptics.playEffect('selection');
   }
 
@@ -76,7 +76,7 @@ export function useRowSwipe({ itemId, position, isEnabled, onRelease }: RowSwipe
     .failOffsetY([-ACTIVATION_DISTANCE / 2, ACTIVATION_DISTANCE / 2])
     .onStart(() => {
       zone.set(position === 'open' ? 'actions' : 'none');
-      scheduleOnRN(setTouchedItemId, itemId);
+      scheduleOnRN(setSwipedItemId, itemId);
     })
     .onUpdate(({ translationX }) => {
       // An open row only closes, so that closing it cannot overshoot into the goal picker.
@@ -89,7 +89,7 @@ export function useRowSwipe({ itemId, position, isEnabled, onRelease }: RowSwipe
       else if (newOffset <= -taskThreshold) newZone = 'task';
       else if (newOffset <= -openThreshold) newZone = 'actions';
       if (newZone !== zone.get() && (newZone === 'goal' || newZone === 'task')) {
-        scheduleOnRN(playTick);
+        scheduleOnRN(playThresholdHaptic);
       }
       offset.set(newOffset);
       zone.set(newZone);
@@ -107,5 +107,5 @@ export function useRowSwipe({ itemId, position, isEnabled, onRelease }: RowSwipe
       scheduleOnRN(onRelease, releasedZone);
     });
 
-  return { gesture, offset, zone, directionSign, wasSwiped: touchedItemId === itemId };
+  return { gesture, offset, zone, directionSign, wasSwiped: swipedItemId === itemId };
 }

@@ -5,6 +5,9 @@ import { createTestInboxItem } from '../../../test/records';
 
 const someday = createTestInboxItem({ text: 'Learn to bake', snoozed: true });
 
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 2, 10, 9) }));
+afterEach(() => jest.useRealTimers());
+
 test('groups items by return date, with Someday last', async () => {
   const dated = createTestInboxItem({ snoozed: true, snoozedUntil: '2099-03-12' });
   await renderInbox({ inboxItem: [someday, dated] });

@@ -11,6 +11,7 @@ import { WrapRow } from '../../components/WrapRow/WrapRow';
 import { buildLaterEntries, SOMEDAY_SECTION } from '../../domain/inbox/inboxSections';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useFiling } from '../../hooks/useFiling';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useRecord } from '../../hooks/useRecord';
 import { useToday } from '../../hooks/useToday';
 import { useFormatters } from '../../i18n';
@@ -55,6 +56,7 @@ const LaterRow = memo(function LaterRow({ itemId, onReschedule }: LaterRowProps)
   const navigation = useNavigation();
   const { fileItems } = useFiling();
   const today = useToday();
+  const isNarrow = useIsNarrowWindow();
   const item = useRecord('inboxItem', itemId);
   if (!item) {
     return null;
@@ -72,14 +74,14 @@ const LaterRow = memo(function LaterRow({ itemId, onReschedule }: LaterRowProps)
         <Button
           size="small"
           variant="tint"
-          icon="inbox"
+          icon={isNarrow ? undefined : 'inbox'}
           label={t('later.bringBack')}
           onPress={() => fileItems([itemId], { outcome: 'snoozed', snoozedUntil: today })}
         />
         <Button
           size="small"
           variant="secondary"
-          icon="calendar-clock"
+          icon={isNarrow ? undefined : 'calendar-clock'}
           label={t('later.reschedule')}
           onPress={() => onReschedule(itemId)}
         />
