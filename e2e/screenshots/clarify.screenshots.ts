@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createAccount, expect, saveScreenshot, test } from '../harness';
+import { createAccount, expect, getButton, saveScreenshot, test } from '../harness';
 import { seedItem } from '../data/inbox';
 import { createBusyAccount } from '../data/inboxAccounts';
 
@@ -7,16 +7,15 @@ const INITIAL_URL = { initialUrl: 'tendril://inbox' };
 
 test('clarify', async ({ openDevice, t }) => {
   const { page } = await openDevice(await createBusyAccount(), INITIAL_URL);
-  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
   const titleField = page.getByRole('textbox', {
     name: t('inbox:clarify.titleLabel'),
     exact: true,
   });
-  await getButton(t('inbox:clarify.title')).tap();
+  await getButton(page, t('inbox:clarify.title')).tap();
   await expect(titleField).toHaveValue('Renew passport');
   await saveScreenshot(page, 'task');
 
-  await getButton(t('urgency.label', { urgency: t('urgency.high') })).tap();
+  await getButton(page, t('urgency.label', { urgency: t('urgency.high') })).tap();
   await saveScreenshot(page, 'urgencySheet');
   await page.getByRole('radio', { name: t('urgency.critical') }).tap();
 
@@ -24,9 +23,9 @@ test('clarify', async ({ openDevice, t }) => {
   await saveScreenshot(page, 'note');
   await page.getByRole('radio', { name: t('inbox:clarify.modes.goal') }).tap();
   await saveScreenshot(page, 'goal');
-  await getButton(t('inbox:clarify.doneAlready')).tap();
+  await getButton(page, t('inbox:clarify.doneAlready')).tap();
   for (const goalTitle of ['Family', 'Taxes', 'Japan trip']) {
-    await getButton(goalTitle).tap();
+    await getButton(page, goalTitle).tap();
     await expect(page.getByRole('status')).toContainText(goalTitle);
   }
   await expect(titleField).toHaveValue('Book venue');
@@ -35,7 +34,7 @@ test('clarify', async ({ openDevice, t }) => {
   await expect(page.getByRole('textbox', { name: t('inbox:clarify.detailsLabel') })).toBeFocused();
   await saveScreenshot(page, 'editingDetails');
 
-  await getButton(t('inbox:clarify.noGoal')).tap();
+  await getButton(page, t('inbox:clarify.noGoal')).tap();
   await expect(page.getByText(t('inbox:zero.title'))).toBeVisible();
   await saveScreenshot(page, 'inboxZero');
 });

@@ -1,5 +1,13 @@
 import { CURSOR_KEY } from '../../src/sync/storageFormat';
-import { createAccount, expect, longPress, saveScreenshot, swipe, test } from '../harness';
+import {
+  createAccount,
+  expect,
+  getButton,
+  longPress,
+  saveScreenshot,
+  swipe,
+  test,
+} from '../harness';
 import { seedGoals, seedItem } from '../data/inbox';
 import { createBacklogAccount, createBusyAccount } from '../data/inboxAccounts';
 
@@ -8,57 +16,56 @@ const INITIAL_URL = { initialUrl: 'tendril://inbox' };
 test('inbox', async ({ openDevice, t }) => {
   const device = await openDevice(await createBusyAccount(), INITIAL_URL);
   const { page } = device;
-  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
   const getRow = (name: string) => page.getByRole('button', { name });
   await expect(getRow('Book venue')).toBeVisible();
   await saveScreenshot(page, 'list');
 
   await swipe(getRow('Ask the plumber'), 'start');
-  await expect(getButton(t('inbox:actions.later'))).toBeVisible();
+  await expect(getButton(page, t('inbox:actions.later'))).toBeVisible();
   await saveScreenshot(page, 'swipeActions');
-  await getButton(t('inbox:actions.later')).tap();
-  await expect(getButton(t('inbox:later.someday'))).toBeVisible();
+  await getButton(page, t('inbox:actions.later')).tap();
+  await expect(getButton(page, t('inbox:later.someday'))).toBeVisible();
   await saveScreenshot(page, 'snooze');
-  await getButton(t('inbox:later.someday')).tap();
+  await getButton(page, t('inbox:later.someday')).tap();
 
   await swipe(getRow('Send press kit'), 'end');
-  await expect(getButton(t('inbox:makeGoal'))).toBeVisible();
+  await expect(getButton(page, t('inbox:makeGoal'))).toBeVisible();
   await saveScreenshot(page, 'goalPicker');
-  await getButton(t('inbox:picker.newGoal')).tap();
+  await getButton(page, t('inbox:picker.newGoal')).tap();
   await page.getByRole('textbox', { name: t('inbox:picker.goalName') }).fill('Press');
   await saveScreenshot(page, 'newGoal');
-  await getButton(t('inbox:picker.create')).tap();
+  await getButton(page, t('inbox:picker.create')).tap();
   await expect(getRow('Send press kit')).toBeHidden();
 
   await swipe(getRow('Book venue'), 'end');
-  await getButton(t('inbox:actionLabels.edit')).tap();
-  await expect(getButton(t('actions.save'))).toBeVisible();
+  await getButton(page, t('inbox:actionLabels.edit')).tap();
+  await expect(getButton(page, t('actions.save'))).toBeVisible();
   await saveScreenshot(page, 'edit');
-  await getButton(t('actions.save')).tap();
+  await getButton(page, t('actions.save')).tap();
 
   await longPress(getRow('Book venue'));
   await page.getByRole('checkbox', { name: 'Learn to bake' }).tap();
   await saveScreenshot(page, 'selection');
-  await getButton(t('inbox:actions.delete')).tap();
+  await getButton(page, t('inbox:actions.delete')).tap();
   await device.goOffline();
   await expect(page.getByText('Learn to bake')).toBeHidden();
   await saveScreenshot(page, 'offline');
 
-  await getButton(t('inbox:search.label')).tap();
+  await getButton(page, t('inbox:search.label')).tap();
   await page.getByRole('searchbox').fill('the');
   await saveScreenshot(page, 'search');
   await page.getByRole('searchbox').fill('zebra');
   await saveScreenshot(page, 'searchEmpty');
 
-  await getButton(t('inbox:history')).tap();
+  await getButton(page, t('inbox:history')).tap();
   await getRow(t('inbox:later.count', { count: 1 })).tap();
-  await expect(getButton(t('inbox:later.bringBack'))).toBeVisible();
+  await expect(getButton(page, t('inbox:later.bringBack'))).toBeVisible();
   await saveScreenshot(page, 'later');
-  await getButton(t('inbox:later.bringBack')).tap();
-  await expect(getButton(t('inbox:backToInbox'))).toBeVisible();
+  await getButton(page, t('inbox:later.bringBack')).tap();
+  await expect(getButton(page, t('inbox:backToInbox'))).toBeVisible();
   await saveScreenshot(page, 'laterEmpty');
-  await getButton(t('actions.back')).tap();
-  await getButton(t('inbox:history')).tap();
+  await getButton(page, t('actions.back')).tap();
+  await getButton(page, t('inbox:history')).tap();
   await getRow(t('inbox:recent.description')).tap();
   await expect(page.getByText('Learn to bake')).toBeVisible();
   await saveScreenshot(page, 'recentlyClarified');
@@ -96,21 +103,20 @@ test('welcome and long text', async ({ openDevice, t }) => {
 test('a year of items and goals', async ({ openDevice, t }) => {
   const device = await openDevice(await createBacklogAccount(), INITIAL_URL);
   const { page } = device;
-  const getButton = (name: string) => page.getByRole('button', { name, exact: true });
   const getRow = (name: string) => page.getByRole('button', { name });
   await expect(getRow('Hallway paint')).toBeVisible();
   await saveScreenshot(page, 'backlog');
 
   await swipe(getRow('Hallway paint'), 'start');
-  await getButton(t('inbox:actions.later')).tap();
-  await getButton(t('inbox:later.pickDate')).tap();
+  await getButton(page, t('inbox:actions.later')).tap();
+  await getButton(page, t('inbox:later.pickDate')).tap();
   await saveScreenshot(page, 'snoozeCalendar');
   await page.keyboard.press('Escape');
 
   await swipe(getRow('Hallway paint'), 'end');
-  await expect(getButton(t('inbox:makeGoal'))).toBeVisible();
+  await expect(getButton(page, t('inbox:makeGoal'))).toBeVisible();
   await saveScreenshot(page, 'backlogGoalPicker');
-  await getButton(t('inbox:picker.search')).tap();
+  await getButton(page, t('inbox:picker.search')).tap();
   await saveScreenshot(page, 'goalSearch');
   await page.getByRole('searchbox').fill('zebra');
   await saveScreenshot(page, 'goalSearchEmpty');
@@ -119,15 +125,15 @@ test('a year of items and goals', async ({ openDevice, t }) => {
   await expect(page.getByRole('status')).toContainText('ninetieth');
 
   await longPress(page.getByText('news.example/2027'));
-  await getButton(t('inbox:selection.selectAll')).tap();
+  await getButton(page, t('inbox:selection.selectAll')).tap();
   await saveScreenshot(page, 'backlogSelection');
-  await getButton(t('inbox:actions.later')).tap();
+  await getButton(page, t('inbox:actions.later')).tap();
   await expect(page.getByText(t('inbox:later.alreadyDue', { count: 1 }))).toBeVisible();
   await saveScreenshot(page, 'snoozeDue');
   await page.keyboard.press('Escape');
-  await getButton(t('inbox:selection.clear')).tap();
+  await getButton(page, t('inbox:selection.clear')).tap();
 
-  await getButton(t('inbox:clarify.title')).tap();
+  await getButton(page, t('inbox:clarify.title')).tap();
   await expect(page.getByText(t('inbox:clarify.noGoal'))).toBeVisible();
   await saveScreenshot(page, 'backlogClarify');
 });

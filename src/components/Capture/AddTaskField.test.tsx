@@ -8,9 +8,6 @@ import { flushPromises, launchApp, renderApp } from '../../../test/renderApp';
 const launch = createTestGoal({ title: 'Launch' });
 const kitchen = createTestGoal({ title: 'Kitchen' });
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 const getField = () => screen.getByLabelText('Add a task');
 
 beforeEach(() => jest.useFakeTimers());

@@ -25,7 +25,10 @@ test('the tab bar opens the sheet, and Return saves and stays ready for the next
   await captureText('Buy stamps');
   await captureText('  Call Noa ');
 
-  expect(getOutboxRequests(store)).toMatchObject([{ body: { text: 'Buy stamps' } }, { body: { text: '  Call Noa ' } }]);
+  expect(getOutboxRequests(store)).toMatchObject([
+    { body: { text: 'Buy stamps' } },
+    { body: { text: '  Call Noa ' } },
+  ]);
   expect(screen.getByText('2 added')).toBeOnTheScreen();
   expect(field).toHaveDisplayValue('');
   expect(field).toHaveProp('submitBehavior', 'submit');
@@ -92,7 +95,10 @@ describe('after Return', () => {
     await typeText('Buy stampsGo');
     await pressReturn(getTitleField(), 'Buy stampsGo');
 
-    expect(getOutboxRequests(store)).toMatchObject([{ body: { text: 'Buy stamps' } }, { body: { text: 'Go' } }]);
+    expect(getOutboxRequests(store)).toMatchObject([
+      { body: { text: 'Buy stamps' } },
+      { body: { text: 'Go' } },
+    ]);
   });
 
   test('a later paste that begins with the saved text stays whole', async () => {

@@ -49,6 +49,13 @@ test('with eight goals the grid stays the same while search files into the eight
   expect(screen.queryByRole('button', { name: 'Plot 0' })).toBeNull();
 });
 
+test('a proposed goal outside the grid has a button of its own', async () => {
+  const venue = createTestGoal({ title: 'Venue', lastActivityAt: '2019-01-01T09:00:00.000Z' });
+  const { store } = await renderPicker([venue, ...createGoals(7)]);
+  await pressButton('Add to Venue');
+  expect(getOutboxRequests(store)).toMatchObject([{ body: { task: { goalId: venue.id } } }]);
+});
+
 test('a search without a match offers to create the goal', async () => {
   const { store } = await renderPicker(createGoals(8));
   await searchGoals('Orchard ');

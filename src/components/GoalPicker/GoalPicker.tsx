@@ -5,7 +5,7 @@ import { choosePickerGoals } from '../../domain/clarify/pickerGoals';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectActiveGoals } from '../../redux/selectors/goals';
 import { useStyles } from '../../theme';
-import { Chip } from '../Chip/Chip';
+import { Button } from '../Button/Button';
 import { Icon } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
 import { Text } from '../Text/Text';
@@ -19,7 +19,7 @@ import { NewGoalSheet } from './NewGoalSheet';
 export interface GoalPickerProps {
   /** The line above the grid. Default, and while there is no goal: "Add to a goal". */
   label?: string;
-  /** Highlighted, and announced as a suggestion. */
+  /** Highlighted and announced as a suggestion or, if it is not in the grid, a button above it. */
   proposedGoalId?: string | null;
   /** Highlighted, and announced as selected. */
   selectedGoalId?: string | null;
@@ -59,28 +59,27 @@ export function GoalPicker({
 
   return (
     <View style={styles.picker}>
+      {overflowProposal && (
+        <Button
+          size="small"
+          variant="outline"
+          icon="sprout"
+          label={t('addToGoal', { goal: overflowProposal.title })}
+          numberOfLines={1}
+          onPress={() => onSelect({ goalId: overflowProposal.id })}
+          style={styles.proposal}
+        />
+      )}
       <View style={[styles.header, Boolean(accessory) && styles.tallHeader]}>
-        <View style={styles.label}>
-          {overflowProposal ? (
-            <Chip
-              tone="tint"
-              icon="sprout"
-              label={overflowProposal.title}
-              accessibilityLabel={t('picker.proposedGoal', { goal: overflowProposal.title })}
-              onPress={() => onSelect({ goalId: overflowProposal.id })}
-              style={styles.proposal}
-            />
-          ) : (
-            <Text
-              role="heading"
-              variant="label"
-              color="textMuted"
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-            >
-              {label !== undefined && goals.length > 0 ? label : t('picker.label')}
-            </Text>
-          )}
-        </View>
+        <Text
+          role="heading"
+          variant="label"
+          color="textMuted"
+          maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          style={styles.label}
+        >
+          {label !== undefined && goals.length > 0 ? label : t('picker.label')}
+        </Text>
         {hasMoreGoals && (
           <IconButton
             icon="search"

@@ -30,9 +30,19 @@ export const createStyles = ({ colors }: Theme) =>
     },
     details: { color: colors.textMuted },
     links: { marginTop: 2 },
-    panel: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs, borderTopWidth: 1, borderTopColor: 'transparent' },
+    panel: {
+      gap: SPACING.md,
+      paddingHorizontal: SPACING.gutter,
+      paddingTop: SPACING.xs,
+      borderTopWidth: 1,
+      borderTopColor: 'transparent',
+    },
     // The shadow is invisible on the dark background.
-    raisedPanel: { borderTopColor: colors.border, backgroundColor: colors.background, boxShadow: SHADOWS.floating },
+    raisedPanel: {
+      borderTopColor: colors.border,
+      backgroundColor: colors.background,
+      boxShadow: SHADOWS.floating,
+    },
     footer: { flexDirection: 'row', gap: SPACING.sm },
     footerButton: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.md },
     noTasks: { padding: SPACING.lg },

@@ -6,7 +6,7 @@ export const createStyles = ({ colors }: Theme) =>
     container: {
       alignItems: 'center',
       gap: SPACING.xs,
-      paddingTop: SPACING.gutter,
+      paddingTop: SPACING.lg,
       paddingBottom: SPACING.xs,
       paddingHorizontal: SPACING.gutter,
     },

@@ -27,7 +27,8 @@ async function swipeRow(
       { state, translationX, velocityX },
     ]),
   );
-  // `scheduleOnRN` needs a microtask and a sheet needs a frame, and both are faked.
+  // The first step runs the callbacks of `scheduleOnRN`, and the second presents their sheet.
+  await act(() => jest.advanceTimersByTimeAsync(0));
   await act(() => jest.advanceTimersByTimeAsync(SLIDE_DURATION_MS));
 }
 
