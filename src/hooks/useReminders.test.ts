@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { createSignedInServices } from '../../test/createTestStore';
+import { pressButton } from '../../test/interactions';
 import { createTestTask } from '../../test/records';
 import { flushPromises, launchApp, renderApp } from '../../test/renderApp';
 import { scriptChanges } from '../../test/scriptChanges';
@@ -78,11 +79,9 @@ test('the permission is requested only after its explanation', async () => {
   const records = { task: [createTestTask({ dueAt: '2027-03-11' })] };
   const { services } = await renderApp(records, { url: 'tendril://next' });
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Turn on' }));
-  const continueButton = await screen.findByRole('button', { name: 'Continue' });
+  await pressButton('Turn on');
   expect(services.permissions.requestedNames).toEqual([]);
-  fireEvent.press(continueButton);
-  await flushPromises();
+  await pressButton('Continue');
 
   expect(services.permissions.requestedNames).toEqual(['notifications']);
 });
@@ -99,8 +98,7 @@ test('Next reports a failed schedule until a retry succeeds', async () => {
   await screen.findByText('Some reminders couldn’t be set');
 
   schedule.mockRestore();
-  fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
-  await flushPromises();
+  await pressButton('Try again');
 
   expect(services.notifications.scheduled).toHaveLength(1);
   expect(screen.queryByText('Some reminders couldn’t be set')).toBeNull();

@@ -6,7 +6,7 @@ import { reconcileReminders } from '../redux/thunks/reminders';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 import { useToday } from './useToday';
 
-/** Keeps the scheduled notifications in step with the records and the language. */
+/** Keeps the scheduled notifications synchronized with the records and the language. */
 export function useReminders(): void {
   const dispatch = useAppDispatch();
   const language = useLanguage();
@@ -24,16 +24,4 @@ export function useReminders(): void {
     });
     return () => subscription.remove();
   }, [dispatch]);
-}
-
-/** Removes every notification whenever the session is signed out, at launch too. */
-export function useNotificationCleanup(): void {
-  const dispatch = useAppDispatch();
-  const isSignedOut = useAppSelector((state) => state.session.status === 'signedOut');
-
-  useEffect(() => {
-    if (isSignedOut) {
-      void dispatch(reconcileReminders());
-    }
-  }, [dispatch, isSignedOut]);
 }

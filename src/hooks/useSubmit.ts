@@ -1,15 +1,19 @@
 import { useRef } from 'react';
 
-/** Returns a function that runs `save` until it succeeds once, and then calls `onSaved`. */
-export function useSubmit(onSaved: () => void) {
+/**
+ * Returns a function that runs `save` until it succeeds once, and then passes its result to
+ * `onSaved`. A result of false or null is a failure.
+ */
+export function useSubmit<Result = true>(onSaved: (result: Result) => void) {
   const isSubmitted = useRef(false);
-  return async function submit(save: () => Promise<boolean>) {
+  return async function submit(save: () => Promise<Result | false | null>) {
     if (isSubmitted.current) {
       return;
     }
     isSubmitted.current = true;
-    if (await save()) {
-      onSaved();
+    const result = await save();
+    if (result) {
+      onSaved(result);
     } else {
       isSubmitted.current = false;
     }

@@ -9,7 +9,7 @@ import { syncNow } from '../redux/thunks/sync';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 import { useServices } from './useServices';
 
-/** Keeps the system's notifications in step with the records, and syncs on each push message. */
+/** Keeps the system's notifications synchronized with the records, and syncs on each push message. */
 export function useSystemNotifications(): void {
   const dispatch = useAppDispatch();
   const { pushGateway } = useServices();

@@ -1,7 +1,7 @@
 import { LoadFailedScreen } from '../components/ErrorScreen/LoadFailedScreen';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useDeletedAccountSignOut } from '../hooks/useDeletedAccountSignOut';
-import { useNotificationCleanup } from '../hooks/useReminders';
+import { useNotificationCleanup } from '../hooks/useNotificationCleanup';
 import { useWidgetUpdates } from '../hooks/useWidgetUpdates';
 import { passkeyOffer } from '../redux/localValues/account';
 import { selectUser } from '../redux/selectors/session';

@@ -5,6 +5,8 @@ import { isGoalTextTooLong, normalizeGoalText } from '../../domain/garden/goalTe
 import { TEXT_LIMITS } from '../../domain/limits';
 import type { Goal } from '../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useSubmit } from '../../hooks/useSubmit';
 import { selectActiveGoals } from '../../redux/selectors/goals';
 import { saveGoal } from '../../redux/thunks/goals';
 import { Button } from '../Button/Button';
@@ -22,6 +24,8 @@ export interface GoalFormProps {
 export function GoalForm({ goal, onDirtyChange, onSaved }: GoalFormProps) {
   const { t } = useTranslation(['garden', 'common']);
   const dispatch = useAppDispatch();
+  // The placeholder of a single-line field cannot wrap.
+  const isLargeText = useIsLargeText();
   const defaultSpecies = useAppSelector((state) => chooseSpecies(selectActiveGoals(state)));
   // Changes are computed against the goal as opened, so untouched fields keep concurrent edits.
   const [initialGoal] = useState(goal);
@@ -29,22 +33,15 @@ export function GoalForm({ goal, onDirtyChange, onSaved }: GoalFormProps) {
   const [note, setNote] = useState(goal?.note ?? '');
   const [species, setSpecies] = useState(goal?.species ?? defaultSpecies);
   const [isTitleMissing, setIsTitleMissing] = useState(false);
-  const [isSaving, setIsSaving] = useState(false);
+  const submit = useSubmit(onSaved);
   const isDirty = title !== (initialGoal?.title ?? '') || note !== (initialGoal?.note ?? '');
   useEffect(() => onDirtyChange(isDirty), [isDirty, onDirtyChange]);
 
   async function submitForm(submittedTitle: string) {
     const text = normalizeGoalText(submittedTitle, note);
     setIsTitleMissing(text.title === '');
-    if (isSaving || text.title === '' || isGoalTextTooLong(submittedTitle, note)) {
-      return;
-    }
-    setIsSaving(true);
-    const savedGoal = await dispatch(saveGoal({ ...text, species }, initialGoal));
-    if (savedGoal) {
-      onSaved(savedGoal);
-    } else {
-      setIsSaving(false);
+    if (text.title !== '' && !isGoalTextTooLong(submittedTitle, note)) {
+      await submit(() => dispatch(saveGoal({ ...text, species }, initialGoal)));
     }
   }
 
@@ -52,7 +49,7 @@ export function GoalForm({ goal, onDirtyChange, onSaved }: GoalFormProps) {
     <>
       <TextField
         label={t('form.title')}
-        placeholder={t('form.titlePlaceholder')}
+        placeholder={isLargeText ? undefined : t('form.titlePlaceholder')}
         value={title}
         limit={TEXT_LIMITS.goalTitle}
         error={isTitleMissing ? t('form.titleRequired') : null}

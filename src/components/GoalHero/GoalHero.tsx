@@ -5,7 +5,7 @@ import type { Goal } from '../../domain/records';
 import { useGoalLabels } from '../../hooks/useGoalLabels';
 import { useGoalSummary } from '../../hooks/useGoalSummary';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
-import { useStyles } from '../../theme';
+import { useStyles, type TextVariant } from '../../theme';
 import { GoalPlant } from '../GoalPlant/GoalPlant';
 import { HeroCard } from '../HeroCard/HeroCard';
 import { LinkedText } from '../LinkedText/LinkedText';
@@ -18,7 +18,6 @@ import { createStyles } from './GoalHero.styles';
 const PLANT_SIZE = 140;
 const NARROW_PLANT_SIZE = 104;
 const SHORT_TITLE_LENGTH = 10;
-/** A longer title takes the card's whole width. */
 const LONG_TITLE_LENGTH = 24;
 const LONG_NOTE_LENGTH = 80;
 const COLLAPSED_NOTE_LINE_COUNT = 3;
@@ -37,14 +36,13 @@ export function GoalHero({ goal, isAnimated, isNoteHidden = false }: GoalHeroPro
   const { progressLabel, wiltLabel } = useGoalLabels(summary);
   const isWilted = wiltLabel !== null && !goal.archived;
   const color = isWilted ? 'warning' : 'onTint';
-  const isTitleLong = goal.title.length > LONG_TITLE_LENGTH;
-  const isTitleShort = goal.title.length <= SHORT_TITLE_LENGTH;
+  const isTitleAbovePlant = isNarrow && goal.title.length > LONG_TITLE_LENGTH;
   const note = isNoteHidden ? null : goal.note;
   const isNoteLong = note !== null && isLongNote(note);
   const title = (
     <UserText
       role="heading"
-      variant={isTitleShort ? 'title' : 'section'}
+      variant={isTitleAbovePlant ? 'section' : getTitleVariant(goal.title)}
       weight="extraBold"
       color={color}
       maxFontSizeMultiplier={1.4}
@@ -54,10 +52,10 @@ export function GoalHero({ goal, isAnimated, isNoteHidden = false }: GoalHeroPro
   );
   return (
     <HeroCard style={[styles.card, isWilted && styles.wilted]}>
-      {isTitleLong && title}
+      {isTitleAbovePlant && title}
       <View style={styles.row}>
         <View style={styles.details}>
-          {!isTitleLong && title}
+          {!isTitleAbovePlant && title}
           {note !== null && !isNoteLong && <LinkedText color={color}>{note}</LinkedText>}
           <ProgressBar progress={summary.progress} trackColor="surface" style={styles.progress} />
           <View>
@@ -80,6 +78,13 @@ export function GoalHero({ goal, isAnimated, isNoteHidden = false }: GoalHeroPro
       {isNoteLong && <LongNote note={note} color={color} />}
     </HeroCard>
   );
+}
+
+function getTitleVariant({ length }: string): TextVariant {
+  if (length <= SHORT_TITLE_LENGTH) {
+    return 'title';
+  }
+  return length <= LONG_TITLE_LENGTH ? 'section' : 'subtitle';
 }
 
 function isLongNote(note: string): boolean {

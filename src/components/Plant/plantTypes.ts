@@ -1,9 +1,10 @@
 import type { PathProps } from 'react-native-svg';
+import type { PlantStage } from '../../domain/garden/summarizeGoal';
+import type { Goal } from '../../domain/records';
 
-export type PlantSpecies = 'sunflower' | 'pilea' | 'lemon' | 'tulip';
+export type { PlantStage };
 
-/** 0 is a seedling and 4 is fully grown. */
-export type PlantStage = 0 | 1 | 2 | 3 | 4;
+export type PlantSpecies = Goal['species'];
 
 export type PlantArtworkName = `${PlantSpecies}-${PlantStage}-${'healthy' | 'wilted'}`;
 

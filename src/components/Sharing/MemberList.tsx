@@ -20,8 +20,7 @@ export function MemberList({ task, onLeave }: { task: Task; onLeave: () => void 
           <PersonRow key={participantId} name={name} value={t(`roles.${role}`)} />
         ))}
         <PersonRow
-          name={user?.displayName ?? ''}
-          subtitle={t('members.you')}
+          name={t('members.you', { name: user?.displayName ?? '' })}
           value={t(`roles.${getTaskRole(task, userId)}`)}
         />
       </View>

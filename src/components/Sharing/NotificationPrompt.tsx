@@ -14,7 +14,7 @@ const promptDismissal = defineLocalValue({
 });
 
 interface NotificationPromptProps {
-  /** Hides the banner for good once the user has dismissed it or refused the permission. */
+  /** Hides the banner permanently once the user has dismissed it or refused the permission. */
   isDismissible?: boolean;
 }
 
@@ -30,7 +30,7 @@ export function NotificationPrompt({ isDismissible = false }: NotificationPrompt
     <>
       {isVisible && (
         <Banner
-          tone="tint"
+          tone="info"
           icon="bell-off"
           message={t('prompt.message')}
           action={{ label: t('prompt.action'), onPress: () => askPermission() }}

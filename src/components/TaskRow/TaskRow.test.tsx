@@ -1,7 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 import { createSignedInServices, launchStore } from '../../../test/createTestStore';
+import { pressControl } from '../../../test/interactions';
 import {
   TEST_USER,
   createTestContext,
@@ -65,8 +66,7 @@ test('the creator sees the address of a delegate who has not signed in', async (
 test('the checkbox of a delegate suggests completion and names the creator', async () => {
   await renderRow({ ...KENJI_FIELDS, delegateId: TEST_USER.id });
 
-  fireEvent.press(screen.getByRole('checkbox', { name: 'Suggest completing Book venue' }));
-  await flushPromises();
+  await pressControl('Suggest completing Book venue', 'checkbox');
 
   expect(screen.getByText('Waiting for Kenji')).toBeOnTheScreen();
 });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { isTaskOpen } from '../../domain/tasks/taskStatus';
+import { useFirstLineOffset } from '../../hooks/useFirstLineOffset';
 import { useRecord } from '../../hooks/useRecord';
 import { Card } from '../Card/Card';
 import { Touchable, type TouchableProps } from '../Touchable/Touchable';
@@ -12,11 +13,9 @@ import { TaskTags } from './TaskTags';
 
 export interface TaskRowProps extends Pick<
   TouchableProps,
-  'accessibilityActions' | 'onAccessibilityAction' | 'onLongPress'
+  'accessibilityActions' | 'onAccessibilityAction'
 > {
   taskId: string;
-  /** The conversation opens at this comment. */
-  commentId?: string;
   /** Omits the goal's tag, for a list of one goal's tasks. */
   isGoalHidden?: boolean;
   /** A control at the end of the title, outside the row's touch target. */
@@ -29,7 +28,6 @@ export interface TaskRowProps extends Pick<
 /** A task's card in any list. It subscribes to its own record, and a tap opens the conversation. */
 export const TaskRow = memo(function TaskRow({
   taskId,
-  commentId,
   isGoalHidden = false,
   endAccessory,
   children,
@@ -37,6 +35,7 @@ export const TaskRow = memo(function TaskRow({
   ...touchableProps
 }: TaskRowProps) {
   const navigation = useNavigation();
+  const marginTop = useFirstLineOffset('row');
   const task = useRecord('task', taskId);
   if (!task) {
     return null;
@@ -45,14 +44,14 @@ export const TaskRow = memo(function TaskRow({
   return (
     <Card style={[styles.card, style]}>
       <View style={styles.row}>
-        <View style={styles.control}>
+        <View style={[styles.control, { marginTop }]}>
           {/* The key keeps a recycled row from animating to the next task's state. */}
           <TaskStatusControl key={task.id} task={task} />
         </View>
         <Touchable
           {...touchableProps}
           feedback="dim"
-          onPress={() => navigation.navigate('TaskDetail', { taskId, commentId })}
+          onPress={() => navigation.navigate('TaskDetail', { taskId })}
           style={[styles.body, !endAccessory && styles.endPadding]}
         >
           <UserText
@@ -65,7 +64,7 @@ export const TaskRow = memo(function TaskRow({
           </UserText>
           <TaskTags task={task} isGoalHidden={isGoalHidden} />
         </Touchable>
-        {endAccessory}
+        {endAccessory ? <View style={{ marginTop }}>{endAccessory}</View> : null}
       </View>
       {children ? <View style={styles.children}>{children}</View> : null}
     </Card>

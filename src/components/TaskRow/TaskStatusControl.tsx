@@ -11,6 +11,13 @@ import { Icon } from '../Icon/Icon';
 import { Touchable } from '../Touchable/Touchable';
 import { CONTROL_HIT_SLOP, styles } from './TaskRow.styles';
 
+const READ_ONLY_ICONS = {
+  open: 'eye',
+  suggested: 'eye',
+  done: 'circle-check',
+  archived: 'archive',
+} as const;
+
 /** The start of a row: a checkbox, Restore, or an icon if the user cannot change the status. */
 export function TaskStatusControl({ task }: { task: Task }) {
   const { t } = useTranslation('taskRow');
@@ -45,10 +52,3 @@ export function TaskStatusControl({ task }: { task: Task }) {
     </View>
   );
 }
-
-const READ_ONLY_ICONS = {
-  open: 'eye',
-  suggested: 'eye',
-  done: 'circle-check',
-  archived: 'archive',
-} as const;

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { getDelegateName } from '../../domain/conversation/participants';
 import { toCalendarDate } from '../../domain/dates/calendarDate';
 import { getTaskRole } from '../../domain/permissions/taskPermissions';
 import type { Task } from '../../domain/records';
 import { isTaskOpen } from '../../domain/tasks/taskStatus';
+import { truncateText } from '../../domain/text/truncateText';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useRecord } from '../../hooks/useRecord';
 import { useFormatters } from '../../i18n';
@@ -12,6 +14,9 @@ import { Tag } from '../Tag/Tag';
 import { UrgencyTag } from '../UrgencyTag/UrgencyTag';
 import { WrapRow } from '../WrapRow/WrapRow';
 import { styles } from './TaskRow.styles';
+
+/** A longer title would take a line of its own on every task of the goal. */
+const MAX_GOAL_TITLE_LENGTH = 22;
 
 interface TaskTagsProps {
   task: Task;
@@ -32,7 +37,7 @@ export function TaskTags({ task, isGoalHidden }: TaskTagsProps) {
       {goal && (
         <Tag
           icon="sprout"
-          label={goal.title}
+          label={truncateText(goal.title, MAX_GOAL_TITLE_LENGTH)}
           accessibilityLabel={t('goal', { title: goal.title })}
         />
       )}
@@ -62,11 +67,10 @@ function TeammateTag({ task }: { task: Task }) {
     return <Tag icon="user" tone="info" label={t('from', { name: task.creatorName })} />;
   }
 
-  const delegate = task.members.find((member) => member.role === 'delegate');
-  if (!delegate) {
+  const name = getDelegateName(task);
+  if (name === null) {
     return null;
   }
-  const name = delegate.displayName ?? delegate.email;
   return isSuggested ? (
     <Tag icon="user-check" tone="tint" label={t('suggestedBy', { name })} />
   ) : (
@@ -81,6 +85,7 @@ function ContextTag({ contextId }: { contextId: string }) {
     return null;
   }
   const { name, type } = context;
+  // The icons of calendar and person contexts would look like the due date's and the delegate's.
   const icon = type === 'place' ? 'map-pin' : 'at-sign';
   return <Tag icon={icon} label={name} accessibilityLabel={t('context', { name })} />;
 }

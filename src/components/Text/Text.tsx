@@ -16,7 +16,7 @@ export interface TextProps extends NativeTextProps {
   writingDirection?: TextDirection;
 }
 
-const MAX_FONT_SCALE = 2;
+export const MAX_FONT_SCALE = 2;
 
 /** Interface text. For text that a user wrote, use `UserText`. */
 export function Text({

@@ -1,7 +1,6 @@
 import { compareCreation } from '../compareCreation';
 import { toCalendarDate, type CalendarDate } from '../dates/calendarDate';
 import type { Comment, FollowUp } from '../records';
-import { foldText } from '../text/foldText';
 
 export type TimelineItem =
   | { type: 'day'; id: CalendarDate }
@@ -39,17 +38,4 @@ function compareFollowUps(first: FollowUp, second: FollowUp): number {
     Number(second.done) - Number(first.done) ||
     Date.parse(first.remindAt) - Date.parse(second.remindAt)
   );
-}
-
-const foldedTextByComment = new WeakMap<Comment, string>();
-
-/** Returns the comments whose body or author's name contains every word of `query`. */
-export function searchComments(comments: readonly Comment[], query: string): Comment[] {
-  const words = foldText(query).split(/\s+/);
-  return comments.filter((comment) => {
-    const text =
-      foldedTextByComment.get(comment) ?? foldText(`${comment.authorName} ${comment.body}`);
-    foldedTextByComment.set(comment, text);
-    return words.every((word) => text.includes(word));
-  });
 }

@@ -4,6 +4,7 @@ import { isTaskOverdue } from '../tasks/taskStatus';
 
 const MAX_IDLE_DAY_COUNT = 7;
 
+/** 0 is a seedling and 4 is fully grown. */
 export type PlantStage = 0 | 1 | 2 | 3 | 4;
 
 export interface GoalSummary {

@@ -15,7 +15,6 @@ test.each<[TaskAction, string[]]>([
   ['editDetails', ['creator']],
   ['reportProgress', ['creator', 'delegate']],
   ['manageMembers', ['creator']],
-  ['leave', ['delegate', 'reader']],
   ['nudge', ['creator', 'delegate']],
   ['suggestCompletion', ['delegate']],
   ['decideSuggestion', ['creator']],

@@ -4,7 +4,7 @@ export type TaskRole = 'creator' | TaskMember['role'];
 
 type TaskWithRoles = Pick<Task, 'creatorId' | 'delegateId'>;
 
-/** Every role may also read, comment, and keep its own contexts and follow-ups. */
+/** Every role may also read, comment, and keep its own contexts and follow-ups. Members may leave. */
 const PERMITTED_ROLES = {
   /** Title, due date, status, goal and order. */
   editDetails: ['creator'],
@@ -12,7 +12,6 @@ const PERMITTED_ROLES = {
   reportProgress: ['creator', 'delegate'],
   checkOthersComments: ['creator', 'delegate'],
   manageMembers: ['creator'],
-  leave: ['delegate', 'reader'],
   nudge: ['creator', 'delegate'],
   suggestCompletion: ['delegate'],
   decideSuggestion: ['creator'],

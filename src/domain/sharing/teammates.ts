@@ -5,12 +5,12 @@ import { parseEmail } from '../signIn/credentials';
 
 export type Teammate = Pick<TaskMember, 'email' | 'displayName'>;
 
-/** Returns the creators and members of `tasks` other than `userId`, the most recently met first. */
+/** Returns the creators and members of `tasks` other than `userId`, by descending `addedAt`. */
 export function listTeammates(tasks: readonly Task[], userId: string): Teammate[] {
   const latestEntries = new Map<string, Teammate & Pick<TaskMember, 'addedAt'>>();
   for (const task of tasks) {
     for (const member of task.members) {
-      // The user's own membership stands for the creator who added them.
+      // The user's own membership represents the creator who added them.
       const entry =
         member.userId === userId
           ? { email: task.creatorEmail, displayName: task.creatorName, addedAt: member.addedAt }

@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { buildTimeline, searchComments } from '../../domain/conversation/timeline';
+import { searchComments } from '../../domain/conversation/searchComments';
+import { buildTimeline } from '../../domain/conversation/timeline';
 import type { RootState } from '../store';
 import { selectTaskComments } from './comments';
 import { createGroupSelector } from './incrementalSelectors';

@@ -4,11 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { GoalPlant } from '../../components/GoalPlant/GoalPlant';
+import { IconButton } from '../../components/IconButton/IconButton';
 import { ListRow } from '../../components/ListRow/ListRow';
 import { toCalendarDate } from '../../domain/dates/calendarDate';
 import type { Goal } from '../../domain/records';
 import { useGoalActions } from '../../hooks/useGoalActions';
 import { useGoalSummary } from '../../hooks/useGoalSummary';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { useFormatters } from '../../i18n';
 import { styles } from './ArchivedGoals.styles';
@@ -18,8 +20,10 @@ export const ArchivedGoalRow = memo(function ArchivedGoalRow({ goal }: { goal: G
   const { formatShortDate } = useFormatters();
   const navigation = useNavigation();
   const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const summary = useGoalSummary(goal);
   const { restoreGoal } = useGoalActions();
+  const restoreLabel = t('archived.restoreNamed', { title: goal.title });
   return (
     <Card style={styles.row}>
       <ListRow
@@ -31,13 +35,22 @@ export const ArchivedGoalRow = memo(function ArchivedGoalRow({ goal }: { goal: G
         startAccessory={!isNarrow && <GoalPlant goal={goal} size={64} style={styles.plant} />}
         onPress={() => navigation.navigate('GoalDetail', { goalId: goal.id })}
         control={
-          <Button
-            label={t('common:actions.restore')}
-            accessibilityLabel={t('archived.restoreNamed', { title: goal.title })}
-            variant="tint"
-            size="small"
-            onPress={() => void restoreGoal(goal)}
-          />
+          isLargeText ? (
+            <IconButton
+              icon="archive-restore"
+              variant="tint"
+              label={restoreLabel}
+              onPress={() => void restoreGoal(goal)}
+            />
+          ) : (
+            <Button
+              label={t('common:actions.restore')}
+              accessibilityLabel={restoreLabel}
+              variant="tint"
+              size="small"
+              onPress={() => void restoreGoal(goal)}
+            />
+          )
         }
       />
     </Card>

@@ -7,6 +7,6 @@ export const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
   texts: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
-  title: { flex: 1 },
-  placeholder: { marginTop: 72 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  emptyState: { marginTop: 72 },
 });

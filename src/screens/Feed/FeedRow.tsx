@@ -7,6 +7,7 @@ import { Text } from '../../components/Text/Text';
 import { UserText } from '../../components/UserText/UserText';
 import { getTextDirection } from '../../domain/text/getTextDirection';
 import { isolateText } from '../../domain/text/isolateText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRecord } from '../../hooks/useRecord';
 import { useFormatters } from '../../i18n';
 import { getAuthorName } from '../../i18n/describeNotification';
@@ -17,6 +18,7 @@ export const FeedRow = memo(function FeedRow({ commentId }: { commentId: string 
   const { direction } = useTheme();
   const { formatTime } = useFormatters();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const comment = useRecord('comment', commentId);
   const task = useRecord('task', comment?.taskId);
   if (!comment?.sharedAt || !task) {
@@ -33,7 +35,7 @@ export const FeedRow = memo(function FeedRow({ commentId }: { commentId: string 
       >
         <Avatar name={authorName} />
         <View style={styles.texts}>
-          <View style={styles.titleLine}>
+          <View style={!isLargeText && styles.titleLine}>
             <UserText variant="row" weight="semiBold" numberOfLines={2} style={styles.title}>
               {task.title}
             </UserText>

@@ -54,7 +54,7 @@ export function FeedScreen() {
               label: t('feed.emptyAction'),
               onPress: () => navigation.navigate('Tabs', { screen: 'Next' }),
             }}
-            style={styles.placeholder}
+            style={styles.emptyState}
           />
         }
       />

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SPACING, type Theme } from '../../theme';
 
-/** Each card has this margin on every side, so that two make one gap. */
+/** Each card has this margin on every side, so adjacent cards are `SPACING.md` apart. */
 const CARD_MARGIN = SPACING.md / 2;
 
 export const createStyles = ({ colors }: Theme) =>
@@ -27,6 +27,6 @@ export const createStyles = ({ colors }: Theme) =>
     cardTitle: { flexGrow: 1 },
     empty: { alignItems: 'center' },
     emptyState: { paddingTop: 72, paddingBottom: SPACING.sm },
-    narrowEmptyState: { paddingTop: 0, paddingHorizontal: 0 },
+    narrowEmptyState: { paddingTop: 0, paddingHorizontal: CARD_MARGIN },
     emptyPlant: { marginBottom: 40 },
   });

@@ -34,7 +34,8 @@ export function GardenEmptyState({ onNewGoal }: { onNewGoal: () => void }) {
   const isNarrow = useIsNarrowWindow();
   const isFirstSync = useAppSelector(selectIsFirstSync);
   const reason = useAppSelector(selectEmptyReason);
-  function continueWorkflow() {
+
+  function openNextStep() {
     if (reason === 'unclarified') {
       navigation.navigate('Tabs', { screen: 'Inbox' });
     } else {
@@ -60,7 +61,7 @@ export function GardenEmptyState({ onNewGoal }: { onNewGoal: () => void }) {
           label: t(`empty.${reason}.action`),
           icon: ACTION_ICONS[reason],
           size: 'large',
-          onPress: continueWorkflow,
+          onPress: openNextStep,
         }}
         style={[styles.emptyState, isNarrow && styles.narrowEmptyState]}
       />

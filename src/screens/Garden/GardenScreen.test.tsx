@@ -53,6 +53,16 @@ test('a plant wilts at the midnight that starts its eighth idle day', async () =
   expect(screen.getByText('Quiet for 8 days')).toBeOnTheScreen();
 });
 
+test('the hero card truncates long titles before the count of other goals', async () => {
+  const goal = ['Organise the summer street party', 'Kitchen', 'Taxes', 'Spanish'].map((title) =>
+    createTestGoal({ title }),
+  );
+
+  await renderApp({ goal });
+
+  expect(screen.getByText('Organise the…, Kitchen and 2 more')).toBeOnTheScreen();
+});
+
 test('of 100 goals, only cards near the viewport mount and only visible plants animate', async () => {
   const goal = Array.from({ length: 100 }, (_, index) =>
     createTestGoal({ title: `Goal ${index}` }),
@@ -108,6 +118,18 @@ describe('the goal form', () => {
         body: { id: expect.any(String), title: 'Kitchen', note: 'By June', species: 'tulip' },
       },
     ]);
+  });
+
+  test('two submit events in one render create one goal', async () => {
+    const { store, titleField } = await openForm();
+
+    act(() => {
+      fireEvent(titleField, 'submitEditing', { nativeEvent: { text: 'Kitchen' } });
+      fireEvent(titleField, 'submitEditing', { nativeEvent: { text: 'Kitchen' } });
+    });
+    await flushPromises();
+
+    expect(getOutboxRequests(store)).toHaveLength(1);
   });
 
   test('refuses a blank title', async () => {

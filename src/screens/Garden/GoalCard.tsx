@@ -33,7 +33,7 @@ export const GoalCard = memo(function GoalCard({ goal, isAnimated }: GoalCardPro
         <GoalPlant goal={goal} size={126} isAnimated={isAnimated} />
       </View>
       <View style={styles.cardDetails}>
-        <UserText variant="row" weight="semiBold" numberOfLines={2} style={styles.cardTitle}>
+        <UserText variant="row" weight="semiBold" numberOfLines={3} style={styles.cardTitle}>
           {goal.title}
         </UserText>
         <ProgressBar key={goal.id} progress={summary.progress} />

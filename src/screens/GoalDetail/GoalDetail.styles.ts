@@ -19,5 +19,5 @@ export const styles = StyleSheet.create({
     marginBottom: SPACING.xs,
     paddingHorizontal: SPACING.xs,
   },
-  missing: { flex: 1, justifyContent: 'center', paddingBottom: 120 },
+  missing: { flexGrow: 1, justifyContent: 'center', paddingBottom: 120 },
 });

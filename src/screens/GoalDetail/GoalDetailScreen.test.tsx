@@ -176,6 +176,17 @@ test('a finished goal offers to be archived, with Undo', async () => {
   ]);
 });
 
+test('a toast truncates a long title, and keeps the rest of its sentence', async () => {
+  const title = 'Organise the summer street party without losing any friends';
+  await renderGoal({ goal: [{ ...goal, title, archived: true }], task: [] });
+
+  await pressControl('Restore goal');
+
+  expect(
+    screen.getByText('“Organise the summer street…” is back in your garden'),
+  ).toBeOnTheScreen();
+});
+
 test('a goal that is not on the device shows the way back', async () => {
   await renderGoal({ goal: [] });
 
@@ -187,6 +198,13 @@ test('a goal with 5,000 tasks mounts its first 10 rows', async () => {
   await renderGoal({ task });
 
   expect(listTaskLabels()).toHaveLength(10);
+});
+
+test('counts are formatted for the locale', async () => {
+  await renderGoal({ task: Array.from({ length: 1200 }, () => buildTask({ status: 'done' })) });
+
+  expect(screen.getByText('1,200 of 1,200 done')).toBeOnTheScreen();
+  expect(screen.getByText('Done · 1,200')).toBeOnTheScreen();
 });
 
 describe('holding a drag handle', () => {

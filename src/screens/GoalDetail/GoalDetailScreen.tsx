@@ -1,6 +1,5 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { ActionSheet, type SheetAction } from '../../components/ActionSheet/ActionSheet';
 import { ArchiveGoalSheet } from '../../components/ArchiveGoalSheet/ArchiveGoalSheet';
 import { Button } from '../../components/Button/Button';
@@ -15,6 +14,7 @@ import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
 import type { Goal } from '../../domain/records';
 import { useGoalActions } from '../../hooks/useGoalActions';
 import { useRecord } from '../../hooks/useRecord';
+import { useSheets } from '../../hooks/useSheets';
 import type { RootScreenProps } from '../../navigation/routes';
 import { styles } from './GoalDetail.styles';
 import { GoalTaskList } from './GoalTaskList';
@@ -32,11 +32,10 @@ export function GoalDetailScreen({ route, navigation }: RootScreenProps<'GoalDet
 function GoalDetail({ goal, onBack }: { goal: Goal; onBack: () => void }) {
   const { t } = useTranslation(['garden', 'common']);
   const { archiveGoal, restoreGoal } = useGoalActions();
-  const [openSheet, setOpenSheet] = useState<'menu' | 'edit' | 'archive' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const { openSheet, getSheetProps } = useSheets<'menu' | 'edit' | 'archive'>();
   const menuActions: SheetAction[] = [
-    { label: t('form.editTitle'), icon: 'pencil', onPress: () => setOpenSheet('edit') },
-    { label: t('archive.action'), icon: 'archive', onPress: () => setOpenSheet('archive') },
+    { label: t('form.editTitle'), icon: 'pencil', onPress: () => openSheet('edit') },
+    { label: t('archive.action'), icon: 'archive', onPress: () => openSheet('archive') },
   ];
 
   async function archiveFinishedGoal() {
@@ -54,7 +53,7 @@ function GoalDetail({ goal, onBack }: { goal: Goal; onBack: () => void }) {
             <IconButton
               icon="ellipsis"
               label={t('common:actions.more')}
-              onPress={() => setOpenSheet('menu')}
+              onPress={() => openSheet('menu')}
             />
           )
         }
@@ -72,19 +71,9 @@ function GoalDetail({ goal, onBack }: { goal: Goal; onBack: () => void }) {
           <AddTaskField goalId={goal.id} />
         )}
       </ScreenFooter>
-      <ActionSheet
-        isOpen={openSheet === 'menu'}
-        title={goal.title}
-        actions={menuActions}
-        onClose={closeSheet}
-      />
-      <GoalFormSheet isOpen={openSheet === 'edit'} goal={goal} onClose={closeSheet} />
-      <ArchiveGoalSheet
-        isOpen={openSheet === 'archive'}
-        goal={goal}
-        onClose={closeSheet}
-        onArchived={onBack}
-      />
+      <ActionSheet {...getSheetProps('menu')} title={goal.title} actions={menuActions} />
+      <GoalFormSheet {...getSheetProps('edit')} goal={goal} />
+      <ArchiveGoalSheet {...getSheetProps('archive')} goal={goal} onArchived={onBack} />
     </Screen>
   );
 }
@@ -95,13 +84,13 @@ function MissingGoal({ onBack }: { onBack: () => void }) {
     <Screen>
       <NavigationHeader onBack={onBack} />
       <SyncBanner />
-      <View style={styles.missing}>
+      <ScrollView contentContainerStyle={styles.missing}>
         <SyncedEmptyState
           icon="sprout"
           message={t('detail.missing')}
           action={{ label: t('backToGarden'), onPress: onBack }}
         />
-      </View>
+      </ScrollView>
     </Screen>
   );
 }

@@ -37,7 +37,7 @@ export function GoalTaskList({ goal, onArchiveFinished }: GoalTaskListProps) {
   const { dragProps, isScrolling } = useDragReorder(groups.open);
   const scrollProps = useScrollToAddedTask(groups);
 
-  // The header is not a row, so the first row stands in for it.
+  // The header has no viewability token, so it counts as visible while the first row is.
   const updateHeaderVisibility = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken[] }) =>
       setIsHeaderVisible(!viewableItems[0]?.index),

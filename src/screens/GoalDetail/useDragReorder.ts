@@ -13,11 +13,11 @@ const VERTICAL_ACTIVATION_OFFSET = 5;
 export function useDragReorder(openTasks: readonly Task[]) {
   const dispatch = useAppDispatch();
   const [dropCount, setDropCount] = useState(0);
-  const lastScrollTime = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler(() => lastScrollTime.set(Date.now()));
+  const lastScrollTimestamp = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(() => lastScrollTimestamp.set(Date.now()));
   const isScrolling = useCallback(
-    () => Date.now() - lastScrollTime.get() < SCROLL_IDLE_TIMEOUT_MS,
-    [lastScrollTime],
+    () => Date.now() - lastScrollTimestamp.get() < SCROLL_IDLE_TIMEOUT_MS,
+    [lastScrollTimestamp],
   );
   // Horizontal movement is left to the system's back gesture.
   const panGesture = useMemo(

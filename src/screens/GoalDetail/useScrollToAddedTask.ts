@@ -7,7 +7,7 @@ import type { GoalRow } from './goalRows';
 
 type ScrollFailure = Parameters<NonNullable<FlatListProps<GoalRow>['onScrollToIndexFailed']>>[0];
 
-/** The time that the list gets to mount and measure new rows before each attempt. */
+/** The delay before each attempt, in which the list mounts and measures new rows. */
 const LAYOUT_DELAY_MS = 100;
 const MAX_ATTEMPT_COUNT = 20;
 

@@ -10,6 +10,6 @@ export const styles = StyleSheet.create({
   rescheduleButton: { alignSelf: 'flex-start', marginBottom: 14 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: { flexGrow: 1, paddingHorizontal: SPACING.md },
-  done: { flex: 1, justifyContent: 'center', paddingBottom: 120 },
+  done: { flexGrow: 1, justifyContent: 'center', paddingBottom: 120 },
   donePlant: { marginBottom: SPACING.lg },
 });

@@ -13,7 +13,7 @@ async function openReview(records: TestRecords) {
   return app;
 }
 
-test('rescheduling all overdue tasks remedies the goal', async () => {
+test('rescheduling all overdue tasks resolves the goal', async () => {
   const goal = createTestGoal();
   const task = ['2027-03-01', '2027-03-09', '2027-03-10'].map((dueAt) =>
     createTestTask({ goalId: goal.id, dueAt }),
@@ -47,7 +47,7 @@ test('Undo after rescheduling all restores each task’s own due date', async ()
   ]);
 });
 
-test('"Still on it" checks in and remedies an idle goal', async () => {
+test('"Still on it" checks in and resolves an idle goal', async () => {
   const goal = createTestGoal({ lastActivityAt: new Date(2027, 2, 1).toISOString() });
   const { store } = await openReview({ goal: [goal], task: [createTestTask({ goalId: goal.id })] });
 
@@ -59,7 +59,7 @@ test('"Still on it" checks in and remedies an idle goal', async () => {
   ]);
 });
 
-test('adding a task remedies a goal without a next action', async () => {
+test('adding a task resolves a goal without a next action', async () => {
   await openReview({ goal: [createTestGoal()] });
   const field = screen.getByLabelText('Add a task');
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
@@ -20,7 +20,7 @@ export function GoalReviewScreen({ navigation }: RootScreenProps<'GoalReview'>) 
   const { t } = useTranslation(['garden', 'common']);
   const store = useAppStore();
   const today = useToday();
-  // The steps are fixed on opening, so a remedied goal stays until the user moves on.
+  // The steps are fixed on opening, so a resolved goal stays until the user advances.
   const [goalIds] = useState(() =>
     selectGoalsToReview(store.getState(), today).map(({ id }) => id),
   );
@@ -33,23 +33,23 @@ export function GoalReviewScreen({ navigation }: RootScreenProps<'GoalReview'>) 
     ),
   );
   const goal = useRecord('goal', goalIds[index]);
-  const close = () => navigation.goBack();
-  const advance = () => setStartIndex(index + 1);
+  const closeReview = () => navigation.goBack();
+  const advanceStep = () => setStartIndex(index + 1);
 
   if (!goal) {
     return (
       <Screen>
-        <NavigationHeader onClose={close} />
-        <View style={styles.done}>
+        <NavigationHeader onClose={closeReview} />
+        <ScrollView contentContainerStyle={styles.done}>
           <EmptyState
             artwork={
               <Plant species="tulip" stage={4} size={132} isAnimated style={styles.donePlant} />
             }
             title={t('review.doneTitle')}
             message={t('review.done')}
-            action={{ label: t('backToGarden'), onPress: close }}
+            action={{ label: t('backToGarden'), onPress: closeReview }}
           />
-        </View>
+        </ScrollView>
       </Screen>
     );
   }
@@ -59,11 +59,13 @@ export function GoalReviewScreen({ navigation }: RootScreenProps<'GoalReview'>) 
     <Screen avoidsKeyboard>
       <NavigationHeader
         title={stepLabel}
-        onClose={close}
-        actions={<Button label={t('review.skip')} variant="text" size="medium" onPress={advance} />}
+        onClose={closeReview}
+        actions={
+          <Button label={t('review.skip')} variant="text" size="medium" onPress={advanceStep} />
+        }
       />
       <ProgressBar progress={(index + 1) / goalIds.length} style={styles.progress} />
-      <ReviewStep key={goal.id} goal={goal} onAdvance={advance} />
+      <ReviewStep key={goal.id} goal={goal} onAdvance={advanceStep} />
     </Screen>
   );
 }

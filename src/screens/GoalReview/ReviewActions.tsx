@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ArchiveGoalSheet } from '../../components/ArchiveGoalSheet/ArchiveGoalSheet';
-import { ScreenFooter } from '../../components/ScreenFooter/ScreenFooter';
 import { Button } from '../../components/Button/Button';
 import { AddTaskField } from '../../components/Capture/AddTaskField';
+import { ScreenFooter } from '../../components/ScreenFooter/ScreenFooter';
 import type { ReviewReason } from '../../domain/garden/reviewReason';
 import type { Goal } from '../../domain/records';
 import { useAppDispatch } from '../../hooks/useAppStore';
@@ -15,7 +15,7 @@ import { styles } from './GoalReview.styles';
 
 interface ReviewActionsProps {
   goal: Goal;
-  /** Null once the goal is remedied. */
+  /** Null once the goal is resolved. */
   reason: ReviewReason | null;
   onAdvance: () => void;
 }
@@ -27,7 +27,7 @@ export function ReviewActions({ goal, reason, onAdvance }: ReviewActionsProps) {
   const [isArchiveSheetOpen, setIsArchiveSheetOpen] = useState(false);
   const isFinished = reason === 'finished';
 
-  async function checkIn() {
+  async function createCheckIn() {
     const isStored = await dispatch(enqueueMutations([buildGoalCheckInMutation(goal)]));
     // An idle goal stays on screen, where its plant recovers.
     if (isStored && reason !== 'idle') {
@@ -53,7 +53,7 @@ export function ReviewActions({ goal, reason, onAdvance }: ReviewActionsProps) {
             label={t('review.stillOnIt')}
             icon="droplets"
             variant={reason === 'idle' ? 'primary' : 'tint'}
-            onPress={() => void checkIn()}
+            onPress={() => void createCheckIn()}
             style={styles.button}
           />
         </View>

@@ -24,7 +24,7 @@ interface ReviewStepProps {
   onAdvance: () => void;
 }
 
-/** One goal with its overdue tasks, or else its next action, and the remedies. */
+/** One goal with its overdue tasks, or else its next action, and the buttons that resolve it. */
 export function ReviewStep({ goal, onAdvance }: ReviewStepProps) {
   const { t } = useTranslation('garden');
   const rescheduleTasks = useRescheduleTasks('dueAt');

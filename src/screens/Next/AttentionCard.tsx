@@ -7,10 +7,11 @@ import { IconTile } from '../../components/IconTile/IconTile';
 import { Text } from '../../components/Text/Text';
 import { Touchable } from '../../components/Touchable/Touchable';
 import { UserText } from '../../components/UserText/UserText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import type { Tone } from '../../theme';
 import { styles } from './NextScreen.styles';
 
-/** At the default text size. The button wraps to its own line rather than leave the body less. */
+/** In points at font scale 1. Below this body width, the button wraps to its own line. */
 const MIN_BODY_WIDTH = 140;
 
 interface AttentionCardProps {
@@ -26,6 +27,7 @@ interface AttentionCardProps {
 
 export function AttentionCard({ icon, tone, title, reason, ...props }: AttentionCardProps) {
   const { t } = useTranslation('next');
+  const isNarrow = useIsNarrowWindow();
   const flexBasis = MIN_BODY_WIDTH * useWindowDimensions().fontScale;
   return (
     <Card style={styles.attentionCard}>
@@ -34,12 +36,12 @@ export function AttentionCard({ icon, tone, title, reason, ...props }: Attention
         onPress={props.onPress}
         style={[styles.attentionBody, { flexBasis }]}
       >
-        <IconTile icon={icon} tone={tone} />
-        <View style={styles.attentionText}>
+        {!isNarrow && <IconTile icon={icon} tone={tone} />}
+        <View style={[styles.attentionText, isNarrow && styles.narrowAttentionText]}>
           <UserText variant="row" numberOfLines={2}>
             {title}
           </UserText>
-          <Text variant="caption" color="textMuted" numberOfLines={3}>
+          <Text variant="caption" color="textMuted">
             {reason}
           </Text>
         </View>
@@ -48,7 +50,7 @@ export function AttentionCard({ icon, tone, title, reason, ...props }: Attention
         variant="tint"
         size="small"
         label={props.actionLabel}
-        aria-label={t('filters.applied', { name: props.actionLabel, value: title })}
+        accessibilityLabel={t('filters.applied', { name: props.actionLabel, value: title })}
         onPress={props.onAction}
       />
     </Card>

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { RADII, SPACING } from '../../theme';
+import { RADII, SIZES, SPACING } from '../../theme';
 
 export const styles = StyleSheet.create({
   row: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.md },
@@ -46,8 +46,9 @@ export const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     gap: SPACING.md,
-    minHeight: 44,
+    minHeight: SIZES.touchTarget,
   },
   attentionText: { flex: 1 },
+  narrowAttentionText: { paddingStart: SPACING.xs },
   attentionToggle: { alignSelf: 'center' },
 });

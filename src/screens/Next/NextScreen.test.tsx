@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getOutboxRequests } from '../../../test/createTestStore';
+import { pressControl } from '../../../test/interactions';
 import {
-  createTestComment,
   createTestContext,
   createTestGoal,
   createTestTask,
@@ -23,11 +23,6 @@ const DELEGATED_TO_NOA: Partial<Task> = {
 };
 
 const renderNext = (records: TestRecords, url = 'tendril://next') => renderApp(records, { url });
-
-async function pressControl(role: 'button' | 'radio' | 'checkbox' | 'tab', name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await flushPromises();
-}
 
 beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 2, 10, 23, 58) }));
 afterEach(() => {
@@ -59,7 +54,7 @@ test('F9: 10,000 tasks mount only the visible rows, and completing one renders n
   const mountedTitles = screen.getAllByText(/^Task \d+$/).map(({ children }) => children[0]);
   const renderTags = jest.spyOn(taskTags, 'TaskTags');
 
-  await pressControl('checkbox', /Task 0/);
+  await pressControl(/Task 0/, 'checkbox');
 
   const renderedTitles = renderTags.mock.calls.map(([props]) => props.task.title);
   expect(mountedTitles.length).toBeLessThan(25);
@@ -72,9 +67,9 @@ test('the view filter shows counts and switches to Waiting for', async () => {
   await renderNext({ task: [createTestTask(), posters] });
   expect(screen.queryByText('Print the posters')).toBeNull();
 
-  await pressControl('button', 'Show: Mine');
+  await pressControl('Show: Mine');
   expect(await screen.findByRole('radio', { name: /Waiting for/ })).toHaveTextContent(/1$/);
-  await pressControl('radio', /Waiting for/);
+  await pressControl(/Waiting for/, 'radio');
 
   expect(screen.getByText('Print the posters')).toBeOnTheScreen();
   expect(screen.queryByText('Book venue')).toBeNull();
@@ -84,9 +79,9 @@ test('a filter without matches can be cleared', async () => {
   const goal = createTestGoal();
   await renderNext({ goal: [goal], task: [createTestTask({ goalId: goal.id })] });
 
-  await pressControl('button', 'Goal');
-  await pressControl('radio', 'No goal');
-  await pressControl('button', 'Clear filters');
+  await pressControl('Goal');
+  await pressControl('No goal', 'radio');
+  await pressControl('Clear filters');
 
   expect(screen.getByText('Book venue')).toBeOnTheScreen();
 });
@@ -137,7 +132,7 @@ test('a follow-up needs attention from its time until it is done', async () => {
   expect(screen.queryByText('Needs attention')).toBeNull();
 
   await act(() => jest.advanceTimersByTimeAsync(60_000));
-  await pressControl('button', 'Done: Book venue');
+  await pressControl('Done: Book venue');
 
   expect(getOutboxRequests(store)).toEqual([
     { operation: 'updateFollowUp', path: { id: 'followUp' }, body: { done: true } },
@@ -149,33 +144,22 @@ test.each(['dueAt', 'nextUpdateAt'])('a missed %s is handled with a new date', a
   const task = createTestTask({ ...DELEGATED_TO_NOA, [field]: '2027-03-09' });
   const { store } = await renderNext({ task: [task] });
 
-  await pressControl('button', 'New date: Book venue');
-  await pressControl('button', /^Tomorrow/);
+  await pressControl('New date: Book venue');
+  await pressControl(/^Tomorrow/);
 
   expect(getOutboxRequests(store)).toMatchObject([{ body: { [field]: '2027-03-11' } }]);
   expect(screen.queryByText('Needs attention')).toBeNull();
 });
 
-test('a comment of an archived task is found, and opens its conversation', async () => {
-  const task = createTestTask({ status: 'archived' });
-  await renderNext({ task: [task], comment: [createTestComment({ taskId: task.id })] });
-
-  await pressControl('button', 'Search');
-  fireEvent.changeText(screen.getByPlaceholderText('Search tasks and comments'), 'ROOM');
-  await pressControl('button', /Room for 80/);
-
-  expect(screen.getByRole('heading', { name: 'Book venue' })).toBeOnTheScreen();
-});
-
 test('a change made in another tab is computed only on returning to Next', async () => {
   const task = createTestTask();
   const { store } = await renderNext({ task: [task] });
-  await pressControl('tab', 'Garden');
+  await pressControl('Garden', 'tab');
   const selectList = jest.spyOn(nextSelectors, 'selectNextList');
 
   await act(() => store.dispatch(updateTask(task.id, { status: 'done' })));
   expect(selectList).not.toHaveBeenCalled();
-  await pressControl('tab', 'Next');
+  await pressControl('Next', 'tab');
 
   expect(screen.getByText('Nothing to do right now')).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text/Text';
 import { Touchable } from '../../components/Touchable/Touchable';
 import { UserText } from '../../components/UserText/UserText';
 import type { NotificationGroup } from '../../domain/notifications/groupNotifications';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRecord } from '../../hooks/useRecord';
 import { useStyles } from '../../theme';
 import { NotificationRow } from './NotificationRow';
@@ -19,13 +20,14 @@ export function NotificationCard({ group }: { group: NotificationGroup }) {
   const { t } = useTranslation('notifications');
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { taskId, notifications, unreadCount } = group;
   const task = useRecord('task', taskId);
   const earlierCount = notifications.length - MAX_ROW_COUNT;
   return (
     <View style={styles.group}>
       <Card style={styles.card}>
-        <View style={styles.titleLine}>
+        <View style={isLargeText ? styles.titleStack : styles.titleLine}>
           <UserText role="heading" variant="subtitle" numberOfLines={2} style={styles.title}>
             {task?.title}
           </UserText>

@@ -7,6 +7,7 @@ import { Touchable } from '../../components/Touchable/Touchable';
 import { UserText } from '../../components/UserText/UserText';
 import { getNotificationEvent } from '../../domain/notifications/getNotificationEvent';
 import type { Notification } from '../../domain/records';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useFormatters } from '../../i18n';
 import { describeEvent, describeNotification } from '../../i18n/describeNotification';
 import { useStyles } from '../../theme';
@@ -28,14 +29,25 @@ export function NotificationRow({ notification }: { notification: Notification }
   const styles = useStyles(createStyles);
   const { formatAge, formatDateTime } = useFormatters();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { taskId, commentId, snippet, createdAt, read } = notification;
-  const description = describeNotification(notification);
+  const labelParts = [
+    !read && t('unread'),
+    describeNotification(notification),
+    formatDateTime(createdAt),
+  ];
   const tile = EVENT_TILES[getNotificationEvent(notification)];
+  const age = (
+    <View style={styles.age}>
+      <Text variant="caption" color="textMuted">
+        {formatAge(createdAt)}
+      </Text>
+      {!read && <View style={styles.unreadDot} />}
+    </View>
+  );
   return (
     <Touchable
-      aria-label={[...(read ? [] : [t('unread')]), description, formatDateTime(createdAt)].join(
-        ', ',
-      )}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       feedback="dim"
       style={styles.row}
       onPress={() =>
@@ -52,13 +64,9 @@ export function NotificationRow({ notification }: { notification: Notification }
             {snippet}
           </UserText>
         )}
+        {isLargeText && age}
       </View>
-      <View style={styles.age}>
-        <Text variant="caption" color="textMuted">
-          {formatAge(createdAt)}
-        </Text>
-        {!read && <View style={styles.unreadDot} />}
-      </View>
+      {!isLargeText && age}
     </Touchable>
   );
 }

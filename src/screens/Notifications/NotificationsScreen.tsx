@@ -55,7 +55,7 @@ export function NotificationsScreen({ navigation }: RootScreenProps<'Notificatio
               variant: 'tint',
               onPress: () => navigation.popTo('Tabs', { screen: 'Feed' }),
             }}
-            style={styles.placeholder}
+            style={styles.emptyState}
           />
         }
       />

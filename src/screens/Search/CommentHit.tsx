@@ -11,6 +11,7 @@ import type { Comment } from '../../domain/records';
 import { buildExcerpt } from '../../domain/search/buildExcerpt';
 import { useRecord } from '../../hooks/useRecord';
 import { useFormatters } from '../../i18n';
+import { getAuthorName } from '../../i18n/describeNotification';
 import { useTheme } from '../../theme';
 import { styles } from './SearchScreen.styles';
 
@@ -49,9 +50,9 @@ export const CommentHit = memo(function CommentHit({ comment, query }: CommentHi
       </UserText>
       <View style={styles.byline}>
         <Icon name={isPrivate ? 'lock' : 'message-circle'} size={13} color="textMuted" />
-        <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.field}>
+        <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.bylineText}>
           {t('search.byline', {
-            name: isPrivate ? t('search.privateNote') : comment.authorName,
+            name: isPrivate ? t('search.privateNote') : getAuthorName(comment),
             date,
           })}
         </Text>

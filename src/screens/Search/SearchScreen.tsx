@@ -1,12 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { IconButton } from '../../components/IconButton/IconButton';
 import { Screen } from '../../components/Screen/Screen';
-import { SearchField } from '../../components/SearchField/SearchField';
+import { SearchHeader } from '../../components/SearchHeader/SearchHeader';
 import { SectionHeader } from '../../components/SectionHeader/SectionHeader';
 import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
 import { TaskRow } from '../../components/TaskRow/TaskRow';
@@ -22,7 +20,7 @@ import { styles } from './SearchScreen.styles';
 type ListItem = keyof SearchResults | Task | Comment;
 
 export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
-  const { t } = useTranslation(['next', 'common']);
+  const { t } = useTranslation('next');
   const insets = useSafeAreaInsets();
   const listRef = useRef<FlashListRef<ListItem>>(null);
   const [query, setQuery] = useState('');
@@ -48,21 +46,12 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
 
   return (
     <Screen avoidsKeyboard>
-      <View style={styles.header}>
-        <IconButton
-          icon="chevron-left"
-          label={t('common:actions.back')}
-          onPress={() => navigation.goBack()}
-        />
-        <View style={styles.field}>
-          <SearchField
-            autoFocus
-            label={t('search.label')}
-            value={query}
-            onChangeText={changeQuery}
-          />
-        </View>
-      </View>
+      <SearchHeader
+        label={t('search.label')}
+        query={query}
+        onQueryChange={changeQuery}
+        onBack={navigation.goBack}
+      />
       <FlashList
         ref={listRef}
         data={items}

@@ -17,39 +17,46 @@ const PAGE_ROW_COUNT = 30;
 
 interface CommentChoicesProps {
   comments: Comment[];
-  tickedIds: string[];
+  checkedIds: string[];
   /** Private comments that an earlier review, still in the outbox, will share. */
-  lockedIds: string[];
-  onChange: (tickedIds: string[]) => void;
+  pendingIds: string[];
+  onChange: (checkedIds: string[]) => void;
 }
 
-/** The private comments, which can be ticked, and then those that every member sees anyway. */
-export function CommentChoices({ comments, tickedIds, lockedIds, onChange }: CommentChoicesProps) {
+/** The private comments, which can be checked, and then those that every member sees anyway. */
+export function CommentChoices({
+  comments,
+  checkedIds,
+  pendingIds,
+  onChange,
+}: CommentChoicesProps) {
   const { t } = useTranslation('sharing');
   const styles = useStyles(createStyles);
   const isLargeText = useIsLargeText();
   const isShared = ({ id, visibility }: Comment) =>
-    visibility === 'shared' || lockedIds.includes(id);
+    visibility === 'shared' || pendingIds.includes(id);
 
   function renderPrivateComment({ id, body }: Comment) {
-    const isTicked = tickedIds.includes(id);
+    const isChecked = checkedIds.includes(id);
     return (
       <Checkbox
         key={id}
         shape="square"
         label={body}
-        isChecked={isTicked}
+        isChecked={isChecked}
         onChange={() =>
-          onChange(isTicked ? tickedIds.filter((tickedId) => tickedId !== id) : [...tickedIds, id])
+          onChange(
+            isChecked ? checkedIds.filter((checkedId) => checkedId !== id) : [...checkedIds, id],
+          )
         }
         style={styles.comment}
       >
         <View style={isLargeText ? styles.commentStack : styles.commentLine}>
-          {/* A ticked comment shows in full, so that nothing is shared unread. */}
-          <UserText numberOfLines={isTicked ? undefined : 3} style={styles.commentBody}>
+          {/* A checked comment shows in full, so that nothing is shared unread. */}
+          <UserText numberOfLines={isChecked ? undefined : 3} style={styles.commentBody}>
             {body}
           </UserText>
-          {!isTicked && (
+          {!isChecked && (
             <Tag
               tone="warning"
               icon="lock"

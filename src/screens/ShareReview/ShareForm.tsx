@@ -32,7 +32,7 @@ export function ShareForm({ task, noticeId }: { task: Task; noticeId: string | u
   const { members } = choices;
   const input = usePeopleInput(members, (newMembers) => changeChoices({ members: newMembers }));
   const isSearching = input.text.trim() !== '';
-  // A list with a mistake in it adds its valid addresses, which must be visible beside the error.
+  // A list with an invalid entry adds its valid addresses, which must be visible beside the error.
   const showsMembers = members.length > 0 && (!isSearching || input.errorMessage !== null);
   const showsConfirmation = !isSearching && !isKeyboardVisible;
   // A pinned summary in large text would leave no room for the choices, so it scrolls with them.
@@ -94,8 +94,8 @@ export function ShareForm({ task, noticeId }: { task: Task; noticeId: string | u
         {showsMembers && (
           <CommentChoices
             comments={comments}
-            tickedIds={choices.sharedCommentIds}
-            lockedIds={savedChoices.sharedCommentIds}
+            checkedIds={choices.sharedCommentIds}
+            pendingIds={savedChoices.sharedCommentIds}
             onChange={(sharedCommentIds) => changeChoices({ sharedCommentIds })}
           />
         )}

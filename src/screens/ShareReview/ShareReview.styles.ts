@@ -25,5 +25,5 @@ export const createStyles = ({ colors }: Theme) =>
     },
     summary: { flexGrow: 0, borderRadius: RADII.card, backgroundColor: colors.tint },
     summaryContent: { padding: SPACING.lg },
-    placeholder: { marginTop: 72 },
+    emptyState: { marginTop: 72 },
   });

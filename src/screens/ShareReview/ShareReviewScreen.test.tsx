@@ -21,11 +21,11 @@ async function submitText(text: string) {
   await flushPromises();
 }
 
-test('sends the people, the delegate and only the ticked comments', async () => {
+test('sends the people, the delegate and only the checked comments', async () => {
   const task = createTestTask();
-  const ticked = createTestComment({ taskId: task.id, body: 'Room for 80' });
-  const unticked = createTestComment({ taskId: task.id, body: 'Ask about the invoice' });
-  const { store } = await openShareReview(task, { comment: [ticked, unticked] });
+  const checked = createTestComment({ taskId: task.id, body: 'Room for 80' });
+  const unchecked = createTestComment({ taskId: task.id, body: 'Ask about the invoice' });
+  const { store } = await openShareReview(task, { comment: [checked, unchecked] });
 
   await submitText('Noa <Noa@example.com>; kenji@example.com');
   await pressControl('noa@example.com: Reader');
@@ -46,7 +46,7 @@ test('sends the people, the delegate and only the ticked comments', async () => 
           { email: 'noa@example.com', role: 'delegate' },
           { email: 'kenji@example.com', role: 'reader' },
         ],
-        sharedCommentIds: [ticked.id],
+        sharedCommentIds: [checked.id],
       },
     },
   ]);

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
 import { Screen } from '../../components/Screen/Screen';
 import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
@@ -19,12 +20,14 @@ export function ShareReviewScreen({ route, navigation }: RootScreenProps<'ShareR
       {task ? (
         <ShareForm key={`${taskId}/${noticeId}`} task={task} noticeId={noticeId} />
       ) : (
-        <SyncedEmptyState
-          icon="eye-off"
-          message={t('missingTask')}
-          action={{ label: t('common:actions.back'), onPress: navigation.goBack }}
-          style={styles.placeholder}
-        />
+        <ScrollView>
+          <SyncedEmptyState
+            icon="eye-off"
+            message={t('missingTask')}
+            action={{ label: t('common:actions.back'), onPress: navigation.goBack }}
+            style={styles.emptyState}
+          />
+        </ScrollView>
       )}
     </Screen>
   );

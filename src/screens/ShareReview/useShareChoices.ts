@@ -32,7 +32,7 @@ export function useShareChoices(task: Task, noticeId: string | undefined) {
   const { members, sharedCommentIds } = editedChoices ?? savedChoices;
   const choices: ShareChoices = {
     members,
-    // A ticked comment may have been deleted since. With no members, there is nobody to share with.
+    // A checked comment may have been deleted since. With no members, there is nobody to share with.
     sharedCommentIds: sharedCommentIds.filter(
       (commentId) => members.length > 0 && taskComments.some(({ id }) => id === commentId),
     ),

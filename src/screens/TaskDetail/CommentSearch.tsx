@@ -1,10 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
-import { IconButton } from '../../components/IconButton/IconButton';
-import { SearchField } from '../../components/SearchField/SearchField';
+import { SearchHeader } from '../../components/SearchHeader/SearchHeader';
 import { Text } from '../../components/Text/Text';
 import type { Task } from '../../domain/records';
 import { useAppSelector } from '../../hooks/useAppStore';
@@ -21,7 +20,7 @@ interface CommentSearchProps {
 }
 
 export function CommentSearch({ task, onSelect, onClose }: CommentSearchProps) {
-  const { t } = useTranslation(['conversation', 'common']);
+  const { t } = useTranslation('conversation');
   const [query, setQuery] = useState('');
   const items = useAppSelector((state) => selectTimelineMatches(state, task.id, query));
   const matchCount = items.filter(({ type }) => type === 'comment').length;
@@ -37,16 +36,12 @@ export function CommentSearch({ task, onSelect, onClose }: CommentSearchProps) {
 
   return (
     <>
-      <View style={styles.searchBar}>
-        <IconButton icon="chevron-left" label={t('common:actions.back')} onPress={onClose} />
-        <SearchField
-          autoFocus
-          label={t('search.label')}
-          value={query}
-          onChangeText={setQuery}
-          style={styles.searchField}
-        />
-      </View>
+      <SearchHeader
+        label={t('search.label')}
+        query={query}
+        onQueryChange={setQuery}
+        onBack={onClose}
+      />
       {matchCount > 0 ? (
         <>
           <Text aria-live="polite" variant="label" color="textMuted" style={styles.matchCount}>

@@ -1,20 +1,21 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { FollowUpPrompt } from '../../components/FollowUpPrompt/FollowUpPrompt';
 import { IconButton } from '../../components/IconButton/IconButton';
 import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
 import { SharingButtons } from '../../components/Sharing/SharingButtons';
-import { SharingStatus } from '../../components/Sharing/SharingStatus';
 import { SyncBanner } from '../../components/Sync/SyncBanner';
 import type { Task } from '../../domain/records';
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useSheets } from '../../hooks/useSheets';
+import { selectTaskComments } from '../../redux/selectors/comments';
 import { CommentSearch } from './CommentSearch';
 import { Composer } from './Composer/Composer';
 import { TaskSheets, type TaskSheetName } from './sheets/TaskSheets';
 import { TaskSummary } from './Summary/TaskSummary';
 import { Timeline } from './Timeline/Timeline';
-import type { TimelineListRef } from './Timeline/TimelineList';
-import { useSheets } from './useSheets';
+import { useScrollToSentComment } from './useScrollToSentComment';
 
 interface ConversationProps {
   task: Task;
@@ -31,7 +32,8 @@ export function Conversation({
 }: ConversationProps) {
   const { t } = useTranslation(['conversation', 'common']);
   const sheets = useSheets<TaskSheetName>();
-  const listRef = useRef<TimelineListRef>(null);
+  const { listRef, scrollToSentComment } = useScrollToSentComment();
+  const hasComments = useAppSelector((state) => selectTaskComments(state, task.id).length > 0);
   const [isSearching, setIsSearching] = useState(false);
   const [isComposerFocused, setIsComposerFocused] = useState(false);
   // On a small phone the keyboard leaves room for the timeline or the summary, not for both.
@@ -42,14 +44,6 @@ export function Conversation({
     setIsComposerFocused(false);
     setIsSearching(true);
   }
-
-  const [sentCount, setSentCount] = useState(0);
-  // Runs after the list has the new comment. Measuring rows would interrupt an animated scroll.
-  useEffect(() => {
-    if (sentCount > 0) {
-      listRef.current?.scrollToEnd({ animated: false });
-    }
-  }, [sentCount]);
 
   if (isSearching) {
     return (
@@ -68,7 +62,9 @@ export function Conversation({
         actions={
           !isSummaryCollapsed && (
             <>
-              <IconButton icon="search" label={t('search.label')} onPress={openSearch} />
+              {hasComments && (
+                <IconButton icon="search" label={t('search.label')} onPress={openSearch} />
+              )}
               <SharingButtons task={task} />
               <IconButton
                 icon="ellipsis"
@@ -80,15 +76,10 @@ export function Conversation({
         }
       />
       <SyncBanner />
-      {!isSummaryCollapsed && <SharingStatus task={task} />}
       {!isSummaryCollapsed && <TaskSummary task={task} onOpenSheet={sheets.openSheet} />}
       <Timeline task={task} highlightedCommentId={highlightedCommentId} listRef={listRef} />
       <FollowUpPrompt taskId={task.id} />
-      <Composer
-        task={task}
-        onFocusChange={setIsComposerFocused}
-        onSent={() => setSentCount((count) => count + 1)}
-      />
+      <Composer task={task} onFocusChange={setIsComposerFocused} onSent={scrollToSentComment} />
       <TaskSheets task={task} sheets={sheets} />
     </>
   );

@@ -17,7 +17,7 @@ interface MissingTaskProps {
   onBack: () => void;
 }
 
-/** Stands in for a task that is not on the device, and offers its unsent draft for copying. */
+/** The screen of a task that is not on the device. It offers the task's draft for copying. */
 export function MissingTask({ taskId, onBack }: MissingTaskProps) {
   const { t } = useTranslation(['conversation', 'common']);
   const copyText = useCopyText();

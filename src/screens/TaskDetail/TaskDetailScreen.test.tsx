@@ -27,6 +27,23 @@ describe('the header', () => {
     expect(screen.getByText('Launch · Noa is on it · Kenji can read')).toBeOnTheScreen();
   });
 
+  test('truncates a long goal title before the members', async () => {
+    const goal = createTestGoal({ title: 'Organise the summer street party' });
+    await renderConversation(createSharedTestTask('creator', { goalId: goal.id }), {
+      goal: [goal],
+    });
+
+    expect(
+      screen.getByText('Organise the summer street… · Noa is on it · Kenji can read'),
+    ).toBeOnTheScreen();
+  });
+
+  test('has no search button while the task has no comments', async () => {
+    await renderConversation(createTestTask());
+
+    expect(screen.queryByRole('button', { name: 'Search comments' })).toBeNull();
+  });
+
   test('names the creator for a member', async () => {
     await renderConversation(createSharedTestTask('delegate'));
 
@@ -121,7 +138,7 @@ describe('renaming', () => {
     expect(getOutboxRequests(store)).toMatchObject([{ body: { title: 'Water the ferns' } }]);
   });
 
-  test('pasted line breaks and outer spaces leave the title', async () => {
+  test('pasted line breaks and outer spaces are removed from the title', async () => {
     const { store } = await renderConversation(createTestTask());
 
     await renameTask('Book venue', ' Book hall \r\nand band\n');
@@ -150,7 +167,7 @@ describe('renaming', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Book hall');
   });
 
-  test('F18: a second rename before the first response never flips back', async () => {
+  test('F18: a second rename before the first response never shows the first title again', async () => {
     const task = createTestTask();
     const { store, services, publishRecords } = await renderConversation(task);
     const responders: ((response: FakeResponse) => void)[] = [];

@@ -25,7 +25,7 @@ export const createStyles = ({ colors }: Theme) =>
     },
     invalidField: { borderColor: colors.danger },
     tools: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
-    collapsedTools: { maxWidth: '46%' },
+    collapsedTools: { maxWidth: '52%' },
     visibility: { flexShrink: 1 },
     input: { maxHeight: 140, paddingHorizontal: 10, marginTop: 13, marginBottom: SPACING.sm },
     collapsedInput: { flex: 1, minWidth: 0, paddingEnd: 0, marginBottom: 13 },

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { getOutboxRequests } from '../../../../test/createTestStore';
 import { enterText, pressControl } from '../../../../test/interactions';
 import { createTestTask } from '../../../../test/records';
@@ -8,6 +9,13 @@ import { languagePreference } from '../../../redux/localValues/preferences';
 import { syncNow } from '../../../redux/thunks/sync';
 
 const LABEL = 'Write a comment';
+
+function setFontScale(fontScale: number) {
+  jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale });
+}
+
+beforeEach(() => setFontScale(1));
+afterEach(() => jest.restoreAllMocks());
 
 async function sendComment(text: string) {
   await enterText(LABEL, text);
@@ -156,3 +164,38 @@ test.each([
     expect(screen.getByText(text)).toHaveStyle({ writingDirection });
   },
 );
+
+describe('with readers whose names are long', () => {
+  const { members } = createSharedTestTask('creator');
+  const task = createTestTask({
+    members: ['Maximiliana Featherstonehaugh', 'Noa Levi', 'Kenji Sato'].map((name) => ({
+      ...members[1]!,
+      userId: name,
+      displayName: name,
+    })),
+  });
+
+  test('the empty composer counts them', async () => {
+    await renderConversation(task);
+
+    expect(screen.getByText('3 people')).toBeOnTheScreen();
+  });
+
+  test('the expanded composer names the first and counts the others', async () => {
+    await renderConversation(task);
+
+    await enterText(LABEL, 'Looks good');
+
+    expect(screen.getByText('Maximiliana +2')).toBeOnTheScreen();
+  });
+});
+
+test('with large text, the audience is written out only once the composer expands', async () => {
+  setFontScale(2);
+  await renderConversation(createTestTask());
+  expect(screen.queryByText('Only you')).toBeNull();
+
+  await enterText(LABEL, 'Room for 80');
+
+  expect(screen.getByText('Only you')).toBeOnTheScreen();
+});

@@ -16,7 +16,7 @@ import { VisibilityToggle } from './VisibilityToggle';
 interface ComposerProps {
   task: Task;
   onFocusChange: (isFocused: boolean) => void;
-  onSent: () => void;
+  onSent: (commentId: string) => void;
 }
 
 const LIMIT = TEXT_LIMITS.commentBody;
@@ -31,8 +31,9 @@ export function Composer({ task, onFocusChange, onSent }: ComposerProps) {
   const isTooLong = countCodePoints(draft.text) > LIMIT;
 
   async function sendComment() {
-    if (await postDraft()) {
-      onSent();
+    const commentId = await postDraft();
+    if (commentId !== null) {
+      onSent(commentId);
     }
   }
 
@@ -51,6 +52,7 @@ export function Composer({ task, onFocusChange, onSent }: ComposerProps) {
             <VisibilityToggle
               task={task}
               value={draft.visibility}
+              isCompact={!isExpanded}
               onChange={(visibility) => changeDraft({ visibility })}
               style={styles.visibility}
             />

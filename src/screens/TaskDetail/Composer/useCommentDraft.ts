@@ -15,23 +15,24 @@ export function useCommentDraft(task: Task) {
   const storedDraft = commentDrafts.getEntry(task.id);
   const [{ text, actionable, visibility: storedVisibility }, saveDraft] =
     useLocalValue(storedDraft);
-  // Sending clears the draft, and a run of private notes must not turn shared after the first.
+  // Sending clears the draft, and the next comment must keep the previous one's visibility.
   const [sentVisibility, setSentVisibility] = useState<Comment['visibility']>();
   const visibility = storedVisibility ?? sentVisibility ?? getDefaultVisibility(task);
   const draft = { text, actionable, visibility };
 
-  /** Resolves with false if nothing was posted. */
-  async function postDraft(): Promise<boolean> {
+  /** Resolves with the comment's id, or with null if nothing was posted. */
+  async function postDraft(): Promise<string | null> {
     // The store has the last keystroke, and is already empty on a second tap, before any render.
     const state = store.getState();
     const latestText = storedDraft.selectValue(state).text;
     if (!isValidText(latestText, TEXT_LIMITS.commentBody)) {
-      return false;
+      return null;
     }
     const body = latestText.trim();
     const comment = buildComment(state, { taskId: task.id, body, visibility, actionable });
     setSentVisibility(visibility);
-    return store.dispatch(submitDraft(storedDraft, [buildCreateCommentMutation(task, comment)]));
+    const mutations = [buildCreateCommentMutation(task, comment)];
+    return (await store.dispatch(submitDraft(storedDraft, mutations))) ? comment.id : null;
   }
 
   return {

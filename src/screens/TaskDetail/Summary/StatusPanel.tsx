@@ -6,7 +6,7 @@ import { HeroCard } from '../../../components/HeroCard/HeroCard';
 import { getDelegateName } from '../../../domain/conversation/participants';
 import type { Task } from '../../../domain/records';
 import { useTaskActions } from '../../../hooks/useTaskActions';
-import { useTaskPermissions } from '../useTaskPermissions';
+import { useTaskPermissions } from '../../../hooks/useTaskPermissions';
 import { styles } from './TaskSummary.styles';
 
 /** Offers the step that the task's status asks of the user's role, if there is one. */

@@ -9,7 +9,7 @@ import { useIsNarrowWindow } from '../../../hooks/useIsNarrowWindow';
 import { useToday } from '../../../hooks/useToday';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { selectContexts } from '../../../redux/selectors/contexts';
-import { useTaskPermissions } from '../useTaskPermissions';
+import { useTaskPermissions } from '../../../hooks/useTaskPermissions';
 import type { TaskSummaryProps } from './TaskSummary';
 import { styles } from './TaskSummary.styles';
 

@@ -3,7 +3,7 @@ import { Text } from '../../../components/Text/Text';
 import type { Task } from '../../../domain/records';
 import { useRecord } from '../../../hooks/useRecord';
 import { useParticipants } from '../useParticipants';
-import { useTaskPermissions } from '../useTaskPermissions';
+import { useTaskPermissions } from '../../../hooks/useTaskPermissions';
 import { styles } from './TaskSummary.styles';
 
 /** Names the goal, or for a member the creator, and then the members. */
@@ -26,7 +26,13 @@ export function TaskSubtitle({ task }: { task: Task }) {
       t('people.readers', { names: formatNames(readers), count: readers.length }),
   ];
   return (
-    <Text variant="bodySmall" color="textMuted" numberOfLines={3} style={styles.flexible}>
+    <Text
+      variant="bodySmall"
+      color="textMuted"
+      numberOfLines={3}
+      maxFontSizeMultiplier={1.4}
+      style={styles.flexible}
+    >
       {phrases.filter(Boolean).join(' · ')}
     </Text>
   );

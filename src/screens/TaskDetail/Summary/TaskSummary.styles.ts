@@ -2,10 +2,10 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../theme';
 
 export const styles = StyleSheet.create({
-  // With a long title or large text the summary scrolls, and the timeline keeps its share.
-  scrollView: { flexGrow: 0, flexShrink: 0, maxHeight: '50%' },
-  summary: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
-  heading: { gap: 2 },
+  // With a long title or large text the summary scrolls, so that the timeline stays visible.
+  scrollView: { flexGrow: 0, maxHeight: '50%', borderBottomWidth: StyleSheet.hairlineWidth },
+  summary: { gap: SPACING.md, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.md },
+  heading: { gap: SPACING.xs },
   headingRow: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   flexible: { flex: 1 },
   // A title that the user cannot rename must stay legible.

@@ -2,6 +2,7 @@ import { Checkbox } from '../../../components/Checkbox/Checkbox';
 import { canCheckComment } from '../../../domain/permissions/taskPermissions';
 import type { Comment } from '../../../domain/records';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useAppStore';
+import { useFirstLineOffset } from '../../../hooks/useFirstLineOffset';
 import { useRecord } from '../../../hooks/useRecord';
 import { buildUpdateCommentMutation } from '../../../redux/mutations/comments';
 import { selectUserId } from '../../../redux/selectors/session';
@@ -12,6 +13,7 @@ import { CHECKBOX_SIZE } from './Timeline.styles';
 export function CommentCheckbox({ comment, color }: { comment: Comment; color: ColorName }) {
   const dispatch = useAppDispatch();
   const userId = useAppSelector(selectUserId);
+  const marginTop = useFirstLineOffset('body');
   const task = useRecord('task', comment.taskId);
   if (!task) {
     return null;
@@ -27,6 +29,7 @@ export function CommentCheckbox({ comment, color }: { comment: Comment; color: C
       onChange={(checked) =>
         dispatch(enqueueMutations([buildUpdateCommentMutation(task, comment, { checked })]))
       }
+      style={{ marginTop }}
     />
   );
 }

@@ -5,6 +5,7 @@ import { Avatar } from '../../../components/Avatar/Avatar';
 import { LinkedText } from '../../../components/LinkedText/LinkedText';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useRecord } from '../../../hooks/useRecord';
+import { getAuthorName } from '../../../i18n/describeNotification';
 import { selectUserId } from '../../../redux/selectors/session';
 import { TONES, useStyles, useTheme, type ColorPair } from '../../../theme';
 import { CommentCaption } from './CommentCaption';
@@ -39,7 +40,7 @@ export const CommentRow = memo(function CommentRow({
   }
 
   const isOwn = comment.authorId === userId;
-  const authorName = comment.authorId === null ? t('comment.deletedAuthor') : comment.authorName;
+  const authorName = getAuthorName(comment);
   const { background, foreground } = isOwn ? OWN_COLORS[comment.visibility] : INCOMING_COLORS;
   const detailColor = isOwn ? foreground : 'textMuted';
   const pressComment = () => onPress(commentId);

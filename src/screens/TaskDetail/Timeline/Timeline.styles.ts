@@ -39,7 +39,8 @@ export const createStyles = ({ colors }: Theme) =>
       gap: 6,
       maxWidth: '100%',
       minHeight: SIZES.touchTarget - FOLLOW_UP_HIT_SLOP * 2,
+      paddingVertical: SPACING.xs,
       paddingHorizontal: SPACING.md,
-      borderRadius: RADII.pill,
+      borderRadius: RADII.medium,
     },
   });

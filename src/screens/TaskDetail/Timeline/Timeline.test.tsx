@@ -9,6 +9,12 @@ import {
   renderConversation,
 } from '../../../../test/renderConversation';
 
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 2, 10, 12) }));
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
+
 describe('comments', () => {
   const task = createSharedTestTask('reader');
   const ownComment = createTestComment({ taskId: task.id, visibility: 'shared' });
@@ -103,7 +109,7 @@ describe('a timeline of 2,000 comments', () => {
     expect(screen.queryByText('Note 1999.')).toBeNull();
   });
 
-  test('a search result opens among its neighbours', async () => {
+  test('a search result opens between its adjacent comments', async () => {
     await renderConversation(task, { comment: comments });
     await pressControl('Search comments');
     await enterText('Search comments', '1234');
@@ -150,7 +156,7 @@ describe('follow-ups', () => {
     expect(getOutboxRequests(store)).toMatchObject([{ body: { remindAt, done: false } }]);
   });
 
-  test('Undo brings a deleted one back at its time', async () => {
+  test('Undo recreates a deleted one with its remindAt', async () => {
     const { store } = await renderConversation(task, { followUp: [followUp] });
 
     await pressControl(/^Follow up/);

@@ -39,7 +39,11 @@ export function Timeline({ task, highlightedCommentId, listRef }: TimelineProps)
           onPressItem={selectItem}
         />
       ) : (
-        <ScrollView contentContainerStyle={styles.centered} keyboardDismissMode="on-drag">
+        <ScrollView
+          style={styles.emptyTimeline}
+          contentContainerStyle={styles.centered}
+          keyboardDismissMode="on-drag"
+        >
           <SyncedEmptyState
             icon="messages-square"
             message={t(task.members.length > 0 ? 'empty.shared' : 'empty.private')}

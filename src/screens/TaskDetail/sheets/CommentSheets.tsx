@@ -14,7 +14,7 @@ import {
 } from '../../../redux/mutations/comments';
 import { selectUserId } from '../../../redux/selectors/session';
 import { enqueueMutations } from '../../../redux/thunks/outbox';
-import { useSheets } from '../useSheets';
+import { useSheets } from '../../../hooks/useSheets';
 import { AudienceNote } from './AudienceNote';
 import { TaskTextSheet } from './TaskTextSheet';
 

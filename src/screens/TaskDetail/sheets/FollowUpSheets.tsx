@@ -5,7 +5,7 @@ import type { Task } from '../../../domain/records';
 import { isTaskOpen } from '../../../domain/tasks/taskStatus';
 import { useFollowUpActions } from '../../../hooks/useFollowUpActions';
 import { useRecord } from '../../../hooks/useRecord';
-import { useSheets } from '../useSheets';
+import { useSheets } from '../../../hooks/useSheets';
 
 /** A follow-up's menu, which opens on mounting, and its time picker. */
 export function FollowUpSheets({ task, followUpId }: { task: Task; followUpId: string }) {

@@ -2,10 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 import { getOutboxRequests } from '../../../../test/createTestStore';
 import { enterText, pressControl } from '../../../../test/interactions';
 import { createSharedTestTask, renderConversation } from '../../../../test/renderConversation';
-import { addDays, toCalendarDate } from '../../../domain/dates/calendarDate';
 import { syncNow } from '../../../redux/thunks/sync';
 
-const today = toCalendarDate(new Date());
+beforeEach(() => jest.useFakeTimers({ now: new Date(2027, 2, 10, 12) }));
+afterEach(() => jest.useRealTimers());
 
 async function chooseUrgency(urgency: string) {
   await pressControl(/^Urgency(?!:)/);
@@ -29,8 +29,8 @@ test('message, due date, next update and urgency are one write', async () => {
       operation: 'createGuidedUpdate',
       body: {
         comment: { body: 'Proof approved', visibility: 'shared' },
-        dueAt: addDays(today, 1),
-        nextUpdateAt: today,
+        dueAt: '2027-03-11',
+        nextUpdateAt: '2027-03-10',
         urgency: 'high',
       },
     },
@@ -47,8 +47,8 @@ test('a delegate sees the due date read-only', async () => {
 });
 
 test.each([
-  ['clears a next update that is due', today, null],
-  ['keeps a next update that is ahead', addDays(today, 1), undefined],
+  ['clears a next update that is due', '2027-03-10', null],
+  ['keeps a next update that is in the future', '2027-03-11', undefined],
 ])('an update %s', async (_description, nextUpdateAt, expectedValue) => {
   const { store } = await renderConversation(createSharedTestTask('delegate', { nextUpdateAt }));
 

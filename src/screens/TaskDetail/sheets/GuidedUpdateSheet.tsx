@@ -17,16 +17,16 @@ import { TEXT_LIMITS } from '../../../domain/limits';
 import type { Task } from '../../../domain/records';
 import { countCodePoints } from '../../../domain/text/countCodePoints';
 import { useAppStore } from '../../../hooks/useAppStore';
+import { useSubmit } from '../../../hooks/useSubmit';
 import { useToday } from '../../../hooks/useToday';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { buildComment } from '../../../redux/mutations/comments';
 import { buildGuidedUpdateMutation } from '../../../redux/mutations/guidedUpdates';
 import { enqueueMutations } from '../../../redux/thunks/outbox';
-import { useSheets } from '../useSheets';
-import { useTaskPermissions } from '../useTaskPermissions';
+import { useSheets } from '../../../hooks/useSheets';
+import { useTaskPermissions } from '../../../hooks/useTaskPermissions';
 import { AudienceNote } from './AudienceNote';
 import { SchedulePickers, type SchedulePickerName } from './SchedulePickers';
-import { useSubmit } from '../../../hooks/useSubmit';
 import { useTextRecovery } from './useTextRecovery';
 
 /** Confirms a message, the due date, the next update and the urgency as one write. */

@@ -3,7 +3,7 @@ import { DatePickerSheet } from '../../../components/DatePickerSheet/DatePickerS
 import { UrgencySheet } from '../../../components/UrgencySheet/UrgencySheet';
 import type { Schedule } from '../../../domain/conversation/guidedUpdate';
 import { useToday } from '../../../hooks/useToday';
-import type { Sheets } from '../useSheets';
+import type { Sheets } from '../../../hooks/useSheets';
 
 export type SchedulePickerName = 'urgency' | 'dueDate' | 'nextUpdate';
 

@@ -4,7 +4,7 @@ import type { SheetStateProps } from '../../../components/Sheet/Sheet';
 import type { Task } from '../../../domain/records';
 import { isTaskOpen } from '../../../domain/tasks/taskStatus';
 import { useTaskActions } from '../../../hooks/useTaskActions';
-import { useTaskPermissions } from '../useTaskPermissions';
+import { useTaskPermissions } from '../../../hooks/useTaskPermissions';
 import type { TaskSheetName } from './TaskSheets';
 
 interface TaskMenuProps extends SheetStateProps {

@@ -11,7 +11,7 @@ import { useFollowUpActions } from '../../../hooks/useFollowUpActions';
 import { buildSetTaskContextsMutation } from '../../../redux/mutations/tasks';
 import { enqueueMutations } from '../../../redux/thunks/outbox';
 import { updateTask } from '../../../redux/thunks/tasks';
-import type { Sheets } from '../useSheets';
+import type { Sheets } from '../../../hooks/useSheets';
 import { GuidedUpdateSheet } from './GuidedUpdateSheet';
 import { RejectionSheet } from './RejectionSheet';
 import { SchedulePickers, type SchedulePickerName } from './SchedulePickers';

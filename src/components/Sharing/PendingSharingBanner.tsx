@@ -3,17 +3,16 @@ import type { Task } from '../../domain/records';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectHasPendingNudge, selectPendingShare } from '../../redux/selectors/sharing';
 import { Banner } from '../Banner/Banner';
-import { NotificationPrompt } from './NotificationPrompt';
 import { styles } from './Sharing.styles';
 
-/** Says what the server has yet to confirm. Once `task` is shared, it offers notifications. */
-export function SharingStatus({ task }: { task: Task }) {
+/** Shown while a change of the members of `task`, or a nudge, is in the outbox. */
+export function PendingSharingBanner({ task }: { task: Task }) {
   const { t } = useTranslation('sharing');
   const isSharePending = useAppSelector((state) => Boolean(selectPendingShare(state, task.id)));
   const isNudgePending = useAppSelector((state) => selectHasPendingNudge(state, task.id));
-  if (isSharePending || isNudgePending) {
-    const message = t(isSharePending ? 'pending.share' : 'pending.nudge');
-    return <Banner tone="info" icon="hourglass" message={message} style={styles.banner} />;
+  if (!isSharePending && !isNudgePending) {
+    return null;
   }
-  return task.members.length > 0 && <NotificationPrompt isDismissible />;
+  const message = t(isSharePending ? 'pending.share' : 'pending.nudge');
+  return <Banner tone="info" icon="hourglass" message={message} style={styles.banner} />;
 }

@@ -1,7 +1,7 @@
-import { hasPermission, type TaskAction } from '../../domain/permissions/taskPermissions';
-import type { Task } from '../../domain/records';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { selectUserId } from '../../redux/selectors/session';
+import { hasPermission, type TaskAction } from '../domain/permissions/taskPermissions';
+import type { Task } from '../domain/records';
+import { useAppSelector } from './useAppStore';
+import { selectUserId } from '../redux/selectors/session';
 
 /** Returns a function that tells whether the signed-in user may perform an action on `task`. */
 export function useTaskPermissions(task: Task): (action: TaskAction) => boolean {
