@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { createAccount, drag, expect, swipe, test } from './harness';
+import { createAccount, drag, expect, getButton, swipe, test } from './harness';
 
-/** Creates an account with the goal "Launch" and one task for each of `titles`, all tied in order. */
+/** Creates an account with the goal "Launch" and one task per title, all with one `sortIndex`. */
 async function createAccountWithGoal(titles: string[]) {
   const account = await createAccount();
   const goalId = randomUUID();
@@ -19,9 +18,7 @@ async function createAccountWithGoal(titles: string[]) {
   return { account, getVersions, initialUrl: `tendril://goals/${goalId}` };
 }
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name }).last();
-
-test('dragging a task between two tied tasks writes one row and survives a restart', async ({
+test('dragging a task between two tasks with equal sortIndex writes one row and survives a restart', async ({
   openDevice,
 }) => {
   const titles = ['Task A', 'Task B', 'Task C'];

@@ -1,30 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { createAccount, expect, test, type Account } from './harness';
 import { createSharedTask, postComment } from './data/sharedTask';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { createTask } from './data/tasks';
+import { createAccount, expect, getButton, test, type Account } from './harness';
+import { sendComment } from './harness/conversation';
 
 function getSystemNotifications(page: Page) {
   return page.evaluate(() => window.tendrilPreview.notifications.getState().displayed);
 }
 
-async function createTask(creator: Account, title: string, reader?: Account) {
-  const path = { id: randomUUID() };
-  await creator.api.call('createTask', { body: { ...path, title } });
-  if (reader) {
-    const members = [{ email: reader.email, role: 'reader' as const }];
-    await creator.api.call('setTaskMembers', { path, body: { version: 1, members } });
-  }
-  return path.id;
-}
-
-async function sendComment(page: Page, body: string) {
-  await page.getByRole('textbox', { name: 'Write a comment' }).fill(body);
-  await getButton(page, 'Send').tap();
-  await expect(page.getByRole('textbox', { name: 'Write a comment' })).toHaveValue('');
+/** Creates a task that `reader` can read, and returns its id. */
+async function createReadableTask(creator: Account, title: string, reader: Account) {
+  const { id, version } = await createTask(creator, title);
+  const members = [{ email: reader.email, role: 'reader' as const }];
+  await creator.api.call('setTaskMembers', { path: { id }, body: { version, members } });
+  return id;
 }
 
 async function addPeople(page: Page, text: string) {
@@ -37,7 +27,7 @@ test('Acceptance check 2: Delegation notice', async ({ openDevice }) => {
   const maya = await createAccount({ displayName: 'Maya' });
   const noa = await createAccount({ displayName: 'Noa' });
   const kenji = await createAccount({ displayName: 'Kenji' });
-  const taskId = await createTask(maya, 'Print the posters');
+  const { id: taskId } = await createTask(maya, 'Print the posters');
   const { page: mayaPage } = await openDevice(maya, { initialUrl: `tendril://tasks/${taskId}` });
   const { page: noaPage } = await openDevice(noa);
   const { page: kenjiPage } = await openDevice(kenji);
@@ -85,9 +75,9 @@ test('Acceptance check 4: Private comment', async ({ openDevice }) => {
 test('Acceptance check 7: Feed order', async ({ openDevice }) => {
   const maya = await createAccount({ displayName: 'Maya' });
   const noa = await createAccount({ displayName: 'Noa' });
-  const venueId = await createTask(noa, 'Book venue', maya);
-  const budgetId = await createTask(noa, 'Review the budget', maya);
-  const postersId = await createTask(noa, 'Print the posters', maya);
+  const venueId = await createReadableTask(noa, 'Book venue', maya);
+  const budgetId = await createReadableTask(noa, 'Review the budget', maya);
+  const postersId = await createReadableTask(noa, 'Print the posters', maya);
   await postComment(noa, venueId, 'The hall is free');
   await postComment(noa, budgetId, 'See row 14');
   const postNotes = async (prefix: string) => {
@@ -113,7 +103,7 @@ test('Acceptance check 7: Feed order', async ({ openDevice }) => {
 test('F14: offline, sharing stays pending until the server confirms it', async ({ openDevice }) => {
   const maya = await createAccount({ displayName: 'Maya' });
   const noa = await createAccount({ displayName: 'Noa' });
-  const taskId = await createTask(maya, 'Book venue');
+  const { id: taskId } = await createTask(maya, 'Book venue');
   const device = await openDevice(maya, { initialUrl: `tendril://tasks/${taskId}` });
   const { page } = device;
 
@@ -175,7 +165,7 @@ test('F23: a delegate removed while offline loses the task', async ({ openDevice
   await page.getByRole('tab', { name: 'Next' }).tap();
   await getButton(page, 'Search').tap();
   // The text is part of both titles and of both comments.
-  await page.getByPlaceholder('Search tasks and comments').fill('e');
+  await page.getByRole('searchbox').fill('e');
   await expect(page.getByText('Nothing found')).toBeVisible();
   // The widgets' counts are derived from the stored records.
   const copies = [

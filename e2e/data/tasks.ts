@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '../../src/domain/dates/calendarDate';
 import type { NewTask } from '../../src/domain/records';
-import type { Account } from '../harness/accounts';
+import { buildTaskUrl } from '../../src/domain/tasks/taskLink';
+import { createAccount, type Account } from '../harness/accounts';
 
 /** Returns the date `dayCount` days from today in UTC, the time zone of a test device. */
 export function getDate(dayCount: number): string {
@@ -21,4 +22,11 @@ export function delegateTask(
     path: { id: task.id },
     body: { version: task.version, members: [{ email: delegate.email, role: 'delegate' }] },
   });
+}
+
+/** Creates an account whose only task is the unshared "Book venue". */
+export async function createPrivateTask() {
+  const account = await createAccount();
+  const { id } = await createTask(account, 'Book venue');
+  return { account, taskId: id, initialUrl: buildTaskUrl(id) };
 }

@@ -1,29 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { addDays, toCalendarDate } from '../../src/domain/dates/calendarDate';
-import { createAccount, expect, saveScreenshot, test } from '../harness';
 import { createSharedTask, postComment } from '../data/sharedTask';
-
-const today = toCalendarDate(new Date());
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
+import { createPrivateTask, getDate } from '../data/tasks';
+import { closeSheet, createAccount, expect, getButton, saveScreenshot, test } from '../harness';
 
 async function saveSheetScreenshot(page: Page, title: string, name: string) {
   await expect(page.getByRole('dialog', { name: title })).toBeVisible();
   await saveScreenshot(page, name);
 }
 
-async function closeSheet(page: Page) {
-  await page.touchscreen.tap(160, 20);
-  await expect(page.getByRole('dialog', { includeHidden: true })).toHaveCount(0);
-}
-
 async function createConversation() {
   const owner = await createAccount();
   const goal = await owner.api.call('createGoal', { body: { id: randomUUID(), title: 'Launch' } });
-  const fields = { goalId: goal.id, urgency: 'high' as const, dueAt: addDays(today, 8) };
+  const fields = { goalId: goal.id, urgency: 'high' as const, dueAt: getDate(8) };
   const sharedTask = await createSharedTask(fields, owner);
   const { creator, delegate, taskId } = sharedTask;
   await postComment(delegate, taskId, '200 copies are at the front desk.');
@@ -34,7 +23,7 @@ async function createConversation() {
   });
   await creator.api.call('createFollowUp', {
     path: { id: taskId },
-    body: { id: randomUUID(), remindAt: `${addDays(today, 3)}T09:00:00.000Z` },
+    body: { id: randomUUID(), remindAt: `${getDate(3)}T09:00:00.000Z` },
   });
   return sharedTask;
 }
@@ -104,11 +93,8 @@ test('sheets, search and offline', async ({ openDevice, t }) => {
 });
 
 test('empty, archived and missing', async ({ openDevice, t }) => {
-  const account = await createAccount();
-  const { id } = await account.api.call('createTask', {
-    body: { id: randomUUID(), title: 'Book venue' },
-  });
-  const device = await openDevice(account, { initialUrl: `tendril://tasks/${id}` });
+  const { account, initialUrl } = await createPrivateTask();
+  const device = await openDevice(account, { initialUrl });
   const { page } = device;
   await expect(page.getByText(t('conversation:empty.private'))).toBeVisible();
   await saveScreenshot(page, 'empty');
@@ -126,11 +112,11 @@ test('long text', async ({ openDevice }) => {
     title:
       'Print the posters, the flyers and the name badges, and have them delivered to the venue before the volunteers arrive',
     urgency: 'critical',
-    dueAt: addDays(today, -2),
+    dueAt: getDate(-2),
   });
   await creator.api.call('updateTask', {
     path: { id: taskId },
-    body: { version: 2, nextUpdateAt: addDays(today, 2) },
+    body: { version: 2, nextUpdateAt: getDate(2) },
   });
   await postComment(reader, taskId, 'Is the paper recycled?');
   await postComment(reader, taskId, 'Bring tape for the glass walls', { actionable: true });

@@ -1,8 +1,7 @@
-import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { createAccount, expect, saveScreenshot, signIn, test } from '../harness';
+import { createAccount, expect, getButton, saveScreenshot, signIn, test } from '../harness';
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name }).last();
+const LONG_TITLE = 'Learn the ukulele before the summer camping trip';
 
 test('garden and goal detail', async ({ openDevice, t }) => {
   const device = await openDevice(await signIn('maya@example.com'));
@@ -51,9 +50,11 @@ test('review', async ({ openDevice, t }) => {
   await expect(getButton(page, t('actions.continue'))).toBeVisible();
   await saveScreenshot(page, 'reviewResolved');
 
-  while (await getButton(page, t('garden:review.skip')).isVisible()) {
-    await getButton(page, t('garden:review.skip')).tap();
-  }
+  await getButton(page, t('actions.continue')).tap();
+  await expect(page.getByText(t('garden:review.prompts.finished.title'))).toBeVisible();
+  await saveScreenshot(page, 'reviewFinished');
+  await getButton(page, t('garden:review.skip')).tap();
+  await expect(page.getByText(t('garden:review.doneTitle'))).toBeVisible();
   await saveScreenshot(page, 'reviewDone');
 });
 
@@ -88,7 +89,7 @@ test('first run and long text', async ({ openDevice, t }) => {
 
 test('archived goals', async ({ openDevice, t }) => {
   const account = await createAccount();
-  for (const title of ['Move house', 'Learn the ukulele before the summer camping trip']) {
+  for (const title of ['Move house', LONG_TITLE]) {
     const id = randomUUID();
     await account.api.call('createGoal', { body: { id, title } });
     await account.api.call('createTask', {
@@ -105,6 +106,12 @@ test('archived goals', async ({ openDevice, t }) => {
   await page.getByText('Move house').tap();
   await expect(getButton(page, t('garden:detail.restore'))).toBeVisible();
   await saveScreenshot(page, 'archivedGoal');
+
+  await getButton(page, t('garden:detail.restore')).tap();
+  await getButton(page, t('actions.back')).tap();
+  await getButton(page, t('garden:archived.restoreNamed', { title: LONG_TITLE })).tap();
+  await expect(page.getByText(t('garden:archived.empty'))).toBeVisible();
+  await saveScreenshot(page, 'archivedGoalsEmpty');
 });
 
 test('first sync', async ({ openDevice, t }) => {
@@ -122,7 +129,8 @@ test('first sync', async ({ openDevice, t }) => {
   });
   await device.launchApp();
 
-  for (const path of ['garden', 'next', `goals/${randomUUID()}`, `tasks/${randomUUID()}`]) {
+  const id = randomUUID();
+  for (const path of ['garden', 'next', 'feed', `goals/${id}`, `tasks/${id}`]) {
     await device.openUrl(`tendril://${path}`);
     await expect(page.getByRole('progressbar', { name: t('loading') }).last()).toBeVisible();
     await saveScreenshot(page, `firstSync.${path.split('/')[0]}`);

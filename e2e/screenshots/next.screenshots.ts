@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { buildNextUrl } from '../../src/domain/next/nextLink';
 import { buildTaskUrl } from '../../src/domain/tasks/taskLink';
 import { createAccount, expect, saveScreenshot, test } from '../harness';
+import { setPermission } from '../data/contexts';
 import { createTask, delegateTask, getDate } from '../data/tasks';
 
 const LONG_TITLE =
@@ -69,10 +70,10 @@ test('lists, filters and search', async ({ openDevice, t }) => {
   await page.getByRole('button', { name: t('common:actions.search') }).tap();
   await expect(page.getByText(t('next:search.prompt'))).toBeVisible();
   await saveScreenshot(page, 'searchEmpty');
-  await page.getByPlaceholder(t('next:search.label')).fill('venue');
+  await page.getByRole('searchbox').fill('venue');
   await expect(page.getByText('80 guests')).toBeVisible();
   await saveScreenshot(page, 'search');
-  await page.getByPlaceholder(t('next:search.label')).fill('zeppelin');
+  await page.getByRole('searchbox').fill('zeppelin');
   await expect(page.getByText(t('next:search.noResults'))).toBeVisible();
   await saveScreenshot(page, 'searchNoResults');
 });
@@ -135,4 +136,19 @@ test('a new follow-up without the permission', async ({ openDevice, t }) => {
 
   await expect(page.getByText(t('reminders:prompt.followUp'))).toBeVisible();
   await saveScreenshot(page, 'followUpPrompt');
+});
+
+test('reminders that the system refuses', async ({ openDevice, t }) => {
+  const maya = await createAccount();
+  const { page } = await openDevice(maya, { initialUrl: 'tendril://next' });
+  await setPermission(page, 'notifications', 'granted');
+  await page.evaluate(() => {
+    window.tendrilPreview.notifications.scheduleNotification = () =>
+      Promise.reject(new Error('The alarm limit is reached'));
+  });
+
+  await createTask(maya, 'Book venue', { dueAt: getDate(2) });
+
+  await expect(page.getByText(t('reminders:scheduleFailed'))).toBeVisible();
+  await saveScreenshot(page, 'reminderFailure');
 });

@@ -1,15 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import { CURSOR_KEY } from '../../src/sync/storageFormat';
-import { createAccount, expect, saveScreenshot, test } from '../harness';
+import { createAccount, expect, getButton, saveScreenshot, test } from '../harness';
 import { createSharedTask, postComment } from '../data/sharedTask';
 
 const LONG_TITLE =
   'Confirm the final attendee list with the venue, the caterer and the two sponsors who have not replied';
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function saveWhenVisible(page: Page, text: string, state: string) {
   await expect(page.getByText(text).last()).toBeVisible();
@@ -125,14 +120,4 @@ test('Feed, notifications and leaving', async ({ openDevice, t }) => {
   await getButton(page, t('sharing:blocked.unblockNamed', { name: 'Lucía' })).tap();
   await saveWhenVisible(page, t('sharing:blocked.emptyTitle'), 'blockedEmpty');
   await device.waitUntilSynced();
-});
-
-test('Feed during the first sync', async ({ openDevice, t }) => {
-  const device = await openDevice(await createAccount());
-  const { page } = device;
-  await page.route('**/sync*', () => {});
-  await page.evaluate((key) => window.tendrilPreview.storage.removeMany([key]), CURSOR_KEY);
-  await device.launchApp('tendril://feed');
-  await expect(page.getByLabel(t('loading')).last()).toBeVisible();
-  await saveScreenshot(page, 'feedLoading');
 });
