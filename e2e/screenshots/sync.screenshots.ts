@@ -36,7 +36,10 @@ test('waiting and refused changes', async ({ openDevice, t }) => {
   await page.getByRole('listitem').first().getByRole('button').tap();
   await expect(page.getByText(t('sync:discardMessage'))).toBeVisible();
   await saveScreenshot(page, 'discardQuestion');
-  await getButton(page, t('actions.cancel')).tap();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: t('actions.cancel') })
+    .tap();
 
   await device.goOnline();
   await expect(getButton(page, t('sync:sendToInbox'))).toBeVisible();

@@ -6,18 +6,17 @@ import { createStyles } from './Card.styles';
 export interface CardProps extends ViewProps {
   /** Makes the card one button. Screen readers then cannot reach controls nested in it. */
   onPress?: () => void;
-  onLongPress?: () => void;
   /** Draws a primary outline without changing the layout. */
   isSelected?: boolean;
 }
 
 /** A white rounded surface with 14×16 padding. */
-export function Card({ onPress, onLongPress, isSelected, style, children, ...props }: CardProps) {
+export function Card({ onPress, isSelected, style, children, ...props }: CardProps) {
   const styles = useStyles(createStyles);
   const cardStyle = [styles.card, isSelected && styles.selected, style];
-  if (onPress || onLongPress) {
+  if (onPress) {
     return (
-      <Touchable {...props} onPress={onPress} onLongPress={onLongPress} style={cardStyle}>
+      <Touchable {...props} onPress={onPress} style={cardStyle}>
         {children}
       </Touchable>
     );

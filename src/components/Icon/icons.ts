@@ -68,7 +68,6 @@ import Minus from 'lucide-react-native/icons/minus';
 import Moon from 'lucide-react-native/icons/moon';
 import PartyPopper from 'lucide-react-native/icons/party-popper';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -170,7 +169,6 @@ export const ICONS = {
   moon: Moon,
   'party-popper': PartyPopper,
   pencil: Pencil,
-  phone: Phone,
   plus: Plus,
   'refresh-cw': RefreshCw,
   'rotate-ccw': RotateCcw,

@@ -2,16 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { getEntryId, getEntryKind, type ListEntry } from '../../domain/inbox/listEntries';
-import { useAppSelector } from '../../hooks/useAppStore';
-import { selectIsFirstSync } from '../../redux/selectors/sync';
-import { useTheme } from '../../theme';
-import { EmptyState, type EmptyStateProps } from '../EmptyState/EmptyState';
+import type { EmptyStateProps } from '../EmptyState/EmptyState';
 import { NavigationHeader } from '../NavigationHeader/NavigationHeader';
 import { Screen } from '../Screen/Screen';
 import { SectionHeader } from '../SectionHeader/SectionHeader';
+import { SyncedEmptyState } from '../Sync/SyncedEmptyState';
 import { styles } from './SectionedListScreen.styles';
 
 export interface SectionedListScreenProps {
@@ -31,11 +29,9 @@ export function SectionedListScreen({
   renderRow,
   emptyState,
 }: SectionedListScreenProps) {
-  const { t } = useTranslation(['inbox', 'common']);
-  const { colors } = useTheme();
+  const { t } = useTranslation('inbox');
   const navigation = useNavigation();
   const paddingBottom = useSafeAreaInsets().bottom;
-  const isLoading = useAppSelector(selectIsFirstSync);
   return (
     <Screen>
       <NavigationHeader title={title} onBack={navigation.goBack} />
@@ -52,19 +48,11 @@ export function SectionedListScreen({
           )
         }
         ListEmptyComponent={
-          isLoading ? (
-            <ActivityIndicator
-              aria-label={t('common:loading')}
-              color={colors.primary}
-              style={styles.emptyState}
-            />
-          ) : (
-            <EmptyState
-              {...emptyState}
-              action={{ variant: 'tint', label: t('backToInbox'), onPress: navigation.goBack }}
-              style={styles.emptyState}
-            />
-          )
+          <SyncedEmptyState
+            {...emptyState}
+            action={{ variant: 'tint', label: t('backToInbox'), onPress: navigation.goBack }}
+            style={styles.emptyState}
+          />
         }
       />
     </Screen>

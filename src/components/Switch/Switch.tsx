@@ -8,10 +8,9 @@ export interface SwitchProps {
   label: string;
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export function Switch({ label, isOn, onChange, isDisabled }: SwitchProps) {
+export function Switch({ label, isOn, onChange }: SwitchProps) {
   const styles = useStyles(createStyles);
   const { direction } = useTheme();
   const onOffset = direction === 'rtl' ? -THUMB_TRAVEL : THUMB_TRAVEL;
@@ -23,7 +22,6 @@ export function Switch({ label, isOn, onChange, isDisabled }: SwitchProps) {
       role="switch"
       aria-label={label}
       aria-checked={isOn}
-      disabled={isDisabled}
       hitSlop={SWITCH_HIT_SLOP}
       onPress={() => onChange(!isOn)}
       style={[styles.track, isOn && styles.trackOn]}

@@ -22,14 +22,18 @@ export function SyncBanner() {
     return null;
   }
 
-  const savedMessage = savedCount > 0 ? ` ${t('savedHere', { count: savedCount })}` : '';
+  function addSavedCount(reason: string) {
+    const second = t('savedHere', { count: savedCount });
+    return savedCount > 0 ? t('twoSentences', { first: reason, second }) : reason;
+  }
+
   const signInAction = { label: t('signIn'), onPress: () => navigation.navigate('SignInAgain') };
   return (
     <View style={styles.banners}>
       {blocker && (
         <Banner
           icon={getSyncIcon(blocker, savedCount)}
-          message={t(`blockers.${blocker}`) + savedMessage}
+          message={addSavedCount(t(`blockers.${blocker}`))}
           action={blocker === 'unauthorized' ? signInAction : undefined}
         />
       )}

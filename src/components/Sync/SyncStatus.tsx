@@ -30,7 +30,9 @@ export function SyncStatus() {
       return t('sending');
     }
     const reason = t(`blockers.${blocker}`);
-    return blocker === 'unauthorized' ? reason : `${reason} ${t('willRetry')}`;
+    return blocker === 'unauthorized'
+      ? reason
+      : t('twoSentences', { first: reason, second: t('willRetry') });
   }
 
   function openSignIn() {

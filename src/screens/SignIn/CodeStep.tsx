@@ -5,6 +5,7 @@ import { TextField } from '../../components/TextField/TextField';
 import { showToast } from '../../components/Toast/showToast';
 import { WelcomeLayout } from '../../components/WelcomeLayout/WelcomeLayout';
 import { parseSignInCode } from '../../domain/signIn/credentials';
+import { addEmailBreakPoints } from '../../domain/text/addEmailBreakPoints';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useBackButton } from '../../hooks/useBackButton';
 import { useRequest } from '../../hooks/useRequest';
@@ -53,7 +54,11 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps) {
   }
 
   return (
-    <WelcomeLayout title={t('codeTitle')} message={t('codeSent', { email })} onBack={onBack}>
+    <WelcomeLayout
+      title={t('codeTitle')}
+      message={t('codeSent', { email: addEmailBreakPoints(email) })}
+      onBack={onBack}
+    >
       <TextField
         label={t('code')}
         isLabelHidden

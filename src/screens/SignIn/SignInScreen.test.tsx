@@ -63,6 +63,12 @@ test('a full-width code is submitted as digits without a tap', async () => {
   ]);
 });
 
+test('the address on the code step can wrap at its punctuation', async () => {
+  await requestCode('owner@example.com');
+
+  expect(screen.getByText(/owner\u200B@example\u200B\.com/)).toBeOnTheScreen();
+});
+
 test('a wrong code gets an error', async () => {
   await enterCode('000000', buildErrorResponse(422, 'code_invalid'));
 
