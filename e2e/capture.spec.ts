@@ -1,23 +1,20 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
-import { createAccount, expect, test } from './harness';
-
-type Account = Awaited<ReturnType<typeof createAccount>>;
+import { listServerRecords } from './data/listServerRecords';
+import { createAccount, expect, getButton, test, type Account } from './harness';
 
 const TITLE_LABEL = 'What’s on your mind?';
 
 async function openCaptureSheet(page: Page) {
-  await page.getByRole('button', { name: 'Capture', exact: true }).tap();
+  await getButton(page, 'Capture').tap();
   const field = page.getByRole('dialog').getByRole('textbox', { name: TITLE_LABEL });
   await expect(field).toBeFocused();
   return field;
 }
 
 async function getServerItems(account: Account) {
-  const { changes } = await account.api.call('getChanges', {});
-  return changes
-    .flatMap((change) => (change.type === 'inboxItem' && change.record ? [change.record] : []))
-    .sort((first, second) => first.capturedAt.localeCompare(second.capturedAt));
+  const items = await listServerRecords(account, 'inboxItem');
+  return items.sort((first, second) => first.capturedAt.localeCompare(second.capturedAt));
 }
 
 async function expectServerTexts(account: Account, texts: string[]) {
@@ -53,9 +50,8 @@ test('a completed #goal files the capture on the server', async ({ openDevice })
 
   await expect(device.page.getByText('Added to Japan trip')).toBeVisible();
   await device.waitUntilSynced();
-  const { changes } = await account.api.call('getChanges', {});
-  expect(changes.filter(({ type }) => type === 'task')).toMatchObject([
-    { record: { title: 'Book flights', goalId, urgency: 'high' } },
+  expect(await listServerRecords(account, 'task')).toMatchObject([
+    { title: 'Book flights', goalId, urgency: 'high' },
   ]);
 });
 

@@ -1,22 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
-import type { RecordOf, RecordType } from '../src/domain/records';
-import { createAccount, drag, expect, swipe, swipeFromEdge, test, type Account } from './harness';
 import { seedGoals, seedItem } from './data/inbox';
+import { listServerRecords } from './data/listServerRecords';
+import { createAccount, drag, expect, getButton, swipe, swipeFromEdge, test } from './harness';
 
 const OPEN_INBOX = { initialUrl: 'tendril://inbox' };
 const FULL_SWIPE_DISTANCE = 280;
 
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const getRow = (page: Page, title: string) =>
   page.getByRole('button', { name: new RegExp(`^${title}`) });
-
-async function listServerRecords<Type extends RecordType>({ api }: Account, type: Type) {
-  const { changes } = await api.call('getChanges', {});
-  return changes.flatMap((change) =>
-    change.type === type && change.record ? [change.record as RecordOf<Type>] : [],
-  );
-}
 
 test('Acceptance check 1: Empty Inbox to goal', async ({ openDevice }) => {
   const account = await createAccount();

@@ -14,7 +14,7 @@ const LONG_GOAL_TITLES = [
 const BACKLOG_ITEM_COUNT = 240;
 const BACKLOG_GOAL_COUNT = 40;
 
-/** Seven goals and five items, as in the design. */
+/** Seven goals, which fill the picker's grid, and five items. */
 export async function createBusyAccount() {
   const account = await createAccount();
   const home = { id: randomUUID(), name: 'Home' };

@@ -3,7 +3,7 @@ import { createAccount, expect, saveScreenshot, test } from '../harness';
 
 const LINE_COUNT = 240;
 
-async function createGardener() {
+async function createAccountWithGoals() {
   const account = await createAccount();
   for (const title of ['Launch', 'Kitchen', 'Japan trip', 'השקה']) {
     await account.api.call('createGoal', { body: { id: randomUUID(), title } });
@@ -13,7 +13,7 @@ async function createGardener() {
 }
 
 test('capture sheet', async ({ openDevice, t }) => {
-  const { page } = await openDevice(await createGardener());
+  const { page } = await openDevice(await createAccountWithGoals());
   const sheet = page.getByRole('dialog');
   const field = sheet.getByRole('textbox', { name: t('capture:placeholder') });
 
@@ -59,7 +59,7 @@ test('capture sheet', async ({ openDevice, t }) => {
 });
 
 test('inline fields and contexts', async ({ openDevice, t }) => {
-  const account = await createGardener();
+  const account = await createAccountWithGoals();
   const [goalId, taskId] = [randomUUID(), randomUUID()];
   await account.api.call('createGoal', { body: { id: goalId, title: 'Garden party' } });
   await account.api.call('createTask', { body: { id: taskId, title: 'Hire chairs', goalId } });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createAccount, expect, getButton, saveScreenshot, test } from '../harness';
+import { closeSheet, createAccount, expect, getButton, saveScreenshot, test } from '../harness';
 import { seedItem } from '../data/inbox';
 import { createBusyAccount } from '../data/inboxAccounts';
 
@@ -50,7 +50,7 @@ test('a new account', async ({ openDevice, t }) => {
   await page.getByRole('button', { name: t('inbox:clarify.context') }).tap();
   await expect(page.getByText(t('capture:contextSheet.empty'))).toBeVisible();
   await saveScreenshot(page, 'noContexts');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
 
   await page.getByRole('radio', { name: t('inbox:clarify.modes.comment') }).tap();
   await expect(page.getByText(t('inbox:clarify.noTasks'))).toBeVisible();

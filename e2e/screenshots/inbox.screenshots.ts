@@ -1,5 +1,6 @@
 import { CURSOR_KEY } from '../../src/sync/storageFormat';
 import {
+  closeSheet,
   createAccount,
   expect,
   getButton,
@@ -111,7 +112,7 @@ test('a year of items and goals', async ({ openDevice, t }) => {
   await getButton(page, t('inbox:actions.later')).tap();
   await getButton(page, t('inbox:later.pickDate')).tap();
   await saveScreenshot(page, 'snoozeCalendar');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
 
   await swipe(getRow('Hallway paint'), 'end');
   await expect(getButton(page, t('inbox:makeGoal'))).toBeVisible();
@@ -130,7 +131,7 @@ test('a year of items and goals', async ({ openDevice, t }) => {
   await getButton(page, t('inbox:actions.later')).tap();
   await expect(page.getByText(t('inbox:later.alreadyDue', { count: 1 }))).toBeVisible();
   await saveScreenshot(page, 'snoozeDue');
-  await page.keyboard.press('Escape');
+  await closeSheet(page);
   await getButton(page, t('inbox:selection.clear')).tap();
 
   await getButton(page, t('inbox:clarify.title')).tap();

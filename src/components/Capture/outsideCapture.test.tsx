@@ -14,7 +14,11 @@ import { createTestGoal } from '../../../test/records';
 import { flushPromises, launchApp, renderApp } from '../../../test/renderApp';
 import type { SharedTextEntry } from '../../services/sharedText';
 
-beforeEach(() => jest.mocked(AppState.addEventListener).mockClear());
+beforeEach(() => {
+  jest.useFakeTimers();
+  jest.mocked(AppState.addEventListener).mockClear();
+});
+afterEach(() => jest.useRealTimers());
 
 async function foregroundApp() {
   const { calls } = jest.mocked(AppState.addEventListener).mock;

@@ -9,6 +9,9 @@ import {
 } from '../../../test/capture';
 import { pressButton } from '../../../test/interactions';
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 const buildList = (lineCount: number) =>
   Array.from({ length: lineCount }, (_, index) => `Item ${index}`);
 

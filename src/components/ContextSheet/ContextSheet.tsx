@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { isBlank } from '../../domain/capture/textRanges';
+import { useAppSelector, useAppStore } from '../../hooks/useAppStore';
+import { contextNameDraft } from '../../redux/localValues/captureDrafts';
 import { selectContexts } from '../../redux/selectors/contexts';
 import { submitContextName } from '../../redux/thunks/contextNames';
 import { OptionSheet } from '../OptionSheet/OptionSheet';
@@ -14,16 +16,25 @@ export interface ContextSheetProps extends SheetStateProps {
   onChange: (contextIds: string[]) => void;
 }
 
-/** Chooses any number of the user's contexts, and creates manual ones. */
+/** Chooses any number of the user's contexts, and creates manual ones. Done adds a typed name. */
 export function ContextSheet({ contextIds, onChange, ...sheetProps }: ContextSheetProps) {
   const { t } = useTranslation('capture');
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const contexts = useAppSelector(selectContexts);
 
-  async function addContext(name: string) {
-    const contextId = await dispatch(submitContextName(name));
+  /** Resolves with false if `name` is invalid or storage failed. */
+  async function addContext(name: string): Promise<boolean> {
+    const contextId = await store.dispatch(submitContextName(name));
     if (contextId && !contextIds.includes(contextId)) {
       onChange([...contextIds, contextId]);
+    }
+    return contextId !== null;
+  }
+
+  async function submitAndClose() {
+    const { text } = contextNameDraft.selectValue(store.getState());
+    if (isBlank(text) || (await addContext(text))) {
+      sheetProps.onClose();
     }
   }
 
@@ -39,6 +50,7 @@ export function ContextSheet({ contextIds, onChange, ...sheetProps }: ContextShe
       }))}
       values={contextIds}
       onChange={onChange}
+      onDone={submitAndClose}
     >
       {contexts.length === 0 && <Text color="textMuted">{t('contextSheet.empty')}</Text>}
       <NewContextField onSubmit={(name) => void addContext(name)} />

@@ -25,6 +25,8 @@ interface MultipleChoiceProps<Value> {
   values: readonly Value[];
   /** Called on every toggle. */
   onChange: (values: Value[]) => void;
+  /** Called by the Done button. Default: `onClose`. */
+  onDone?: () => void;
 }
 
 export type OptionSheetProps<Value> = SheetStateProps & {
@@ -75,7 +77,7 @@ export function OptionSheet<Value extends string | number | null>(props: OptionS
         })}
       </View>
       {children}
-      {isMultiple && <Button label={t('actions.done')} onPress={onClose} />}
+      {props.isMultiple && <Button label={t('actions.done')} onPress={props.onDone ?? onClose} />}
     </Sheet>
   );
 }

@@ -1,4 +1,4 @@
-import { createParsedItem } from '../../../test/inbox';
+import { createParsedItem } from '../../../test/inboxRecords';
 import { readItemFields, writeItemFields, type ItemFields } from './itemFields';
 
 const NAMES = {

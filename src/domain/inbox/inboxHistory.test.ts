@@ -1,4 +1,4 @@
-import { createTestClarification } from '../../../test/inbox';
+import { createTestClarification } from '../../../test/inboxRecords';
 import { createTestInboxItem } from '../../../test/records';
 import type { Clarification } from '../records';
 import { countClarifiedItems, listRecentClarifications, listWeekHistory } from './inboxHistory';

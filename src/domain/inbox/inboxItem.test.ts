@@ -1,4 +1,4 @@
-import { createParsedItem } from '../../../test/inbox';
+import { createParsedItem } from '../../../test/inboxRecords';
 import { isItemHidden } from './inboxItem';
 
 test.each([

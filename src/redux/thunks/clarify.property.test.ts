@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { createSignedInServices, launchStore } from '../../../test/createTestStore';
-import { createParsedItem } from '../../../test/inbox';
+import { createParsedItem } from '../../../test/inboxRecords';
 import { createTestContext, createTestGoal, createTestTask } from '../../../test/records';
 import { TEXT_LIMITS } from '../../domain/limits';
 import type { InboxItem } from '../../domain/records';

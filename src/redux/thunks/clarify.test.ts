@@ -3,7 +3,7 @@ import {
   getOutboxRequests,
   launchStore,
 } from '../../../test/createTestStore';
-import { createParsedItem } from '../../../test/inbox';
+import { createParsedItem } from '../../../test/inboxRecords';
 import {
   createTestContext,
   createTestGoal,

@@ -2,7 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getInboxTexts, typeText } from '../../../test/capture';
 import { createSignedInServices, getOutboxRequests } from '../../../test/createTestStore';
-import { createParsedItem, renderInbox } from '../../../test/inbox';
+import { renderInbox } from '../../../test/inbox';
+import { createParsedItem } from '../../../test/inboxRecords';
 import { pressButton } from '../../../test/interactions';
 import {
   createTestGoal,

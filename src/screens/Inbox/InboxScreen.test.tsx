@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openCaptureSheet, typeText } from '../../../test/capture';
 import { createSignedInServices } from '../../../test/createTestStore';
-import { createParsedItem, performRowAction, renderInbox } from '../../../test/inbox';
+import { performRowAction, renderInbox } from '../../../test/inbox';
+import { createParsedItem } from '../../../test/inboxRecords';
 import { pressButton } from '../../../test/interactions';
 import { createTestGoal, createTestInboxItem, createTestTask } from '../../../test/records';
 import { launchApp } from '../../../test/renderApp';

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { getInboxTexts } from '../../../test/capture';
-import { createTestClarification, renderInbox } from '../../../test/inbox';
+import { renderInbox } from '../../../test/inbox';
+import { createTestClarification } from '../../../test/inboxRecords';
 import { pressButton } from '../../../test/interactions';
 import {
   createTestGoal,
@@ -18,6 +19,9 @@ const clarification = createTestClarification({
   taskId: task.id,
   goalId: goal.id,
 });
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
 
 async function renderRecentlyClarified(records: TestRecords = {}) {
   const app = await renderInbox({
