@@ -28,6 +28,13 @@ async function startAppBehindProxy() {
   return { proxy, client, user };
 }
 
+async function countBlockedQueries() {
+  const { rowCount } = await server.db.execute(
+    "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
+  );
+  return rowCount;
+}
+
 describe('while PostgreSQL is down', () => {
   test('health, sign-in and sync answer 503 database_unavailable', async () => {
     const { proxy, client, user } = await startAppBehindProxy();
@@ -47,12 +54,6 @@ describe('while PostgreSQL is down', () => {
     const { proxy, user } = await startAppBehindProxy();
     const item = { id: randomUUID(), text: 'Water the ferns' };
     const sendItem = () => user.post('/inbox-items', item, { 'Idempotency-Key': item.id });
-    const countBlockedQueries = async () =>
-      (
-        await server.db.execute(
-          "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'",
-        )
-      ).rowCount;
 
     await useDatabase(server.databaseUrl, async (db) => {
       await db.execute('begin; lock table inbox_items');
@@ -66,6 +67,26 @@ describe('while PostgreSQL is down', () => {
     expect((await sendItem()).status).toBe(201);
     expect(await user.getRecords('inboxItem')).toMatchObject([item]);
   });
+
+  test.each(['/sync', '/me/export'])(
+    'a response to %s that has begun fails, and is not cut short',
+    async (path) => {
+      const { proxy, user } = await startAppBehindProxy();
+      await createTask(user);
+
+      await useDatabase(server.databaseUrl, async (db) => {
+        await db.execute('begin; lock table task_contexts');
+        const result = user.get(path).catch((error: Error) => error.name);
+        await expect.poll(countBlockedQueries).toBe(1);
+        proxy.startOutage();
+        // `fetch` reports a closed connection as a TypeError.
+        expect(await result).toBe('TypeError');
+      });
+      proxy.endOutage();
+
+      expect((await user.get(path)).status).toBe(200);
+    },
+  );
 
   test('sockets stay open, and are told to sync when it is back', async () => {
     const { proxy, user } = await startAppBehindProxy();

@@ -1,6 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { lockTasks, type TaskAccess } from '../access/task-access.js';
 import { selectSharedTaskIds } from '../access/visibility.js';
+import { splitIntoBatches } from '../common/split-into-batches.js';
 import { isAnyOf } from '../database/database.js';
 import {
   comments,
@@ -41,11 +42,8 @@ async function leaveTasks(write: Write, accesses: TaskAccess[]): Promise<void> {
 async function releaseSharedTasks(write: Write): Promise<void> {
   const { rows } = await write.db.execute<{ task_id: string }>(selectSharedTaskIds(write.userId));
   const taskIds = rows.map((row) => row.task_id).toSorted();
-  for (let start = 0; start < taskIds.length; start += BATCH_SIZE) {
-    const accesses = await lockTasks(
-      write,
-      isAnyOf(tasks.id, taskIds.slice(start, start + BATCH_SIZE)),
-    );
+  for (const batch of splitIntoBatches(taskIds, BATCH_SIZE)) {
+    const accesses = await lockTasks(write, isAnyOf(tasks.id, batch));
     await withdrawCreatedTasks(
       write,
       accesses.filter(({ role }) => role === 'creator'),

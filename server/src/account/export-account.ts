@@ -1,15 +1,13 @@
-import { Readable } from 'node:stream';
 import { and, eq, gt, not, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import * as v from 'valibot';
 import { isTaskVisible } from '../access/visibility.js';
+import { mapBatches, serializeArray, STREAM_BATCH_SIZE } from '../common/json-stream.js';
 import type { Database } from '../database/database.js';
 import { comments, feedback, passkeys, syncChanges, tasks } from '../database/schema/index.js';
 import { PasskeySchema } from '../passkeys/passkeys.schemas.js';
-import { RECORD_TYPES, type RecordType } from '../sync/record-types.js';
+import { loadPublicRecords, RECORD_TYPE_NAMES, type RecordType } from '../sync/record-types.js';
 import { DatedTextSchema } from './account.schemas.js';
-
-const BATCH_SIZE = 1000;
 
 type Batches = AsyncIterable<unknown[]>;
 
@@ -25,27 +23,28 @@ async function* readBatches<Row extends { id: string }>(
   let lastId: string | undefined;
   do {
     const query = buildQuery(lastId === undefined ? undefined : gt(idColumn, lastId));
-    const rows = await query.orderBy(idColumn).limit(BATCH_SIZE);
+    const rows = await query.orderBy(idColumn).limit(STREAM_BATCH_SIZE);
     yield rows;
-    lastId = rows[BATCH_SIZE - 1]?.id;
+    lastId = rows[STREAM_BATCH_SIZE - 1]?.id;
   } while (lastId !== undefined);
 }
 
 /** Uses the loaders of `/sync`, so that an export holds nothing that the user may not see. */
-async function* readRecords(db: Database, userId: string, type: RecordType): Batches {
+function readRecords(db: Database, userId: string, type: RecordType): Batches {
   const batches = readBatches(syncChanges.recordId, (isAfterLastId) =>
     db
       .select({ id: syncChanges.recordId })
       .from(syncChanges)
       .where(and(eq(syncChanges.userId, userId), eq(syncChanges.recordType, type), isAfterLastId)),
   );
-  for await (const rows of batches) {
-    yield RECORD_TYPES[type].load(
+  return mapBatches(batches, (rows) =>
+    loadPublicRecords(
       db,
+      type,
       userId,
       rows.map(({ id }) => id),
-    );
-  }
+    ),
+  );
 }
 
 /** Reads the user's own comments on tasks that they can no longer see, without the tasks. */
@@ -72,34 +71,23 @@ function readUserRows(
   );
 }
 
-/** Yields a JSON array. Parsing strips the columns that `itemSchema` does not declare. */
-async function* serializeArray(itemSchema: v.GenericSchema, batches: Batches) {
-  yield '[';
-  let separator = '';
-  for await (const items of batches) {
-    if (items.length === 0) continue;
-    yield separator + JSON.stringify(v.parse(v.array(itemSchema), items)).slice(1, -1);
-    separator = ',';
-  }
-  yield ']';
+/** Parsing strips the columns that `rowSchema` does not declare. */
+function serializeRows(rowSchema: v.GenericSchema, batches: Batches) {
+  return serializeArray(mapBatches(batches, (rows) => v.parseAsync(v.array(rowSchema), rows)));
 }
 
-async function* serializeExport(db: Database, userId: string, now: string) {
+/** Yields an `AccountExport` as chunks of JSON, so that a large account is never in memory. */
+export async function* serializeExport(db: Database, userId: string, now: string) {
   yield `{"exportedAt":"${now}","commentsOnFormerTasks":`;
-  yield* serializeArray(DatedTextSchema, readCommentsOnFormerTasks(db, userId));
+  yield* serializeRows(DatedTextSchema, readCommentsOnFormerTasks(db, userId));
   yield ',"feedback":';
-  yield* serializeArray(DatedTextSchema, readUserRows(db, userId, feedback));
+  yield* serializeRows(DatedTextSchema, readUserRows(db, userId, feedback));
   yield ',"passkeys":';
-  yield* serializeArray(PasskeySchema, readUserRows(db, userId, passkeys));
+  yield* serializeRows(PasskeySchema, readUserRows(db, userId, passkeys));
   yield ',"records":{';
-  for (const [index, type] of (Object.keys(RECORD_TYPES) as RecordType[]).entries()) {
+  for (const [index, type] of RECORD_TYPE_NAMES.entries()) {
     yield `${index > 0 ? ',' : ''}"${type}":`;
-    yield* serializeArray(RECORD_TYPES[type].schema, readRecords(db, userId, type));
+    yield* serializeArray(readRecords(db, userId, type));
   }
   yield '}}';
-}
-
-/** Returns an `AccountExport` as a stream of JSON, so that a large account is never in memory. */
-export function createExportStream(db: Database, userId: string, now: string): Readable {
-  return Readable.from(serializeExport(db, userId, now), { objectMode: false });
 }

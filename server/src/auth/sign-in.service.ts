@@ -1,4 +1,4 @@
-import { randomInt, scrypt } from 'node:crypto';
+import { randomInt, scrypt, type ScryptOptions } from 'node:crypto';
 import { promisify } from 'node:util';
 import { Inject, Injectable } from '@nestjs/common';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
@@ -18,11 +18,14 @@ import { createSignInMail } from './sign-in-mail.js';
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const MAX_ATTEMPT_COUNT = 5;
 
-const deriveKey = promisify<string, string, number, Buffer>(scrypt);
+/** The default work in 2 MiB instead of 16 MiB, which each thread of the pool keeps after a hash. */
+const SCRYPT_OPTIONS = { cost: 2048, parallelization: 8 };
+
+const deriveKey = promisify<string, string, number, ScryptOptions, Buffer>(scrypt);
 
 /** A slow hash, because a fast one of six digits is reversed at once. */
 async function hashCode(email: string, code: string): Promise<string> {
-  return (await deriveKey(code, email, 32)).toString('base64url');
+  return (await deriveKey(code, email, 32, SCRYPT_OPTIONS)).toString('base64url');
 }
 
 @Injectable()

@@ -1,3 +1,4 @@
+import { Socket } from 'node:net';
 import { Inject, Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import pg from 'pg';
 import { describeError } from '../common/describe-error.js';
@@ -12,6 +13,15 @@ import {
 
 /** Ends a query that PostgreSQL never answers, and frees the locks of a process that vanished. */
 const STALL_TIMEOUT_MS = 60_000;
+
+/**
+ * Returns a socket that is destroyed after `STALL_TIMEOUT_MS` without traffic. The pool closes idle
+ * connections sooner. The option `query_timeout` would keep each result until a major collection.
+ */
+function createSocket(): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(STALL_TIMEOUT_MS, () => socket.destroy());
+}
 
 @Injectable()
 export class DatabaseService implements OnApplicationShutdown {
@@ -28,7 +38,7 @@ export class DatabaseService implements OnApplicationShutdown {
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       keepAlive: true,
       pipeline: true,
-      query_timeout: STALL_TIMEOUT_MS,
+      stream: createSocket,
       idle_in_transaction_session_timeout: STALL_TIMEOUT_MS,
     });
     // A lost connection emits `error` on the pool when idle and on the client when checked out.

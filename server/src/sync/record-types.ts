@@ -1,4 +1,4 @@
-import type { GenericSchema, InferOutput } from 'valibot';
+import { parse, type GenericSchema, type InferOutput } from 'valibot';
 import { loadComments } from '../comments/comments.records.js';
 import { CommentSchema } from '../comments/comments.schemas.js';
 import { loadClarifications } from '../clarifications/clarifications.records.js';
@@ -54,7 +54,19 @@ export const RECORD_TYPES = {
 };
 
 export type RecordType = keyof typeof RECORD_TYPES;
+export const RECORD_TYPE_NAMES = Object.keys(RECORD_TYPES) as RecordType[];
 export type RecordOf<T extends RecordType> = InferOutput<(typeof RECORD_TYPES)[T]['schema']>;
+
+/** Returns the visible records among `ids`, without the columns that their schema does not declare. */
+export async function loadPublicRecords(
+  db: Database,
+  recordType: RecordType,
+  viewerId: string,
+  ids: string[],
+): Promise<RecordOf<RecordType>[]> {
+  const { schema, load } = RECORD_TYPES[recordType];
+  return (await load(db, viewerId, ids)).map((record) => parse(schema, record));
+}
 
 /** Returns one record as the viewer sees it, or undefined if it is absent or not visible. */
 export async function findRecord<T extends RecordType>(

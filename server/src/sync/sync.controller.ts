@@ -1,5 +1,6 @@
 import { Controller, Get, Query } from '@nestjs/common';
 import { CurrentActor, type Actor } from '../auth/actor.js';
+import { createJsonResponse } from '../common/json-stream.js';
 import { Returns } from '../common/route.decorators.js';
 import { ChangePageSchema, ChangeQuerySchema, type ChangeQuery } from './sync.schemas.js';
 import { SyncService } from './sync.service.js';
@@ -10,10 +11,10 @@ export class SyncController {
 
   @Get()
   @Returns(ChangePageSchema)
-  getChanges(
+  async getChanges(
     @CurrentActor() actor: Actor,
     @Query({ schema: ChangeQuerySchema }) query: ChangeQuery,
   ) {
-    return this.sync.getChanges(actor.userId, query.cursor);
+    return createJsonResponse(await this.sync.getChanges(actor.userId, query.cursor));
   }
 }

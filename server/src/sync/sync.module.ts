@@ -7,6 +7,6 @@ import { WriteService } from './write.service.js';
 @Module({
   controllers: [SyncController],
   providers: [SyncService, WriteService],
-  exports: [SyncService, WriteService],
+  exports: [WriteService],
 })
 export class SyncModule {}
