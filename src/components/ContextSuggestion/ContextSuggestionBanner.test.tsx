@@ -6,6 +6,7 @@ import { pressButton } from '../../../test/interactions';
 import { openNext } from '../../../test/openContexts';
 import { createTestContext, createTestPlace, createTestTask } from '../../../test/records';
 import { flushPromises, launchApp } from '../../../test/renderApp';
+import { i18n } from '../../i18n';
 import { selectCurrentContext } from '../../redux/localValues/currentContext';
 import { updatePlace } from '../../redux/thunks/places';
 
@@ -35,6 +36,16 @@ test('applying a suggestion makes its context the current one', async () => {
 
   expect(selectCurrentContext(store.getState())?.name).toBe('Office');
   expect(screen.queryByText('At Office')).toBeNull();
+});
+
+test('a long context name takes at most two lines', async () => {
+  await openNext(RECORDS, setPositionAtOffice);
+
+  expect(screen.getByText('At Office')).toHaveProp('numberOfLines', 2);
+});
+
+test('a task count has thousands separators', () => {
+  expect(i18n.t('contexts:suggestion.tasksHere', { count: 1513 })).toBe('1,513 tasks fit here');
 });
 
 test('a dismissed suggestion stays hidden after a restart', async () => {

@@ -43,6 +43,7 @@ export function SuggestionCard({ suggestion, taskCount, onApply, onDismiss }: Su
     <HeroCard
       icon={isNarrow ? undefined : CONTEXT_ICONS[suggestion.type]}
       title={suggestion.type === 'place' ? t('suggestion.atPlace', { name }) : name}
+      titleLineCount={2}
       subtitle={getSubtitle()}
       style={[styles.banner, styles.card]}
       action={

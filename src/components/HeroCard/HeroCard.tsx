@@ -9,6 +9,8 @@ const MAX_SUBTITLE_LINE_COUNT = 3;
 
 export interface HeroCardProps {
   title?: string;
+  /** Truncates a title that a user wrote. */
+  titleLineCount?: number;
   subtitle?: string;
   /** Shown in a white circle before the title. */
   icon?: IconName;
@@ -20,7 +22,15 @@ export interface HeroCardProps {
 }
 
 /** The mint card that holds a screen's main message. */
-export function HeroCard({ title, subtitle, icon, action, children, style }: HeroCardProps) {
+export function HeroCard({
+  title,
+  titleLineCount,
+  subtitle,
+  icon,
+  action,
+  children,
+  style,
+}: HeroCardProps) {
   const styles = useStyles(createStyles);
   const { fontScale } = useWindowDimensions();
   return (
@@ -33,7 +43,7 @@ export function HeroCard({ title, subtitle, icon, action, children, style }: Her
             </View>
           )}
           <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-            <Text variant="subtitle" weight="bold" color="onTint">
+            <Text variant="subtitle" weight="bold" color="onTint" numberOfLines={titleLineCount}>
               {title}
             </Text>
             {subtitle !== undefined && (

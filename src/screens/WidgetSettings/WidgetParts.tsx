@@ -60,6 +60,7 @@ export function SummaryRow({ summary }: { summary: WidgetSummary }) {
           color: foreground,
           align: 'center',
           numberOfLines: 1,
+          adjustsFontSizeToFit: true,
           maxFontSizeMultiplier: MAX_WIDGET_FONT_SCALE,
         } as const;
         return (
