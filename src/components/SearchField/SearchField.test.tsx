@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { renderComponent } from '../../../test/renderComponent';
+import { setFontScale } from '../../../test/setFontScale';
 import { SearchField } from './SearchField';
 
 afterEach(() => jest.restoreAllMocks());
@@ -9,7 +9,7 @@ test.each([
   [1, 'Search tasks and comments'],
   [2, 'Search'],
 ])('at font scale %d the placeholder is "%s"', (fontScale, expectedPlaceholder) => {
-  jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale });
+  setFontScale(fontScale);
   renderComponent(
     <SearchField label="Search tasks and comments" value="" onChangeText={jest.fn()} />,
   );

@@ -26,6 +26,7 @@ export const createStyles = ({ colors }: Theme) =>
       alignSelf: 'stretch',
       justifyContent: 'center',
       minHeight: SIZES.touchTarget,
+      paddingVertical: 10,
       paddingHorizontal: 18,
     },
   });

@@ -1,10 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Dimensions, View } from 'react-native';
+import { AccessibilityInfo, View } from 'react-native';
 import { renderComponent } from '../../../test/renderComponent';
+import { setFontScale } from '../../../test/setFontScale';
 import { reportScreenChange, showToast } from './showToast';
 
 beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 test('a toast is announced to screen readers', () => {
   renderComponent(<View />);
@@ -29,12 +33,10 @@ test('a tap on the message hides the toast', () => {
 });
 
 test('at 200% text a message may take twice as many lines', () => {
-  const getDimensions = jest.spyOn(Dimensions, 'get');
-  getDimensions.mockReturnValue({ width: 390, height: 844, scale: 3, fontScale: 2 });
+  setFontScale(2);
   renderComponent(<View />);
   act(() => showToast({ message: 'Deleted' }));
   expect(screen.getByText('Deleted')).toHaveProp('numberOfLines', 6);
-  getDimensions.mockRestore();
 });
 
 test('a replacing toast has its own timeout', () => {

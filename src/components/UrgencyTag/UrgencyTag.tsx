@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import type { Urgency } from '../../domain/records';
 import { Tag } from '../Tag/Tag';
-import { URGENCY_TONES, type Urgency } from './urgencyTones';
+import { URGENCY_TONES } from './urgencyTones';
 
 export interface UrgencyTagProps {
   urgency: Urgency;

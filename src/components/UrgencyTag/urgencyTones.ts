@@ -1,3 +1,4 @@
+import type { Urgency } from '../../domain/records';
 import type { Tone } from '../../theme';
 
 export const URGENCY_TONES = {
@@ -5,6 +6,4 @@ export const URGENCY_TONES = {
   high: 'warning',
   normal: 'tint',
   low: 'neutral',
-} as const satisfies Record<string, Tone>;
-
-export type Urgency = keyof typeof URGENCY_TONES;
+} as const satisfies Record<Urgency, Tone>;

@@ -8,6 +8,7 @@ import { parseSignInCode } from '../../domain/signIn/credentials';
 import { addEmailBreakPoints } from '../../domain/text/addEmailBreakPoints';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { useBackButton } from '../../hooks/useBackButton';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRequest } from '../../hooks/useRequest';
 import { useLanguage } from '../../i18n';
 import { requestSignInCode, signInWithCode } from '../../redux/thunks/session';
@@ -24,6 +25,7 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps) {
   const language = useLanguage();
   const [text, setText] = useState('');
   const { isPending, errorMessage, setErrorMessage, runRequest } = useRequest();
+  const displayedEmail = useIsLargeText() ? addEmailBreakPoints(email) : email;
   useBackButton(onBack);
 
   function submitCode(submittedText: string) {
@@ -56,7 +58,7 @@ export function CodeStep({ email, onBack, onSignedIn }: CodeStepProps) {
   return (
     <WelcomeLayout
       title={t('codeTitle')}
-      message={t('codeSent', { email: addEmailBreakPoints(email) })}
+      message={t('codeSent', { email: displayedEmail })}
       onBack={onBack}
     >
       <TextField

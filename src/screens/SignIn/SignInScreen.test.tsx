@@ -4,6 +4,7 @@ import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { buildErrorResponse, type FakeResponse } from '../../../test/fakes/FakeServer';
 import { TEST_USER } from '../../../test/records';
 import { flushPromises, launchApp } from '../../../test/renderApp';
+import { setFontScale } from '../../../test/setFontScale';
 import type { User } from '../../domain/records';
 import { PasskeyError } from '../../services/passkeys';
 
@@ -27,6 +28,8 @@ async function enterCode(code: string, response: FakeResponse) {
 function buildSessionResponse(user: User): FakeResponse {
   return { status: 201, data: { token: 'new-token', user } };
 }
+
+afterEach(() => jest.restoreAllMocks());
 
 test('a malformed address gets an error and sends no request', async () => {
   const { services } = await requestCode('owner@example');
@@ -63,10 +66,14 @@ test('a full-width code is submitted as digits without a tap', async () => {
   ]);
 });
 
-test('the address on the code step can wrap at its punctuation', async () => {
+test.each([
+  [1, 'owner@example.com'],
+  [2, 'owner\u200B@example\u200B.com'],
+])('at font scale %d the code step shows the address as %j', async (fontScale, expectedText) => {
+  setFontScale(fontScale);
   await requestCode('owner@example.com');
 
-  expect(screen.getByText(/owner\u200B@example\u200B\.com/)).toBeOnTheScreen();
+  expect(screen.getByText(expectedText, { exact: false })).toBeOnTheScreen();
 });
 
 test('a wrong code gets an error', async () => {
