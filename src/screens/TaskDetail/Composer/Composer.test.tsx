@@ -1,18 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import { getOutboxRequests } from '../../../../test/createTestStore';
 import { enterText, pressControl } from '../../../../test/interactions';
 import { createTestTask } from '../../../../test/records';
 import { flushPromises, launchApp } from '../../../../test/renderApp';
 import { createSharedTestTask, renderConversation } from '../../../../test/renderConversation';
+import { setFontScale } from '../../../../test/setFontScale';
 import { languagePreference } from '../../../redux/localValues/preferences';
 import { syncNow } from '../../../redux/thunks/sync';
 
 const LABEL = 'Write a comment';
-
-function setFontScale(fontScale: number) {
-  jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale });
-}
 
 beforeEach(() => setFontScale(1));
 afterEach(() => jest.restoreAllMocks());
