@@ -1,4 +1,4 @@
-/** Adds zero-width spaces, so that a long address wraps before `@` or a dot, not inside a word. */
+/** Adds zero-width spaces, so that a long address wraps before `@` or a dot of its local part. */
 export function addEmailBreakPoints(text: string): string {
-  return text.includes('@') ? text.replace(/[@.]/g, '\u200B$&') : text;
+  return text.replace(/@|\.(?=.*@)/g, '\u200B$&');
 }

@@ -1,10 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
-import { Button } from '../../components/Button/Button';
 import { ListGroup } from '../../components/ListGroup/ListGroup';
 import { NavigationHeader } from '../../components/NavigationHeader/NavigationHeader';
 import { Screen } from '../../components/Screen/Screen';
-import { PersonRow } from '../../components/Sharing/PersonRow';
 import { SyncBanner } from '../../components/Sync/SyncBanner';
 import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
 import { showToast } from '../../components/Toast/showToast';
@@ -17,6 +15,7 @@ import { buildDeleteBlockMutation } from '../../redux/mutations/members';
 import { selectRecords } from '../../redux/selectors/records';
 import { enqueueMutations } from '../../redux/thunks/outbox';
 import { styles } from './BlockedPeople.styles';
+import { BlockedPersonRow } from './BlockedPersonRow';
 
 export function BlockedPeopleScreen({ navigation }: RootScreenProps<'BlockedPeople'>) {
   const { t } = useTranslation(['sharing', 'common']);
@@ -52,19 +51,10 @@ export function BlockedPeopleScreen({ navigation }: RootScreenProps<'BlockedPeop
         ) : (
           <ListGroup footer={t('blocked.footer')}>
             {blocks.map((block) => (
-              <PersonRow
+              <BlockedPersonRow
                 key={block.id}
-                name={getMemberName(block)}
-                subtitle={block.email}
-                control={
-                  <Button
-                    size="small"
-                    variant="tint"
-                    label={t('blocked.unblock')}
-                    aria-label={t('blocked.unblockNamed', { name: getMemberName(block) })}
-                    onPress={() => runRequest(() => unblockPerson(block))}
-                  />
-                }
+                block={block}
+                onUnblock={() => runRequest(() => unblockPerson(block))}
               />
             ))}
           </ListGroup>

@@ -78,7 +78,7 @@ test('a device contact contributes only the chosen address', async () => {
 
   await pressControl('From contacts');
   await pressControl('Continue');
-  await pressControl(/ada\W+example\W+com/);
+  await pressControl(/ada\W+example.com/);
   await pressControl('Confirm');
 
   expect(getOutboxRequests(store).map((request) => 'body' in request && request.body)).toEqual([
