@@ -60,11 +60,9 @@ export async function createBacklogAccount() {
     ),
     ...LONG_GOAL_TITLES,
   ]);
-  await Promise.all(
-    Array.from({ length: BACKLOG_ITEM_COUNT }, (_, index) =>
-      seedItem(account, `Sort the papers in box ${index + 1}`, (index + 1) * 1.5 * MINUTES_PER_DAY),
-    ),
-  );
+  for (let count = 1; count <= BACKLOG_ITEM_COUNT; count += 1) {
+    await seedItem(account, `Sort the papers in box ${count}`, count * 1.5 * MINUTES_PER_DAY);
+  }
   const links = ['caravans.example/valuation', 'classifieds.example/post?category=caravans'];
   await seedItem(
     account,
