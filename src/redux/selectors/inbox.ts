@@ -3,14 +3,15 @@ import {
   buildGoalIndex,
   MAX_INDEXED_TASKS_PER_GOAL,
   proposeGoal,
+  type GoalIndex,
 } from '../../domain/clarify/proposeGoal';
 import { compareCreation } from '../../domain/compareCreation';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { compareCaptureTime, getItemCapture, isItemHidden } from '../../domain/inbox/inboxItem';
-import type { InboxItem, Task } from '../../domain/records';
+import type { Goal, InboxItem, Task } from '../../domain/records';
 import type { RootState } from '../store';
 import { selectActiveGoals, selectGoalTasks } from './goals';
-import { haveSameElements, selectRecords } from './records';
+import { selectRecord, selectRecords } from './records';
 import { selectUserId } from './session';
 
 const selectToday = (_state: RootState, today: CalendarDate) => today;
@@ -41,25 +42,41 @@ const listNewestOwnTasks = weakMapMemoize((goalTasks: readonly Task[], userId: s
     .slice(-MAX_INDEXED_TASKS_PER_GOAL),
 );
 
-const selectGoalIndex = createSelector(
-  [
-    selectActiveGoals,
-    lruMemoize(
-      (state: RootState) =>
-        [null, ...selectActiveGoals(state).map(({ id }) => id)].map((goalId) =>
-          listNewestOwnTasks(selectGoalTasks(state, goalId), selectUserId(state)),
-        ),
-      { resultEqualityCheck: haveSameElements },
-    ),
-  ],
-  (goals, tasksByGoal) => buildGoalIndex(goals, tasksByGoal.flat().sort(compareCreation)),
+type TitledRecords = readonly { id: string; title: string }[];
+
+function haveSameTitles(first: TitledRecords, second: TitledRecords): boolean {
+  return (
+    first === second ||
+    (first.length === second.length &&
+      first.every(
+        ({ id, title }, index) => id === second[index]?.id && title === second[index].title,
+      ))
+  );
+}
+
+/** The index reads only titles, so completing or rescheduling a task does not rebuild it. */
+const getGoalIndex = lruMemoize(
+  (goals: readonly Goal[], ...tasksByGoal: Task[][]) =>
+    buildGoalIndex(goals, tasksByGoal.flat().sort(compareCreation)),
+  haveSameTitles,
+);
+
+const selectGoalIndex = lruMemoize((state: RootState) => {
+  const goals = selectActiveGoals(state);
+  const tasksByGoal = [null, ...goals.map(({ id }) => id)].map((goalId) =>
+    listNewestOwnTasks(selectGoalTasks(state, goalId), selectUserId(state)),
+  );
+  return getGoalIndex(goals, ...tasksByGoal);
+});
+
+const getProposedGoalId = weakMapMemoize((goalIndex: GoalIndex, item: InboxItem) =>
+  proposeGoal(goalIndex, getItemCapture(item).title),
 );
 
 /** Returns the active goal that `item` names with `#`, else the proposed one, else null. */
-export const selectProposedGoalId = createSelector(
-  [selectGoalIndex, selectActiveGoals, (_state: RootState, item: InboxItem) => item],
-  (goalIndex, goals, item) => {
-    const { goalId, title } = getItemCapture(item);
-    return goals.some(({ id }) => id === goalId) ? goalId : proposeGoal(goalIndex, title);
-  },
-);
+export function selectProposedGoalId(state: RootState, item: InboxItem): string | null {
+  const namedGoal = selectRecord(state, 'goal', getItemCapture(item).goalId);
+  return namedGoal && !namedGoal.archived
+    ? namedGoal.id
+    : getProposedGoalId(selectGoalIndex(state), item);
+}
