@@ -36,7 +36,7 @@ test.each([
   ['2027-03-10T08:01:00Z', '3h'],
   ['2027-03-01T12:00:00Z', '9d'],
 ])('at noon UTC the age of %s is "%s"', (instant, expectedAge) => {
-  expect(british.formatAge(instant, new Date('2027-03-10T12:00:00Z'))).toBe(expectedAge);
+  expect(british.formatAge(instant, Date.parse('2027-03-10T12:00:00Z'))).toBe(expectedAge);
 });
 
 test.each([

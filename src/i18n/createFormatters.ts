@@ -29,7 +29,7 @@ export interface Formatters {
   /** "Today, 9:39" or "Thu 11 Mar, 9:00". */
   formatDateTime(instant: Instant): string;
   /** Time elapsed since `instant`: "now", "2m", "3h" or "9d". */
-  formatAge(instant: Instant, now?: Date): string;
+  formatAge(instant: Instant, currentTimestamp: number): string;
   formatNumber(value: number): string;
   /** Formats 0.37 as "37%". */
   formatPercent(ratio: number): string;
@@ -80,8 +80,8 @@ export function createFormatters(
     return formatTimeOfDay(getTimeOfDay(instant));
   }
 
-  function formatAge(instant: Instant, now = new Date()) {
-    const minuteCount = (now.getTime() - new Date(instant).getTime()) / MILLISECONDS_PER_MINUTE;
+  function formatAge(instant: Instant, currentTimestamp: number) {
+    const minuteCount = (currentTimestamp - new Date(instant).getTime()) / MILLISECONDS_PER_MINUTE;
     if (minuteCount >= MINUTES_PER_DAY) {
       return t('age.days', { count: Math.floor(minuteCount / MINUTES_PER_DAY) });
     }

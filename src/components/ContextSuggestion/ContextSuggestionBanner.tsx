@@ -1,5 +1,7 @@
+import { useIsFocused } from '@react-navigation/native';
 import { getDismissalEnd } from '../../domain/contexts/suggestContexts';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { bannerDismissalEnds } from '../../redux/localValues/contexts';
 import { currentContextId } from '../../redux/localValues/currentContext';
 import { selectContextTaskCounts } from '../../redux/selectors/contexts';
@@ -7,7 +9,6 @@ import { PermissionBanner } from '../Permission/PermissionBanner';
 import { styles } from './ContextSuggestion.styles';
 import { SuggestionCard } from './SuggestionCard';
 import { useContextSuggestions } from './useContextSuggestions';
-import { useRefreshTimestamp } from './useRefreshTimestamp';
 
 /** A dismissed permission banner never returns to Next. The Contexts screen still shows it. */
 const NEVER = Number.MAX_SAFE_INTEGER;
@@ -15,7 +16,7 @@ const NEVER = Number.MAX_SAFE_INTEGER;
 /** Offers the context that fits now or, failing that, a permission that suggestions lack. */
 export function ContextSuggestionBanner({ onApply }: { onApply: (contextId: string) => void }) {
   const dispatch = useAppDispatch();
-  const timestamp = useRefreshTimestamp();
+  const timestamp = useCurrentTimestamp(useIsFocused());
   const { suggestions, missingPermissions } = useContextSuggestions(timestamp);
   const appliedContextId = useAppSelector(currentContextId.selectValue);
   const dismissalEnds = useAppSelector(bannerDismissalEnds.selectEntries);

@@ -1,16 +1,14 @@
-import { useEffect, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getItemCapture } from '../../domain/inbox/inboxItem';
 import { summarizeCapture } from '../../domain/inbox/summarizeCapture';
 import type { InboxItem } from '../../domain/records';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { useFormatters } from '../../i18n';
 import { Text } from '../Text/Text';
 import { UserText } from '../UserText/UserText';
 import { CaptureTags } from './CaptureTags';
 import { styles } from './InboxItemSummary.styles';
-
-const AGE_REFRESH_INTERVAL_MS = 60_000;
 
 /** An inbox item's title, age, details and recognised parts. It fills the row that holds it. */
 export function InboxItemSummary({ item }: { item: InboxItem }) {
@@ -37,18 +35,14 @@ export function InboxItemSummary({ item }: { item: InboxItem }) {
 function ItemAge({ capturedAt }: Pick<InboxItem, 'capturedAt'>) {
   const { t } = useTranslation('inbox');
   const { formatAge, formatDateTime } = useFormatters();
-  const [, refreshAge] = useReducer((refreshCount: number) => refreshCount + 1, 0);
-  useEffect(() => {
-    const timer = setInterval(refreshAge, AGE_REFRESH_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, []);
+  const timestamp = useCurrentTimestamp();
   return (
     <Text
       aria-label={t('capturedAt', { dateTime: formatDateTime(capturedAt) })}
       variant="caption"
       color="textMuted"
     >
-      {formatAge(capturedAt)}
+      {formatAge(capturedAt, timestamp)}
     </Text>
   );
 }

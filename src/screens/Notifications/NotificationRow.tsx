@@ -8,6 +8,7 @@ import { UserText } from '../../components/UserText/UserText';
 import { getNotificationEvent } from '../../domain/notifications/getNotificationEvent';
 import type { Notification } from '../../domain/records';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
 import { useFormatters } from '../../i18n';
 import { describeEvent, describeNotification } from '../../i18n/describeNotification';
 import { useStyles } from '../../theme';
@@ -28,6 +29,7 @@ export function NotificationRow({ notification }: { notification: Notification }
   const { t } = useTranslation('notifications');
   const styles = useStyles(createStyles);
   const { formatAge, formatDateTime } = useFormatters();
+  const timestamp = useCurrentTimestamp();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const { taskId, commentId, snippet, createdAt, read } = notification;
@@ -40,7 +42,7 @@ export function NotificationRow({ notification }: { notification: Notification }
   const age = (
     <View style={styles.age}>
       <Text variant="caption" color="textMuted">
-        {formatAge(createdAt)}
+        {formatAge(createdAt, timestamp)}
       </Text>
       {!read && <View style={styles.unreadDot} />}
     </View>

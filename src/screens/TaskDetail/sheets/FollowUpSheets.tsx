@@ -3,6 +3,7 @@ import { ActionSheet, type SheetAction } from '../../../components/ActionSheet/A
 import { DateTimePickerSheet } from '../../../components/DateTimePickerSheet/DateTimePickerSheet';
 import type { Task } from '../../../domain/records';
 import { isTaskOpen } from '../../../domain/tasks/taskStatus';
+import { useCurrentTimestamp } from '../../../hooks/useCurrentTimestamp';
 import { useFollowUpActions } from '../../../hooks/useFollowUpActions';
 import { useRecord } from '../../../hooks/useRecord';
 import { useSheets } from '../../../hooks/useSheets';
@@ -13,6 +14,7 @@ export function FollowUpSheets({ task, followUpId }: { task: Task; followUpId: s
   const followUp = useRecord('followUp', followUpId);
   const { completeFollowUp, rescheduleFollowUp, deleteFollowUp } = useFollowUpActions();
   const { openSheet, getSheetProps } = useSheets<'menu' | 'time'>('menu');
+  const timestamp = useCurrentTimestamp();
   if (!followUp) {
     return null;
   }
@@ -35,7 +37,7 @@ export function FollowUpSheets({ task, followUpId }: { task: Task; followUpId: s
       onPress: () => deleteFollowUp(task, followUp),
     },
   ];
-  const isUpcoming = new Date(followUp.remindAt) > new Date();
+  const isUpcoming = Date.parse(followUp.remindAt) > timestamp;
   return (
     <>
       <ActionSheet
