@@ -23,7 +23,7 @@ export function createTemporaryDatabaseUrl(purpose: string): string {
 }
 
 /** Runs `operation` on the server's `postgres` database, from which others are created. */
-export function useMaintenanceDatabase<T>(
+function useMaintenanceDatabase<T>(
   databaseUrl: string,
   operation: (db: Database) => Promise<T>,
 ): Promise<T> {

@@ -12,7 +12,7 @@ const PERIOD_DAYS = { monthly: 30, yearly: 365 };
 
 /** Accepts the unsigned proofs of the app's billing fake: `sandbox:<productId>:<purchaseId>`. */
 @Injectable()
-export class SandboxPurchaseVerifier implements PurchaseVerifier {
+class SandboxPurchaseVerifier implements PurchaseVerifier {
   constructor(private readonly clock: Clock) {}
 
   async verifyPurchase({ store, proof }: NewPurchase): Promise<VerifiedPurchase> {

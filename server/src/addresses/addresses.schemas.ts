@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { defineComponent } from '../common/component.js';
 import { createTextSchema } from '../common/fields.js';
 
-export const AddressSchema = defineComponent(
+const AddressSchema = defineComponent(
   'Address',
   v.object({
     id: v.string(),

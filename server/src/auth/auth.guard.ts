@@ -40,7 +40,7 @@ export class AuthGuard implements CanActivate {
         ? new ApiError('account_deleted', 'The account of the bearer token was deleted.')
         : new ApiError('unauthorized', 'The bearer token is missing or invalid.');
     }
-    request.actor = { ...session, idempotencyKey: getIdempotencyKey(request) };
+    request.actor = { idempotencyKey: getIdempotencyKey(request), ...session };
     return true;
   }
 }

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { defineComponent } from '../common/component.js';
 
-export const ServerEventSchema = defineComponent(
+const ServerEventSchema = defineComponent(
   'ServerEvent',
   v.variant('type', [
     v.object({ type: v.literal('sync.required') }),

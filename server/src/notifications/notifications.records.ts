@@ -21,7 +21,7 @@ export async function selectNotifications(
     .where(and(eq(recipientId, viewerId), condition))
     .orderBy(desc(notifications.createdAt))
     .limit(limit);
-  return rows.map(({ body, ...row }) => ({ ...row, snippet: createSnippet(body) }));
+  return rows.map(({ body, ...row }) => ({ snippet: createSnippet(body), ...row }));
 }
 
 export function loadNotifications(db: Database, viewerId: string, ids: string[]) {

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { defineComponent } from '../common/component.js';
 import { CalendarDateSchema, IdSchema, LocaleSchema } from '../common/fields.js';
 
-export const MAX_SOURCE_COUNT = 50;
+const MAX_SOURCE_COUNT = 50;
 export const MAX_NEXT_ACTION_COUNT = 5;
 
 export const NewReportSchema = defineComponent(

@@ -45,8 +45,9 @@ const loadTaskRows = defineLoader(tasks, (db, isRequested) =>
 
 export async function loadTasks(db: Database, viewerId: string, ids: string[]) {
   const rows = await loadTaskRows(db, viewerId, ids);
+  // The spread comes last: V8 would create a hidden class per row for a property added after it.
   return rows.map((row) => ({
-    ...row,
     delegateId: row.members.find((member) => member.role === 'delegate')?.userId ?? null,
+    ...row,
   }));
 }
