@@ -6,7 +6,9 @@ import {
 } from '../../../test/records';
 import { filterTasks } from '../next/nextFilter';
 import { parseNextParameters } from '../next/nextLink';
+import type { Goal } from '../records';
 import { buildWidgetSnapshot, type WidgetInput, type WidgetTexts } from './buildWidgetSnapshot';
+import { buildWidgetGoal } from './widgetGoal';
 
 const TODAY = '2027-03-10';
 const NOON = `${TODAY}T12:00:00`;
@@ -24,15 +26,23 @@ const TEXTS: WidgetTexts = {
   formatWiltedGoal: (title) => `${title} wilts`,
 };
 
-function buildSnapshot(input: Partial<WidgetInput>) {
-  const defaults = { userId: TEST_USER.id, tasks: [], goals: [], context: undefined };
+type TestInput = Partial<Omit<WidgetInput, 'goals'>> & { goals?: Goal[] };
+
+function buildSnapshot({ goals = [], tasks = [], ...input }: TestInput) {
+  const widgetGoals = goals.map((goal) =>
+    buildWidgetGoal(
+      goal,
+      tasks.filter(({ goalId }) => goalId === goal.id),
+    ),
+  );
+  const defaults = { userId: TEST_USER.id, context: undefined, today: TODAY, regionCode: 'GB' };
   return buildWidgetSnapshot(
-    { ...defaults, window: 'today', today: TODAY, regionCode: 'GB', ...input },
+    { ...defaults, window: 'today', goals: widgetGoals, tasks, ...input },
     TEXTS,
   );
 }
 
-const buildFirstEntry = (input: Partial<WidgetInput>) => buildSnapshot(input).entries[0]!;
+const buildFirstEntry = (input: TestInput) => buildSnapshot(input).entries[0]!;
 
 test.each([
   ['today', '2027-03-10', 1],

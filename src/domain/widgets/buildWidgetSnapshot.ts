@@ -1,14 +1,13 @@
 import { URGENCIES } from '../capture/urgencyWords';
 import { addDays, type CalendarDate } from '../dates/calendarDate';
-import { groupBy } from '../groupBy';
 import { getLanguageDirection, type Language } from '../languages';
 import { DEFAULT_NEXT_FILTER, type NextFilter, type TaskWindow } from '../next/nextFilter';
 import { buildNextUrl } from '../next/nextLink';
-import { findNextAction } from '../next/rankTasks';
-import type { Context, Goal, Task, Urgency } from '../records';
+import type { Context, Task, Urgency } from '../records';
 import { buildTaskUrl } from '../tasks/taskLink';
-import { createPlantChooser, type ChosenPlant } from './createPlantChooser';
+import { choosePlants, type ChosenPlant } from './choosePlants';
 import { createTaskCounter } from './createTaskCounter';
+import type { WidgetGoal } from './widgetGoal';
 import type { WidgetEntry, WidgetPlant, WidgetSnapshot, WidgetSummary } from './widgetSnapshot';
 
 /** Today and the next seven midnights. */
@@ -31,9 +30,10 @@ export interface WidgetTexts {
 export interface WidgetInput {
   /** Null when signed out, in which case the records are ignored. */
   userId: string | null;
+  /** The tasks to count. Those outside Next's Mine view are ignored, and may be omitted. */
   tasks: readonly Task[];
   /** The goals that are not archived, in the Garden's order. */
-  goals: readonly Goal[];
+  goals: readonly WidgetGoal[];
   context: Context | undefined;
   window: TaskWindow;
   today: CalendarDate;
@@ -70,10 +70,7 @@ function buildSignedOutEntry(date: CalendarDate, texts: WidgetTexts): WidgetEntr
 function buildEntries(input: WidgetInput, userId: string, texts: WidgetTexts): WidgetEntry[] {
   const { tasks, goals, context, window, today, regionCode } = input;
   const filter = { ...DEFAULT_NEXT_FILTER, contextId: context?.id ?? null, window };
-  const tasksByGoalId = groupBy(tasks, ({ goalId }) => goalId);
-  const getGoalTasks = ({ id }: Goal) => tasksByGoalId.get(id) ?? [];
-  const choosePlants = createPlantChooser(goals, getGoalTasks, today);
-  const nextActions = goals.flatMap((goal) => findNextAction(getGoalTasks(goal)) ?? []);
+  const nextActions = goals.flatMap(({ nextAction }) => nextAction ?? []);
   const lastDate = addDays(today, ENTRY_COUNT - 1);
   const countTasks = createTaskCounter(tasks, {
     nextActions,
@@ -86,7 +83,7 @@ function buildEntries(input: WidgetInput, userId: string, texts: WidgetTexts): W
   return Array.from({ length: ENTRY_COUNT }, (_, dayOffset) => {
     const date = addDays(today, dayOffset);
     const { getCount, topTasks } = countTasks(date);
-    const plants = choosePlants(date).map((plant) => buildPlant(plant, texts));
+    const plants = choosePlants(goals, date).map((plant) => buildPlant(plant, texts));
     return {
       date,
       summary: buildSummary(getCount, filter, texts),

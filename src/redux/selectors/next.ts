@@ -45,7 +45,8 @@ const getViewTasksSelector = lruMemoize(
   { maxSize: NEXT_VIEWS.length },
 );
 
-function selectViewTasks(state: RootState, view: NextView, dates: ReferenceDates) {
+/** Returns the tasks of `view`, sorted by `getViewComparator`. */
+export function selectViewTasks(state: RootState, view: NextView, dates: ReferenceDates) {
   return getViewTasksSelector(view, selectUserId(state), dates.today, dates.nextWeekStart)(state);
 }
 
