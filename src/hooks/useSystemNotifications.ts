@@ -3,6 +3,7 @@ import { useCallback, useContext, useEffect } from 'react';
 import { AppState } from 'react-native';
 import type { RootRoutes } from '../navigation/routes';
 import { selectUnreadNotifications } from '../redux/selectors/notifications';
+import { selectHasPulled } from '../redux/selectors/sync';
 import { updateSystemNotifications } from '../redux/thunks/notifications';
 import { reconcileReminders } from '../redux/thunks/reminders';
 import { syncNow } from '../redux/thunks/sync';
@@ -15,7 +16,7 @@ export function useSystemNotifications(): void {
   const { pushGateway } = useServices();
   const navigation = useContext(NavigationContainerRefContext);
   const unreadNotifications = useAppSelector(selectUnreadNotifications);
-  const hasPulled = useAppSelector((state) => state.sync.cursor !== null);
+  const hasPulled = useAppSelector(selectHasPulled);
 
   const updateNotifications = useCallback(() => {
     const route = navigation?.isReady() ? navigation.getCurrentRoute() : undefined;

@@ -21,7 +21,7 @@ export const createStyles = ({ colors, isDark }: Theme) =>
     },
     group: { flex: 1, flexDirection: 'row', alignSelf: 'stretch' },
     tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
-    badge: { position: 'absolute', top: -5, start: 16 },
+    badge: { position: 'absolute', top: -5, end: -10 },
     captureButton: {
       width: 54,
       height: 54,

@@ -1,6 +1,7 @@
-import { readCapture } from '../../domain/capture/readCapture';
 import { fitTitle } from '../../domain/clarify/fitTitle';
 import { readItemFields } from '../../domain/clarify/itemFields';
+import { groupBy } from '../../domain/groupBy';
+import { getItemCapture } from '../../domain/inbox/inboxItem';
 import { TEXT_LIMITS } from '../../domain/limits';
 import type { InboxItem, Task } from '../../domain/records';
 import { getAppendedSortIndex } from '../../domain/tasks/taskOrder';
@@ -26,15 +27,9 @@ export function buildInboxItems(captures: readonly CapturedText[], capturedAt: D
 
 /** Files each of `items` that names a goal into that goal. */
 export function buildNamedGoalFiling(state: RootState, items: readonly InboxItem[]): Filing {
-  const itemsByGoalId = new Map<string, InboxItem[]>();
-  for (const item of items) {
-    const { goalId } = readCapture(item.text, item.tokens);
-    if (goalId !== null) {
-      itemsByGoalId.set(goalId, [...(itemsByGoalId.get(goalId) ?? []), item]);
-    }
-  }
-  const filings = Array.from(itemsByGoalId, ([goalId, goalItems]) =>
-    buildFiling(state, goalItems, { outcome: 'task', goalId }),
+  const itemsByGoalId = groupBy(items, (item) => getItemCapture(item).goalId);
+  const filings = [...itemsByGoalId].flatMap(([goalId, goalItems]) =>
+    goalId === null ? [] : buildFiling(state, goalItems, { outcome: 'task', goalId }),
   );
   return {
     items: filings.flatMap((filing) => filing.items),

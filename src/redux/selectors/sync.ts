@@ -26,9 +26,11 @@ export function selectSyncBlocker({ sync }: RootState): SyncBlocker | null {
   return sync.isOnline || sync.failure === 'unauthorized' ? sync.failure : 'offline';
 }
 
+export const selectHasPulled = (state: RootState) => state.sync.cursor !== null;
+
 /** True while the first pull is under way, when an empty list does not mean an empty account. */
 export function selectIsFirstSync(state: RootState): boolean {
-  return state.sync.cursor === null && selectSyncBlocker(state) === null;
+  return !selectHasPulled(state) && selectSyncBlocker(state) === null;
 }
 
 /** True while the server has not accepted a change to the record with `recordId`. */

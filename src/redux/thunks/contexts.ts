@@ -1,5 +1,5 @@
 import { toContextFields, type ContextForm } from '../../domain/contexts/contextForm';
-import { getChangedFields } from '../../domain/contexts/getChangedFields';
+import { getChangedFields } from '../../domain/getChangedFields';
 import type { Context } from '../../domain/records';
 import { contextContactIds } from '../localValues/contexts';
 import {

@@ -1,3 +1,4 @@
+import { getChangedFields } from '../../domain/getChangedFields';
 import type { Goal, Task } from '../../domain/records';
 import { getAppendedSortIndex, getMovedSortIndex } from '../../domain/tasks/taskOrder';
 import {
@@ -24,11 +25,10 @@ export function saveGoal(fields: GoalFields, initialGoal?: Goal): AppThunk<Promi
       const goal = buildGoal(getState(), fields);
       return (await dispatch(enqueueMutations([buildCreateGoalMutation(goal)]))) ? goal : null;
     }
-    const changes = Object.entries(fields).filter(
-      ([name, value]) => value !== initialGoal[name as keyof GoalFields],
-    );
-    const mutation = buildUpdateGoalMutation(initialGoal, Object.fromEntries(changes));
-    const isStored = changes.length === 0 || (await dispatch(enqueueMutations([mutation])));
+    const changes = getChangedFields<GoalFields>(initialGoal, fields);
+    const isStored =
+      Object.keys(changes).length === 0 ||
+      (await dispatch(enqueueMutations([buildUpdateGoalMutation(initialGoal, changes)])));
     return isStored ? { ...initialGoal, ...fields } : null;
   };
 }

@@ -1,9 +1,7 @@
-import * as v from 'valibot';
 import { isBlank } from '../../domain/capture/textRanges';
 import {
   readItemFields,
   writeItemFields,
-  type ItemFields,
   type WriteOptions,
 } from '../../domain/clarify/itemFields';
 import { TEXT_LIMITS } from '../../domain/limits';
@@ -12,33 +10,13 @@ import { countCodePoints } from '../../domain/text/countCodePoints';
 import { formatAbsoluteDate } from '../../i18n/formatAbsoluteDate';
 import { i18n } from '../../i18n/i18n';
 import { buildEnqueueChange } from '../../sync/outboxChanges';
-import { defineLocalCollection } from '../localValues/localValue';
+import { itemFieldDrafts } from '../localValues/itemDrafts';
 import { buildUpdateInboxItemMutation } from '../mutations/inboxItems';
 import { selectContexts } from '../selectors/contexts';
 import { selectActiveGoals } from '../selectors/goals';
 import { selectRecord } from '../selectors/records';
 import type { AppThunk, RootState } from '../store';
 import { commitChange } from './outbox';
-
-/** The clarify form's unsaved edits, by item id. */
-export const itemFieldDrafts = defineLocalCollection<ItemFields | null>({
-  name: 'itemFieldDrafts',
-  schema: v.object({
-    title: v.string(),
-    details: v.string(),
-    dueAt: v.nullable(v.string()),
-    urgency: v.picklist(['low', 'normal', 'high', 'critical']),
-    contextIds: v.array(v.string()),
-  }),
-  defaultValue: null,
-});
-
-/** The first next action typed for an item that is to become a goal, by item id. */
-export const firstActionDrafts = defineLocalCollection({
-  name: 'firstActionDrafts',
-  schema: v.string(),
-  defaultValue: '',
-});
 
 /** Returns the text and tokens of `item` with its draft applied. A blank title keeps the old one. */
 export function selectDraftedText(

@@ -10,6 +10,7 @@ import { listRows } from '../../sync/recordTable';
 import { defineLocalValue } from '../localValues/localValue';
 import { buildMarkReadMutation } from '../mutations/notifications';
 import { selectUnreadNotifications } from '../selectors/notifications';
+import { selectHasPulled } from '../selectors/sync';
 import type { AppThunk, RootState } from '../store';
 import { enqueueMutations } from './outbox';
 
@@ -55,7 +56,7 @@ function applyNotificationPlan(): AppThunk<Promise<void>> {
   return async (dispatch, getState, { services: { notifications } }) => {
     const displayed = await notifications.getDisplayedNotifications();
     const state = getState();
-    if (!isSignedIn(state) || state.sync.cursor === null) {
+    if (!isSignedIn(state) || !selectHasPulled(state)) {
       return;
     }
     const handledSnippets = handledSnippetsValue.selectValue(state);

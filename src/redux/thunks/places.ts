@@ -1,5 +1,5 @@
 import { findContextByName } from '../../domain/contexts/contextForm';
-import { getChangedFields } from '../../domain/contexts/getChangedFields';
+import { getChangedFields } from '../../domain/getChangedFields';
 import type { PlaceFields } from '../../domain/contexts/placeFields';
 import type { Context, Place } from '../../domain/records';
 import { createId } from '../../sync/createId';

@@ -15,14 +15,10 @@ import type { InboxItem } from '../../domain/records';
 import { countCodePoints } from '../../domain/text/countCodePoints';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLocalValue } from '../../hooks/useLocalValue';
+import { firstActionDrafts, itemFieldDrafts } from '../../redux/localValues/itemDrafts';
 import type { Decision } from '../../redux/mutations/clarifications';
 import { selectProposedGoalId } from '../../redux/selectors/inbox';
-import {
-  firstActionDrafts,
-  itemFieldDrafts,
-  saveItemDraft,
-  selectDraftedText,
-} from '../../redux/thunks/itemDrafts';
+import { saveItemDraft, selectDraftedText } from '../../redux/thunks/itemDrafts';
 import { SPACING, useStyles } from '../../theme';
 import { AttributeChips } from './AttributeChips';
 import { ClarifyFooter } from './ClarifyFooter';

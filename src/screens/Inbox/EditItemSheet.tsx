@@ -11,10 +11,10 @@ import { isValidText } from '../../domain/text/isValidText';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useServices } from '../../hooks/useServices';
 import { useToday } from '../../hooks/useToday';
+import { itemFieldDrafts } from '../../redux/localValues/itemDrafts';
 import { buildUpdateInboxItemMutation } from '../../redux/mutations/inboxItems';
 import { selectContexts } from '../../redux/selectors/contexts';
 import { selectActiveGoals } from '../../redux/selectors/goals';
-import { itemFieldDrafts } from '../../redux/thunks/itemDrafts';
 import { enqueueMutations } from '../../redux/thunks/outbox';
 
 interface EditItemSheetProps {

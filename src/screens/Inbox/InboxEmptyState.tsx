@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Plant } from '../../components/Plant/Plant';
-import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
+import { NotLoadedState } from '../../components/Sync/NotLoadedState';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectRecords } from '../../redux/selectors/records';
 import { sheetOpened } from '../../redux/slices/shellSlice';
@@ -22,13 +22,7 @@ export function InboxEmptyState({ isLoaded, isSearching, isCelebrating }: InboxE
   const dispatch = useAppDispatch();
   const hasCaptured = useAppSelector((state) => selectRecords(state, 'inboxItem').length > 0);
   if (!isLoaded) {
-    return (
-      <SyncedEmptyState
-        icon="cloud-off"
-        title={t('notLoaded.title')}
-        message={t('notLoaded.message')}
-      />
-    );
+    return <NotLoadedState />;
   }
   if (isSearching) {
     return <EmptyState icon="search" title={t('search.emptyTitle')} message={t('search.empty')} />;

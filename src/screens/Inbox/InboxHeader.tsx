@@ -24,7 +24,7 @@ export function InboxHeader({ itemCount, laterCount, isLoaded, onSearch }: Inbox
   const { width, fontScale } = useWindowDimensions();
   const scaledWidth = width / fontScale;
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const emptyGreeting = t(isLoaded ? 'allClear' : 'notLoaded.greeting');
+  const emptyGreeting = t(isLoaded ? 'allClear' : 'notLoaded');
   const clarifyProps = {
     icon: 'wand-sparkles',
     label: t('clarify.title'),

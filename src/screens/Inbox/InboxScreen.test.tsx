@@ -3,7 +3,7 @@ import { openCaptureSheet, typeText } from '../../../test/capture';
 import { createSignedInServices } from '../../../test/createTestStore';
 import { performRowAction, renderInbox } from '../../../test/inbox';
 import { createParsedItem } from '../../../test/inboxRecords';
-import { pressButton } from '../../../test/interactions';
+import { pressButton, pressControl } from '../../../test/interactions';
 import { createTestGoal, createTestInboxItem, createTestTask } from '../../../test/records';
 import { launchApp } from '../../../test/renderApp';
 import * as summaryModule from '../../components/InboxItemSummary/InboxItemSummary';
@@ -49,8 +49,15 @@ test('the first sync shows a spinner instead of "Inbox zero"', async () => {
 test('an Inbox that could not be loaded is not called empty', async () => {
   const { services } = await launchBeforeFirstSync();
   act(() => services.network.setOnline(false));
-  expect(screen.getByRole('heading', { name: 'Your Inbox isn’t here yet' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Not here yet' })).toBeOnTheScreen();
   expect(screen.queryByText(/Inbox zero|All clear/)).toBeNull();
+});
+
+test.each(['Garden', 'Next', 'Feed'])('%s is not called empty before it is loaded', async (tab) => {
+  const { services } = await launchBeforeFirstSync();
+  act(() => services.network.setOnline(false));
+  await pressControl(tab, 'tab');
+  expect(screen.getByRole('heading', { name: 'Not here yet' })).toBeOnTheScreen();
 });
 
 test('a row shows title, details, recognised parts and age', async () => {

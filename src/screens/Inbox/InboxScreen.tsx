@@ -19,6 +19,7 @@ import { useBackButton } from '../../hooks/useBackButton';
 import { useToday } from '../../hooks/useToday';
 import type { TabRoutes } from '../../navigation/routes';
 import { selectInboxItems, selectUnclarifiedItems } from '../../redux/selectors/inbox';
+import { selectHasPulled } from '../../redux/selectors/sync';
 import { useStyles } from '../../theme';
 import { InboxEmptyState } from './InboxEmptyState';
 import { InboxHeader } from './InboxHeader';
@@ -42,7 +43,7 @@ export function InboxScreen({ navigation }: BottomTabScreenProps<TabRoutes, 'Inb
   const paddingBottom = useTabBarInset();
   const today = useToday();
   const isFocused = useIsFocused();
-  const isLoaded = useAppSelector((state) => state.sync.cursor !== null);
+  const isLoaded = useAppSelector(selectHasPulled);
   const unclarifiedItems = useAppSelector(selectUnclarifiedItems);
   const itemCount = useAppSelector((state) => selectInboxItems(state, today).length);
   const laterCount = unclarifiedItems.length - itemCount;
