@@ -8,5 +8,6 @@ export const createStyles = ({ colors }: Theme) =>
     wilted: { backgroundColor: colors.warningTint },
     details: { flex: 1, alignSelf: 'center', gap: 6 },
     progress: { marginVertical: 2 },
+    longNote: { marginTop: SPACING.sm },
     noteToggle: { textDecorationLine: 'underline' },
   });

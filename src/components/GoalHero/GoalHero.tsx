@@ -98,7 +98,11 @@ function LongNote({ note, color }: { note: string; color: 'warning' | 'onTint' }
   const [isExpanded, setIsExpanded] = useState(false);
   return (
     <>
-      <LinkedText color={color} numberOfLines={isExpanded ? undefined : COLLAPSED_NOTE_LINE_COUNT}>
+      <LinkedText
+        color={color}
+        numberOfLines={isExpanded ? undefined : COLLAPSED_NOTE_LINE_COUNT}
+        style={styles.longNote}
+      >
         {note}
       </LinkedText>
       <Touchable

@@ -37,6 +37,14 @@ test('on a shared task the composer names who will read', async () => {
   expect(getOutboxRequests(store)).toMatchObject([{ body: { visibility: 'shared' } }]);
 });
 
+test('in Hebrew, two short Latin names are not replaced by their count', async () => {
+  const { store } = await renderConversation(createSharedTestTask('creator'));
+
+  await act(() => store.dispatch(languagePreference.saveValue('he')));
+
+  expect(screen.getByText('\u2068Noa\u2069, \u2068Kenji\u2069')).toBeOnTheScreen();
+});
+
 test('the comment after a private one is private too', async () => {
   const { store } = await renderConversation(createSharedTestTask('creator'));
   await pressControl(/Switch to private/);

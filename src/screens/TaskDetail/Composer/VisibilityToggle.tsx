@@ -6,8 +6,8 @@ import type { Comment, Task } from '../../../domain/records';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useParticipants } from '../useParticipants';
 
-/** The characters that fit in the chip at font scale 1. */
-const MAX_LABEL_LENGTHS = { compact: 12, regular: 20 };
+/** The characters of names that fit in the chip at font scale 1, without separators. */
+const MAX_NAME_LENGTHS = { compact: 9, regular: 18 };
 
 interface VisibilityToggleProps {
   task: Task;
@@ -30,7 +30,7 @@ export function VisibilityToggle({
   const { participants, describeAudience } = useParticipants(task);
   const isLargeText = useIsLargeText();
   const { fontScale } = useWindowDimensions();
-  const maxLabelLength = MAX_LABEL_LENGTHS[isCompact ? 'compact' : 'regular'] / fontScale;
+  const maxNameLength = MAX_NAME_LENGTHS[isCompact ? 'compact' : 'regular'] / fontScale;
   const isPrivate = value === 'private';
 
   function getSharedLabel(): string {
@@ -39,12 +39,14 @@ export function VisibilityToggle({
       return first ?? t('composer.shared');
     }
     const count = participants.length;
-    const names =
-      count === 2
-        ? t('composer.twoNames', { first, second })
-        : t('composer.moreNames', { first, otherCount: count - 1 });
+    const nameLength = first.length + (count === 2 ? second.length : 0);
     // A truncated label would hide that more than one person reads the comment.
-    return names.length <= maxLabelLength ? names : t('composer.peopleCount', { count });
+    if (nameLength > maxNameLength) {
+      return t('composer.peopleCount', { count });
+    }
+    return count === 2
+      ? t('composer.twoNames', { first, second })
+      : t('composer.moreNames', { first, otherCount: count - 1 });
   }
 
   const icon = isPrivate ? 'lock' : 'users';
