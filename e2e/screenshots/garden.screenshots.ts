@@ -114,7 +114,7 @@ test('archived goals', async ({ openDevice, t }) => {
   await saveScreenshot(page, 'archivedGoalsEmpty');
 });
 
-test('first sync', async ({ openDevice, t }) => {
+test('first sync, pending and then blocked', async ({ openDevice, t }) => {
   const { userId, token } = await createAccount();
   const device = await openDevice(null);
   const { page } = device;
@@ -130,9 +130,17 @@ test('first sync', async ({ openDevice, t }) => {
   await device.launchApp();
 
   const id = randomUUID();
-  for (const path of ['garden', 'next', 'feed', `goals/${id}`, `tasks/${id}`]) {
+  const paths = ['garden', 'next', 'feed', `goals/${id}`, `tasks/${id}`];
+  for (const path of paths) {
     await device.openUrl(`tendril://${path}`);
     await expect(page.getByRole('progressbar', { name: t('loading') }).last()).toBeVisible();
     await saveScreenshot(page, `firstSync.${path.split('/')[0]}`);
+  }
+
+  await device.goOffline();
+  for (const path of paths) {
+    await device.launchApp(`tendril://${path}`);
+    await expect(page.getByRole('heading', { name: t('sync:notLoaded.title') })).toBeVisible();
+    await saveScreenshot(page, `notLoaded.${path.split('/')[0]}`);
   }
 });

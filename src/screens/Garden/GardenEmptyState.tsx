@@ -7,7 +7,7 @@ import { SyncedEmptyState } from '../../components/Sync/SyncedEmptyState';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { selectRecords } from '../../redux/selectors/records';
-import { selectIsFirstSync } from '../../redux/selectors/sync';
+import { selectHasPulled, selectIsFirstSync } from '../../redux/selectors/sync';
 import { sheetOpened } from '../../redux/slices/shellSlice';
 import type { RootState } from '../../redux/store';
 import { useStyles } from '../../theme';
@@ -20,8 +20,8 @@ function selectEmptyReason(state: RootState): keyof typeof ACTION_ICONS {
   if (inboxItems.some(({ clarificationId, snoozed }) => clarificationId === null && !snoozed)) {
     return 'unclarified';
   }
-  const isFirstRun = inboxItems.length === 0 && selectRecords(state, 'goal').length === 0;
-  return isFirstRun ? 'firstRun' : 'noGoals';
+  const hasNoRecords = inboxItems.length === 0 && selectRecords(state, 'goal').length === 0;
+  return hasNoRecords && selectHasPulled(state) ? 'firstRun' : 'noGoals';
 }
 
 /** The Garden without goals. It leads to the user's next step: capture, then clarify. */
