@@ -2,7 +2,7 @@ import { buildTaskUrl } from '../src/domain/tasks/taskLink';
 import { createSharedTask, postComment } from './data/sharedTask';
 import { createPrivateTask } from './data/tasks';
 import { expect, test } from './harness';
-import { sendComment } from './harness/conversation';
+import { getComposer, sendComment } from './harness/conversation';
 
 async function createLongConversation() {
   const { account, taskId, initialUrl } = await createPrivateTask();
@@ -36,6 +36,16 @@ test('sending from the middle of a long timeline scrolls to the new comment', as
   await sendComment(page, 'The newest note');
 
   await expect(page.getByText('The newest note')).toBeInViewport({ ratio: 1 });
+});
+
+test('the newest comment stays visible while the composer grows', async ({ openDevice }) => {
+  const { account, initialUrl } = await createLongConversation();
+  const { page } = await openDevice(account, { initialUrl });
+  await expect(page.getByText('Note 79.')).toBeInViewport({ ratio: 1 });
+
+  await getComposer(page).pressSequentially('One\nTwo\nThree\nFour');
+
+  await expect(page.getByText('Note 79.')).toBeInViewport({ ratio: 1 });
 });
 
 test('a timeline that fits on the screen shows its first comment too', async ({ openDevice }) => {

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
 import { useCallback, type Ref } from 'react';
 import { Keyboard } from 'react-native';
 import { Text } from '../../../components/Text/Text';
 import type { TimelineItem } from '../../../domain/conversation/timeline';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { useStyles } from '../../../theme';
+import { BottomAnchoredList } from './BottomAnchoredList';
 import { CommentRow } from './CommentRow';
 import { FollowUpRow } from './FollowUpRow';
 import { createStyles } from './Timeline.styles';
@@ -27,7 +28,6 @@ interface TimelineListProps {
   onPressItem: (target: TimelineTarget) => void;
 }
 
-const POSITION_OPTIONS = { autoscrollToBottomThreshold: 0.1 };
 /** Leaves the end of the previous item visible above a highlighted comment. */
 const HIGHLIGHT_SCROLL_OPTIONS = { viewOffset: -48 };
 
@@ -71,7 +71,7 @@ export function TimelineList({
   }
 
   return (
-    <FlashList
+    <BottomAnchoredList
       // Remounting applies `initialScrollIndex` again, also when a pull brings the comment later.
       key={hasHighlight ? highlightedCommentId : undefined}
       ref={ref}
@@ -81,7 +81,7 @@ export function TimelineList({
       getItemType={({ type }) => type}
       initialScrollIndex={hasHighlight ? highlightedIndex : items.length - 1}
       initialScrollIndexParams={hasHighlight ? HIGHLIGHT_SCROLL_OPTIONS : undefined}
-      maintainVisibleContentPosition={POSITION_OPTIONS}
+      isInitiallyAtEnd={!hasHighlight}
       onScrollBeginDrag={Keyboard.dismiss}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
