@@ -150,6 +150,6 @@ test('first sync and a server error', async ({ openDevice, t }) => {
 
   await page.route('**/sync*', (route) => route.fulfill({ status: 503 }));
   await device.launchApp(INITIAL_URL.initialUrl);
-  await expect(page.getByText(t('sync:notLoaded.title'))).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('sync:notLoaded.title') })).toBeVisible();
   await saveScreenshot(page, 'serverError');
 });

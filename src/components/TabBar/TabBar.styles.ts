@@ -4,6 +4,7 @@ import { TAB_BAR_MARGIN } from './useTabBarInset';
 
 export const createStyles = ({ colors, isDark }: Theme) =>
   StyleSheet.create({
+    scrim: { position: 'absolute', start: 0, end: 0, bottom: 0 },
     bar: {
       position: 'absolute',
       start: TAB_BAR_MARGIN,
@@ -21,7 +22,8 @@ export const createStyles = ({ colors, isDark }: Theme) =>
     },
     group: { flex: 1, flexDirection: 'row', alignSelf: 'stretch' },
     tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
-    badge: { position: 'absolute', top: -5, end: -10 },
+    // Centres a badge of any width on the icon's corner.
+    badge: { position: 'absolute', top: -7, start: 6, width: 40, alignItems: 'center' },
     captureButton: {
       width: 54,
       height: 54,

@@ -6,6 +6,7 @@ import { Icon, type IconName } from '../Icon/Icon';
 import { Text } from '../Text/Text';
 import { Touchable } from '../Touchable/Touchable';
 import { createStyles } from './TabBar.styles';
+import { TabBarScrim } from './TabBarScrim';
 import { useTabBarOffset } from './useTabBarInset';
 
 export interface Tab<Key extends string = string> {
@@ -50,7 +51,9 @@ export function TabBar<Key extends string>({
       >
         <View>
           <Icon name={icon} size={24} color={color} />
-          <Badge count={badgeCount} style={styles.badge} />
+          <View style={styles.badge}>
+            <Badge count={badgeCount} />
+          </View>
         </View>
         <Text
           variant="micro"
@@ -67,12 +70,15 @@ export function TabBar<Key extends string>({
   }
 
   return (
-    <View role="tablist" style={[styles.bar, { bottom }]}>
-      <View style={styles.group}>{tabs.slice(0, centerIndex).map(renderTab)}</View>
-      <Touchable aria-label={t('tabs.capture')} onPress={onCapture} style={styles.captureButton}>
-        <Icon name="plus" size={28} color="onPrimary" />
-      </Touchable>
-      <View style={styles.group}>{tabs.slice(centerIndex).map(renderTab)}</View>
-    </View>
+    <>
+      <TabBarScrim />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        <View style={styles.group}>{tabs.slice(0, centerIndex).map(renderTab)}</View>
+        <Touchable aria-label={t('tabs.capture')} onPress={onCapture} style={styles.captureButton}>
+          <Icon name="plus" size={28} color="onPrimary" />
+        </Touchable>
+        <View style={styles.group}>{tabs.slice(centerIndex).map(renderTab)}</View>
+      </View>
+    </>
   );
 }
