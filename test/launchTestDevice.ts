@@ -1,4 +1,4 @@
-import { createSignedInServices, launchStore } from './createTestStore';
+import { createSignedInServices, launchStore } from './launchStore';
 import type { TestRecords } from './records';
 import { scriptChanges } from './scriptChanges';
 

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createSignedInServices } from './createTestStore';
+import { createSignedInServices } from './launchStore';
 import type { FakeServices } from './fakes/createFakeServices';
 import { pressButton } from './interactions';
 import type { TestRecords } from './records';

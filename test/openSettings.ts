@@ -1,4 +1,4 @@
-import { createSignedInServices } from './createTestStore';
+import { createSignedInServices } from './launchStore';
 import type { FakeServices } from './fakes/createFakeServices';
 import { pressButton } from './interactions';
 import { launchApp } from './renderApp';

@@ -1,7 +1,7 @@
 import { act, render } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { createAppStore } from '../src/redux/store';
-import { createSignedInServices } from './createTestStore';
+import { createSignedInServices } from './launchStore';
 import type { FakeServices } from './fakes/createFakeServices';
 import type { TestRecords } from './records';
 

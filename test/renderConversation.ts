@@ -1,7 +1,7 @@
 import type { TaskRole } from '../src/domain/permissions/taskPermissions';
 import type { Comment, Suggestion, Task, TaskMember } from '../src/domain/records';
 import { createId } from '../src/sync/createId';
-import { createSignedInServices } from './createTestStore';
+import { createSignedInServices } from './launchStore';
 import { createTestComment, createTestTask, TEST_USER, type TestRecords } from './records';
 import { launchApp } from './renderApp';
 import { scriptChanges } from './scriptChanges';

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { createSignedInServices } from '../../test/createTestStore';
+import { createSignedInServices } from '../../test/launchStore';
 import { pressButton } from '../../test/interactions';
 import { createTestTask } from '../../test/records';
 import { flushPromises, launchApp, renderApp } from '../../test/renderApp';

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { createSignedInServices } from '../../test/createTestStore';
+import { createSignedInServices } from '../../test/launchStore';
 import { createTestNotification } from '../../test/notifications';
 import { createTestTask, toChanges, type TestRecords } from '../../test/records';
 import { flushPromises, launchApp } from '../../test/renderApp';

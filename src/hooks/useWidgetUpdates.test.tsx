@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { createSignedInServices } from '../../test/createTestStore';
+import { createSignedInServices } from '../../test/launchStore';
 import { createTestTask } from '../../test/records';
 import { launchApp } from '../../test/renderApp';
 import { scriptChanges } from '../../test/scriptChanges';

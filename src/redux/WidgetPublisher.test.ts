@@ -1,4 +1,4 @@
-import { createSignedInServices, launchStore } from '../../test/createTestStore';
+import { createSignedInServices, launchStore } from '../../test/launchStore';
 import { createTestContext, createTestTask, TEST_USER } from '../../test/records';
 import { replicaChanged } from './actions';
 import { currentContextId } from './localValues/currentContext';

@@ -1,4 +1,4 @@
-import { createSignedInServices } from '../../test/createTestStore';
+import { createSignedInServices } from '../../test/launchStore';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import { buildErrorResponse, type FakeResponse } from '../../test/fakes/FakeServer';
 import { createTestNotification } from '../../test/notifications';

@@ -1,4 +1,4 @@
-import { createSignedInServices, getOutboxRequests, launchStore } from '../../test/createTestStore';
+import { createSignedInServices, getOutboxRequests, launchStore } from '../../test/launchStore';
 import { buildErrorResponse } from '../../test/fakes/FakeServer';
 import { createTestGoal, createTestInboxItem, createTestTask } from '../../test/records';
 import { scriptChanges } from '../../test/scriptChanges';

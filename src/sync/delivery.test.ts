@@ -1,4 +1,4 @@
-import { getOutboxRequests, launchStore } from '../../test/createTestStore';
+import { getOutboxRequests, launchStore } from '../../test/launchStore';
 import { buildErrorResponse, type FakeResponse } from '../../test/fakes/FakeServer';
 import { launchTestDevice, waitUntilIdle } from '../../test/launchTestDevice';
 import { TEST_USER, createTestInboxItem, createTestTask } from '../../test/records';

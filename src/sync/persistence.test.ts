@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { createSignedInServices, getOutboxRequests, launchStore } from '../../test/createTestStore';
+import { createSignedInServices, getOutboxRequests, launchStore } from '../../test/launchStore';
 import { interruptRemoval } from '../../test/interruptRemoval';
 import { createTestInboxItem } from '../../test/records';
 import { defineLocalValue } from '../redux/localValues/localValue';

@@ -1,4 +1,4 @@
-import { getOutboxRequests } from '../../test/createTestStore';
+import { getOutboxRequests } from '../../test/launchStore';
 import { buildErrorResponse } from '../../test/fakes/FakeServer';
 import { launchTestDevice } from '../../test/launchTestDevice';
 import { createTestInboxItem, createTestTask, toChanges } from '../../test/records';

@@ -1,4 +1,4 @@
-import { launchStore } from '../../test/createTestStore';
+import { launchStore } from '../../test/launchStore';
 import { createFakeServices } from '../../test/fakes/createFakeServices';
 import fixture from '../../test/fixtures/device-storage-v1.json';
 import { waitUntilIdle } from '../../test/launchTestDevice';

@@ -1,4 +1,4 @@
-import { getOutboxRequests, launchStore } from '../../test/createTestStore';
+import { getOutboxRequests, launchStore } from '../../test/launchStore';
 import { launchTestDevice } from '../../test/launchTestDevice';
 import { createTestInboxItem, createTestTask } from '../../test/records';
 import { buildCreateInboxItemMutation } from '../redux/mutations/inboxItems';

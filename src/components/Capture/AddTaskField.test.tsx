@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { captureText, getInboxTexts, typeText } from '../../../test/capture';
-import { getOutboxRequests } from '../../../test/createTestStore';
+import { getOutboxRequests } from '../../../test/launchStore';
 import { pressButton } from '../../../test/interactions';
 import { createTestGoal, createTestTask } from '../../../test/records';
 import { flushPromises, launchApp, renderApp } from '../../../test/renderApp';

@@ -9,7 +9,7 @@ import {
   renderCaptureSheet,
   typeText,
 } from '../../../test/capture';
-import { getOutboxRequests } from '../../../test/createTestStore';
+import { getOutboxRequests } from '../../../test/launchStore';
 import { pressButton } from '../../../test/interactions';
 import { flushPromises, launchApp, renderApp } from '../../../test/renderApp';
 import { languagePreference } from '../../redux/localValues/preferences';

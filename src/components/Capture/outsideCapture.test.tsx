@@ -7,7 +7,7 @@ import {
   renderCaptureSheet,
   typeText,
 } from '../../../test/capture';
-import { createSignedInServices } from '../../../test/createTestStore';
+import { createSignedInServices } from '../../../test/launchStore';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { pressButton } from '../../../test/interactions';
 import { createTestGoal } from '../../../test/records';

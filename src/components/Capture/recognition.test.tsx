@@ -10,7 +10,7 @@ import {
   renderCaptureSheet,
   typeText,
 } from '../../../test/capture';
-import { getOutboxRequests } from '../../../test/createTestStore';
+import { getOutboxRequests } from '../../../test/launchStore';
 import { pressButton } from '../../../test/interactions';
 import { createTestContext, createTestGoal } from '../../../test/records';
 import { renderApp } from '../../../test/renderApp';

@@ -2,11 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Provider } from 'react-redux';
 import { captureText, typeText } from '../../../test/capture';
-import {
-  createSignedInServices,
-  getOutboxRequests,
-  launchStore,
-} from '../../../test/createTestStore';
+import { createSignedInServices, getOutboxRequests, launchStore } from '../../../test/launchStore';
 import { pressButton, pressControl } from '../../../test/interactions';
 import { createTestContext } from '../../../test/records';
 import { renderComponent } from '../../../test/renderComponent';

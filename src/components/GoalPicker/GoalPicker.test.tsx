@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { typeText } from '../../../test/capture';
-import { getOutboxRequests } from '../../../test/createTestStore';
+import { getOutboxRequests } from '../../../test/launchStore';
 import { renderInbox } from '../../../test/inbox';
 import { pressButton } from '../../../test/interactions';
 import { createTestGoal, createTestInboxItem } from '../../../test/records';

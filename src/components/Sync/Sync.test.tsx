@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { createSignedInServices, getOutboxRequests } from '../../../test/createTestStore';
+import { createSignedInServices, getOutboxRequests } from '../../../test/launchStore';
 import { buildErrorResponse, type FakeResponse } from '../../../test/fakes/FakeServer';
 import { pressButton } from '../../../test/interactions';
 import { createTestGoal, createTestTask } from '../../../test/records';

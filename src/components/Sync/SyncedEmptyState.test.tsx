@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { createSignedInServices } from '../../../test/createTestStore';
+import { createSignedInServices } from '../../../test/launchStore';
 import { flushPromises, launchApp } from '../../../test/renderApp';
 import { CURSOR_KEY } from '../../sync/storageFormat';
 

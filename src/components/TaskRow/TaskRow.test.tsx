@@ -1,7 +1,7 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
-import { createSignedInServices, launchStore } from '../../../test/createTestStore';
+import { createSignedInServices, launchStore } from '../../../test/launchStore';
 import { pressControl } from '../../../test/interactions';
 import {
   TEST_USER,

@@ -1,4 +1,4 @@
-import { createSignedInServices, launchStore } from '../../../test/createTestStore';
+import { createSignedInServices, launchStore } from '../../../test/launchStore';
 import { createTestGoal, createTestTask } from '../../../test/records';
 import { DEFAULT_NEXT_FILTER } from '../../domain/next/nextFilter';
 import type { Task } from '../../domain/records';

@@ -1,4 +1,4 @@
-import { createSignedInServices, launchStore } from '../../../test/createTestStore';
+import { createSignedInServices, launchStore } from '../../../test/launchStore';
 import { createTestGoal, createTestTask } from '../../../test/records';
 import { buildUpdateTaskMutation, type TaskChanges } from '../mutations/tasks';
 import { discardOutboxItem, enqueueMutations } from '../thunks/outbox';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { createSignedInServices, launchStore } from '../../../test/createTestStore';
+import { createSignedInServices, launchStore } from '../../../test/launchStore';
 import { createParsedItem } from '../../../test/inboxRecords';
 import { createTestContext, createTestGoal, createTestTask } from '../../../test/records';
 import { TEXT_LIMITS } from '../../domain/limits';

@@ -1,8 +1,4 @@
-import {
-  createSignedInServices,
-  getOutboxRequests,
-  launchStore,
-} from '../../../test/createTestStore';
+import { createSignedInServices, getOutboxRequests, launchStore } from '../../../test/launchStore';
 import { createParsedItem } from '../../../test/inboxRecords';
 import {
   createTestContext,

@@ -1,8 +1,4 @@
-import {
-  createSignedInServices,
-  getOutboxRequests,
-  launchStore,
-} from '../../../test/createTestStore';
+import { createSignedInServices, getOutboxRequests, launchStore } from '../../../test/launchStore';
 import { createTestGoal, createTestTask } from '../../../test/records';
 import { scriptChanges } from '../../../test/scriptChanges';
 import { selectGoalTaskGroups } from '../selectors/goals';

@@ -1,8 +1,4 @@
-import {
-  createSignedInServices,
-  getOutboxRequests,
-  launchStore,
-} from '../../../test/createTestStore';
+import { createSignedInServices, getOutboxRequests, launchStore } from '../../../test/launchStore';
 import { createTestNotification } from '../../../test/notifications';
 import { createTestTask, type TestRecords } from '../../../test/records';
 import { scriptChanges } from '../../../test/scriptChanges';

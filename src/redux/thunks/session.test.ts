@@ -1,4 +1,4 @@
-import { getOutboxRequests, launchStore } from '../../../test/createTestStore';
+import { getOutboxRequests, launchStore } from '../../../test/launchStore';
 import type { FakeResponse } from '../../../test/fakes/FakeServer';
 import { interruptRemoval } from '../../../test/interruptRemoval';
 import { launchTestDevice } from '../../../test/launchTestDevice';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { getOutboxRequests } from '../../../test/createTestStore';
+import { getOutboxRequests } from '../../../test/launchStore';
 import { pressButton } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { getInboxTexts, typeText } from '../../../test/capture';
-import { createSignedInServices, getOutboxRequests } from '../../../test/createTestStore';
+import { createSignedInServices, getOutboxRequests } from '../../../test/launchStore';
 import { renderInbox } from '../../../test/inbox';
 import { createParsedItem } from '../../../test/inboxRecords';
 import { pressButton } from '../../../test/interactions';

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getOutboxRequests } from '../../../test/createTestStore';
+import { getOutboxRequests } from '../../../test/launchStore';
 import { enterText, pressButton } from '../../../test/interactions';
 import { openSettings } from '../../../test/openSettings';
 import { flushPromises } from '../../../test/renderApp';

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getOutboxRequests } from '../../../test/createTestStore';
+import { getOutboxRequests } from '../../../test/launchStore';
 import { pressButton } from '../../../test/interactions';
 import { createTestGoal, createTestInboxItem, createTestTask } from '../../../test/records';
 import { flushPromises, renderApp } from '../../../test/renderApp';

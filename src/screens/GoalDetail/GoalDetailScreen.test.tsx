@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { generateNKeysBetween } from 'fractional-indexing';
-import { getOutboxRequests } from '../../../test/createTestStore';
+import { getOutboxRequests } from '../../../test/launchStore';
 import { pressControl } from '../../../test/interactions';
 import {
   createTestComment,

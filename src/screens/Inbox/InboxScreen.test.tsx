@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openCaptureSheet, typeText } from '../../../test/capture';
-import { createSignedInServices } from '../../../test/createTestStore';
+import { createSignedInServices } from '../../../test/launchStore';
 import { performRowAction, renderInbox } from '../../../test/inbox';
 import { createParsedItem } from '../../../test/inboxRecords';
 import { pressButton, pressControl } from '../../../test/interactions';

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { getOutboxRequests } from '../../../test/createTestStore';
+import { getOutboxRequests } from '../../../test/launchStore';
 import { pressControl } from '../../../test/interactions';
 import {
   createTestContext,

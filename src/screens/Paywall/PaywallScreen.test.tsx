@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { createSignedInServices } from '../../../test/createTestStore';
+import { createSignedInServices } from '../../../test/launchStore';
 import type { FakeServices } from '../../../test/fakes/createFakeServices';
 import { buildErrorResponse } from '../../../test/fakes/FakeServer';
 import { pressButton, pressControl } from '../../../test/interactions';

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createSignedInServices, getOutboxRequests } from '../../../test/createTestStore';
+import { createSignedInServices, getOutboxRequests } from '../../../test/launchStore';
 import { enterText, pressButton } from '../../../test/interactions';
 import { openSettings } from '../../../test/openSettings';
 import { TEST_ENTITLEMENT } from '../../../test/reports';

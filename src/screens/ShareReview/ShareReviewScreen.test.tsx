@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getOutboxRequests } from '../../../test/createTestStore';
+import { getOutboxRequests } from '../../../test/launchStore';
 import { buildErrorResponse } from '../../../test/fakes/FakeServer';
 import { enterText, pressControl } from '../../../test/interactions';
 import { createTestComment, createTestTask, type TestRecords } from '../../../test/records';

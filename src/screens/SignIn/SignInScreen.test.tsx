@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { getOutboxRequests } from '../../../test/createTestStore';
+import { getOutboxRequests } from '../../../test/launchStore';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
 import { buildErrorResponse, type FakeResponse } from '../../../test/fakes/FakeServer';
 import { TEST_USER } from '../../../test/records';

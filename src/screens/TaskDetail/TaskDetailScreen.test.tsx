@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getOutboxRequests } from '../../../test/createTestStore';
+import { getOutboxRequests } from '../../../test/launchStore';
 import type { FakeResponse } from '../../../test/fakes/FakeServer';
 import { enterText, pressControl } from '../../../test/interactions';
 import { createTestContext, createTestGoal, createTestTask } from '../../../test/records';

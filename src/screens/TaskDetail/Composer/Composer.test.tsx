@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { getOutboxRequests } from '../../../../test/createTestStore';
+import { getOutboxRequests } from '../../../../test/launchStore';
 import { enterText, pressControl } from '../../../../test/interactions';
 import { createTestTask } from '../../../../test/records';
 import { flushPromises, launchApp } from '../../../../test/renderApp';

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { getOutboxRequests } from '../../../../test/createTestStore';
+import { getOutboxRequests } from '../../../../test/launchStore';
 import { enterText, pressControl } from '../../../../test/interactions';
 import { createTestComment, createTestTask } from '../../../../test/records';
 import {

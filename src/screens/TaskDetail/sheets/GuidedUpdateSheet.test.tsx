@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { getOutboxRequests } from '../../../../test/createTestStore';
+import { getOutboxRequests } from '../../../../test/launchStore';
 import { enterText, pressControl } from '../../../../test/interactions';
 import { createSharedTestTask, renderConversation } from '../../../../test/renderConversation';
 import { syncNow } from '../../../redux/thunks/sync';
