@@ -6,6 +6,7 @@ import { CONFIG, type Config } from '../config/config.js';
 import { DatabaseConnectionError } from './database-errors.js';
 import {
   CONNECTION_TIMEOUT_MS,
+  createConnection,
   createDatabase,
   type Connection,
   type Database,
@@ -56,7 +57,7 @@ export class DatabaseService implements OnApplicationShutdown {
     const client = await this.pool.connect().catch((cause: unknown) => {
       throw new DatabaseConnectionError('No connection to PostgreSQL is available.', { cause });
     });
-    const db = this.connectionsByClient.get(client) ?? createDatabase(client);
+    const db = this.connectionsByClient.get(client) ?? createConnection(client);
     this.connectionsByClient.set(client, db);
     try {
       const result = await operation(db);

@@ -1,3 +1,4 @@
+import { promisify } from 'node:util';
 import { sql, type Column, type Placeholder, type SQL } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
@@ -6,12 +7,22 @@ import pg from 'pg';
 export type Database = NodePgDatabase;
 
 /** A `Database` on one pooled connection, on which queries run in the order that they start. */
-export type Connection = Database & { $client: pg.PoolClient };
+export type Connection = Database & { $client: Pick<pg.PoolClient, 'connection'> };
 
 export const CONNECTION_TIMEOUT_MS = 5000;
 
 export function createDatabase<Client extends pg.Pool | pg.PoolClient | pg.Client>(client: Client) {
   return drizzle({ client, casing: 'snake_case' });
+}
+
+/**
+ * Queries through pg's callback API, as its pool does. Its promise API keeps each request's objects
+ * until a major collection, which adds about 100 MB of resident memory under load.
+ */
+export function createConnection(client: pg.PoolClient): Connection {
+  const query = promisify(client.query.bind(client));
+  // Drizzle calls only `query(config, values)`.
+  return createDatabase({ query, connection: client.connection } as unknown as pg.PoolClient);
 }
 
 /** Runs `operation` on a connection of its own, for commands that run outside the application. */
