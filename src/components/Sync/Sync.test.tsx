@@ -2,10 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { createSignedInServices, getOutboxRequests } from '../../../test/launchStore';
 import { buildErrorResponse, type FakeResponse } from '../../../test/fakes/FakeServer';
 import { pressButton } from '../../../test/interactions';
-import { createTestGoal, createTestTask } from '../../../test/records';
+import { createTestGoal, createTestTask, toChanges } from '../../../test/records';
 import { flushPromises, launchApp } from '../../../test/renderApp';
 import { scriptChanges } from '../../../test/scriptChanges';
 import type { Task } from '../../domain/records';
+import { replicaChanged } from '../../redux/actions';
 import { buildCreateGoalMutation } from '../../redux/mutations/goals';
 import type { TaskChanges } from '../../redux/mutations/tasks';
 import { enqueueMutations } from '../../redux/thunks/outbox';
@@ -102,6 +103,7 @@ describe('a conflict notice', () => {
     await act(() => store.dispatch(updateTask(task.id, ownChanges)));
     await flushPromises();
     await pressButton(/^Sync:/);
+    return store;
   }
 
   test('names the field, the user’s value and the current value', async () => {
@@ -110,6 +112,16 @@ describe('a conflict notice', () => {
     expect(await screen.findByText('Urgency')).toBeOnTheScreen();
     expect(screen.getByLabelText('Yours: Low')).toBeOnTheScreen();
     expect(screen.getByLabelText('Now: Critical')).toBeOnTheScreen();
+  });
+
+  test('names a goal that is pulled while the notice is open', async () => {
+    const goal = createTestGoal({ title: 'Launch' });
+    const store = await openConflictNotice({ goalId: goal.id }, { goalId: createTestGoal().id });
+    await screen.findByLabelText(/^Yours:/);
+
+    act(() => void store.dispatch(replicaChanged({ records: toChanges({ goal: [goal] }) })));
+
+    expect(screen.getByLabelText('Yours: Launch')).toBeOnTheScreen();
   });
 
   test('shows typed text once', async () => {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Comment, Goal, InboxItem, Task } from '../../domain/records';
-import { useAppStore } from '../../hooks/useAppStore';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../i18n/useFormatters';
-import { selectRecord } from '../../redux/selectors/records';
+import { selectRecords } from '../../redux/selectors/records';
 
 /** The fields of an `Edit` that the user chooses. The others derive from these. */
 export type EditableFields = Partial<
@@ -16,7 +16,7 @@ export type EditableFields = Partial<
 export function useDescribeFields() {
   const { t } = useTranslation(['sync', 'common', 'conversation', 'garden']);
   const { formatDate } = useFormatters();
-  const store = useAppStore();
+  const goals = useAppSelector((state) => selectRecords(state, 'goal'));
 
   function describeValue<Value>(value: Value | null | undefined, format: (value: Value) => string) {
     if (value === undefined) {
@@ -27,7 +27,7 @@ export function useDescribeFields() {
 
   const formatBoolean = (value: boolean) => t(value ? 'comparison.yes' : 'comparison.no');
   const getGoalTitle = (goalId: string) =>
-    selectRecord(store.getState(), 'goal', goalId)?.title ?? t('comparison.none');
+    goals.find(({ id }) => id === goalId)?.title ?? t('comparison.none');
 
   return (fields: EditableFields) => ({
     title: fields.title,
