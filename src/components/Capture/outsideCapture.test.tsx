@@ -9,6 +9,7 @@ import {
 } from '../../../test/capture';
 import { createSignedInServices } from '../../../test/launchStore';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { foregroundApp } from '../../../test/foregroundApp';
 import { pressButton } from '../../../test/interactions';
 import { createTestGoal } from '../../../test/records';
 import { flushPromises, launchApp, renderApp } from '../../../test/renderApp';
@@ -19,12 +20,6 @@ beforeEach(() => {
   jest.mocked(AppState.addEventListener).mockClear();
 });
 afterEach(() => jest.useRealTimers());
-
-async function foregroundApp() {
-  const { calls } = jest.mocked(AppState.addEventListener).mock;
-  act(() => calls.forEach(([, listener]) => listener('active')));
-  await flushPromises();
-}
 
 async function launchWithShare(parts: Partial<SharedTextEntry>) {
   const services = await createSignedInServices({ goal: [createTestGoal({ title: 'Launch' })] });

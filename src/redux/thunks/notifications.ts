@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { planSystemNotifications } from '../../domain/notifications/planSystemNotifications';
 import type { Notification } from '../../domain/records';
 import { buildTaskUrl } from '../../domain/tasks/taskLink';
-import { i18n } from '../../i18n/i18n';
+import { getCurrentLanguage, i18n } from '../../i18n/i18n';
 import { describeNotification } from '../../i18n/describeNotification';
 import type { LocalNotification } from '../../services/notifications';
 import { listRows } from '../../sync/recordTable';
@@ -96,7 +96,7 @@ function toLocalNotification(notification: Notification): LocalNotification {
     id,
     channel: { id: 'teammates', name: i18n.t('notifications:channel') },
     title: taskTitle,
-    body: describeNotification(notification),
+    body: describeNotification(notification, getCurrentLanguage()),
     url: buildTaskUrl(taskId, commentId),
     taskId,
   };

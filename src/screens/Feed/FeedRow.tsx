@@ -9,7 +9,7 @@ import { getTextDirection } from '../../domain/text/getTextDirection';
 import { isolateText } from '../../domain/text/isolateText';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useRecord } from '../../hooks/useRecord';
-import { useFormatters } from '../../i18n';
+import { useFormatters, useLanguage } from '../../i18n';
 import { getAuthorName } from '../../i18n/describeNotification';
 import { useTheme } from '../../theme';
 import { styles } from './Feed.styles';
@@ -17,6 +17,7 @@ import { styles } from './Feed.styles';
 export const FeedRow = memo(function FeedRow({ commentId }: { commentId: string }) {
   const { direction } = useTheme();
   const { formatTime } = useFormatters();
+  const language = useLanguage();
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const comment = useRecord('comment', commentId);
@@ -26,7 +27,7 @@ export const FeedRow = memo(function FeedRow({ commentId }: { commentId: string 
   }
 
   const { body } = comment;
-  const authorName = getAuthorName(comment);
+  const authorName = getAuthorName(comment, language);
   return (
     <View style={styles.row}>
       <Card

@@ -4,6 +4,7 @@ import { Checkbox } from '../../components/Checkbox/Checkbox';
 import { UserText } from '../../components/UserText/UserText';
 import type { Comment } from '../../domain/records';
 import { getAuthorName } from '../../i18n/describeNotification';
+import { useLanguage } from '../../i18n/useLanguage';
 import { styles } from './NewReport.styles';
 import type { SourceSelection } from './useSourceSelection';
 
@@ -19,7 +20,9 @@ interface CommentOptionProps {
 /** The comment of a selected task is included with it, and cannot be left out. */
 export function CommentOption({ comment, text, taskTitle, selection, style }: CommentOptionProps) {
   const { t } = useTranslation('conversation');
-  const author = comment.visibility === 'private' ? t('comment.onlyYou') : getAuthorName(comment);
+  const language = useLanguage();
+  const author =
+    comment.visibility === 'private' ? t('comment.onlyYou') : getAuthorName(comment, language);
   const isIncluded = selection.selectedIds.includes(comment.taskId);
   const isSelected = selection.selectedIds.includes(comment.id);
   return (

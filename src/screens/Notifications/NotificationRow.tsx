@@ -9,7 +9,7 @@ import { getNotificationEvent } from '../../domain/notifications/getNotification
 import type { Notification } from '../../domain/records';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useCurrentTimestamp } from '../../hooks/useCurrentTimestamp';
-import { useFormatters } from '../../i18n';
+import { useFormatters, useLanguage } from '../../i18n';
 import { describeEvent, describeNotification } from '../../i18n/describeNotification';
 import { useStyles } from '../../theme';
 import { createStyles } from './Notifications.styles';
@@ -28,6 +28,7 @@ const EVENT_TILES: Record<ReturnType<typeof getNotificationEvent>, IconTileProps
 export function NotificationRow({ notification }: { notification: Notification }) {
   const { t } = useTranslation('notifications');
   const styles = useStyles(createStyles);
+  const language = useLanguage();
   const { formatAge, formatDateTime } = useFormatters();
   const timestamp = useCurrentTimestamp();
   const navigation = useNavigation();
@@ -35,7 +36,7 @@ export function NotificationRow({ notification }: { notification: Notification }
   const { taskId, commentId, snippet, createdAt, read } = notification;
   const labelParts = [
     !read && t('unread'),
-    describeNotification(notification),
+    describeNotification(notification, language),
     formatDateTime(createdAt),
   ];
   const tile = EVENT_TILES[getNotificationEvent(notification)];
@@ -59,7 +60,7 @@ export function NotificationRow({ notification }: { notification: Notification }
       <IconTile icon={tile.icon} tone={read ? 'neutral' : tile.tone} />
       <View style={styles.description}>
         <Text color={read ? 'textMuted' : 'text'} weight={read ? 'regular' : 'medium'}>
-          {describeEvent(notification)}
+          {describeEvent(notification, language)}
         </Text>
         {snippet !== '' && (
           <UserText variant="bodySmall" color="textMuted" numberOfLines={2}>

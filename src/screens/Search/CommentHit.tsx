@@ -10,7 +10,7 @@ import { toCalendarDate } from '../../domain/dates/calendarDate';
 import type { Comment } from '../../domain/records';
 import { buildExcerpt } from '../../domain/search/buildExcerpt';
 import { useRecord } from '../../hooks/useRecord';
-import { useFormatters } from '../../i18n';
+import { useFormatters, useLanguage } from '../../i18n';
 import { getAuthorName } from '../../i18n/describeNotification';
 import { useTheme } from '../../theme';
 import { styles } from './SearchScreen.styles';
@@ -23,6 +23,7 @@ interface CommentHitProps {
 /** A comment that matches `query`. A tap opens the conversation at that comment. */
 export const CommentHit = memo(function CommentHit({ comment, query }: CommentHitProps) {
   const { t } = useTranslation('next');
+  const language = useLanguage();
   const { formatShortDate } = useFormatters();
   const { colors } = useTheme();
   const navigation = useNavigation();
@@ -52,7 +53,7 @@ export const CommentHit = memo(function CommentHit({ comment, query }: CommentHi
         <Icon name={isPrivate ? 'lock' : 'message-circle'} size={13} color="textMuted" />
         <Text variant="caption" color="textMuted" numberOfLines={1} style={styles.bylineText}>
           {t('search.byline', {
-            name: isPrivate ? t('search.privateNote') : getAuthorName(comment),
+            name: isPrivate ? t('search.privateNote') : getAuthorName(comment, language),
             date,
           })}
         </Text>

@@ -9,6 +9,7 @@ import { UserText } from '../../components/UserText/UserText';
 import type { Comment } from '../../domain/records';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { getAuthorName } from '../../i18n/describeNotification';
+import { useLanguage } from '../../i18n/useLanguage';
 import { useStyles } from '../../theme';
 import { createStyles } from './ShareReview.styles';
 
@@ -32,6 +33,7 @@ export function CommentChoices({
 }: CommentChoicesProps) {
   const { t } = useTranslation('sharing');
   const styles = useStyles(createStyles);
+  const language = useLanguage();
   const isLargeText = useIsLargeText();
   const isShared = ({ id, visibility }: Comment) =>
     visibility === 'shared' || pendingIds.includes(id);
@@ -73,7 +75,7 @@ export function CommentChoices({
     return (
       <View key={id} style={styles.sharedComment}>
         <UserText variant="label" color="textMuted">
-          {getAuthorName({ authorName })}
+          {getAuthorName({ authorName }, language)}
         </UserText>
         <UserText numberOfLines={3}>{body}</UserText>
       </View>

@@ -6,6 +6,7 @@ import { LinkedText } from '../../../components/LinkedText/LinkedText';
 import { useAppSelector } from '../../../hooks/useAppStore';
 import { useRecord } from '../../../hooks/useRecord';
 import { getAuthorName } from '../../../i18n/describeNotification';
+import { useLanguage } from '../../../i18n/useLanguage';
 import { selectUserId } from '../../../redux/selectors/session';
 import { TONES, useStyles, useTheme, type ColorPair } from '../../../theme';
 import { CommentCaption } from './CommentCaption';
@@ -32,6 +33,7 @@ export const CommentRow = memo(function CommentRow({
 }: CommentRowProps) {
   const { t } = useTranslation('conversation');
   const styles = useStyles(createStyles);
+  const language = useLanguage();
   const { colors } = useTheme();
   const userId = useAppSelector(selectUserId);
   const comment = useRecord('comment', commentId);
@@ -40,7 +42,7 @@ export const CommentRow = memo(function CommentRow({
   }
 
   const isOwn = comment.authorId === userId;
-  const authorName = getAuthorName(comment);
+  const authorName = getAuthorName(comment, language);
   const { background, foreground } = isOwn ? OWN_COLORS[comment.visibility] : INCOMING_COLORS;
   const detailColor = isOwn ? foreground : 'textMuted';
   const pressComment = () => onPress(commentId);
