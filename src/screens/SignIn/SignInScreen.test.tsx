@@ -68,7 +68,7 @@ test('a full-width code is submitted as digits without a tap', async () => {
 
 test.each([
   [1, 'owner@example.com'],
-  [2, 'owner\u200B@example\u200B.com'],
+  [2, 'owner\u200B@example.com'],
 ])('at font scale %d the code step shows the address as %j', async (fontScale, expectedText) => {
   setFontScale(fontScale);
   await requestCode('owner@example.com');
