@@ -27,6 +27,9 @@ async function launchWithGoal(response?: FakeResponse) {
   return app;
 }
 
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 test('the offline bar counts the saved changes', async () => {
   await launchWithGoal();
 
