@@ -1,7 +1,15 @@
 import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { listServerRecords } from './data/listServerRecords';
-import { createAccount, expect, getButton, test, type Account } from './harness';
+import {
+  commitComposition,
+  createAccount,
+  expect,
+  getButton,
+  setComposition,
+  test,
+  type Account,
+} from './harness';
 
 const TITLE_LABEL = 'What’s on your mind?';
 
@@ -94,17 +102,11 @@ test('F27, F28: a composition survives recognition, and its Return only confirms
   const session = await page.context().newCDPSession(page);
 
   for (const text of ['あした', '明日', '明日しりょうをおくる', '明日資料を送る']) {
-    const selection = { selectionStart: text.length, selectionEnd: text.length };
-    await session.send('Input.imeSetComposition', { text, ...selection });
+    await setComposition(session, text);
     await expect(field).toHaveValue(text);
   }
   await expect(page.getByRole('button', { name: 'Remove Tomorrow' })).toBeVisible();
-  await session.send('Input.dispatchKeyEvent', {
-    type: 'rawKeyDown',
-    key: 'Enter',
-    windowsVirtualKeyCode: 229,
-  });
-  await session.send('Input.insertText', { text: '明日資料を送る' });
+  await commitComposition(session, '明日資料を送る');
   await expect(field).toHaveValue('明日資料を送る');
   await page.keyboard.press('Enter');
 

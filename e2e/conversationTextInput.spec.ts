@@ -1,6 +1,6 @@
 import { createSharedTask } from './data/sharedTask';
 import { createPrivateTask } from './data/tasks';
-import { expect, getButton, test } from './harness';
+import { commitComposition, expect, getButton, setComposition, test } from './harness';
 import { getComposer } from './harness/conversation';
 
 test('F15: going offline and back keeps the composer’s text, cursor, focus and privacy', async ({
@@ -54,17 +54,10 @@ test('F27: the Return that confirms a conversion does not save a rename', async 
   await getButton(page, 'Book venue').tap();
   await titleField.clear();
   for (const text of ['かいぎ', '会議']) {
-    const cursor = { selectionStart: text.length, selectionEnd: text.length };
-    await session.send('Input.imeSetComposition', { text, ...cursor });
+    await setComposition(session, text);
   }
 
-  // An input method reports the keys that it consumes with the key code 229.
-  await session.send('Input.dispatchKeyEvent', {
-    type: 'rawKeyDown',
-    key: 'Enter',
-    windowsVirtualKeyCode: 229,
-  });
-  await session.send('Input.insertText', { text: '会議' });
+  await commitComposition(session, '会議');
   await expect(titleField).toHaveValue('会議');
   await page.keyboard.press('Enter');
 

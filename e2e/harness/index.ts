@@ -5,5 +5,6 @@ export type { Device } from './Device';
 export { API_URL, MAIL_URL } from './environment.mts';
 export { test } from './fixtures';
 export { drag, longPress, swipe, swipeFromEdge } from './gestures';
+export { commitComposition, setComposition } from './inputMethod';
 export { saveScreenshot } from './saveScreenshot';
 export { addVirtualAuthenticator } from './virtualAuthenticator';

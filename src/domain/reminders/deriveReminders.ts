@@ -1,6 +1,7 @@
 import { URGENCIES } from '../capture/urgencyWords';
 import type { CalendarDate } from '../dates/calendarDate';
 import type { TimeOfDay } from '../dates/timeOfDay';
+import { groupBy } from '../groupBy';
 import { getItemCapture } from '../inbox/inboxItem';
 import { getTaskView } from '../next/nextFilter';
 import type { FollowUp, InboxItem, Task, Urgency } from '../records';
@@ -34,6 +35,7 @@ export interface ReminderSources {
 }
 
 interface DueEntry {
+  dueAt: CalendarDate;
   title: string;
   urgency: Urgency;
   view: MorningReminder['view'];
@@ -60,7 +62,7 @@ export function deriveReminders(
     return followUpReminders;
   }
   const morningReminders = Array.from(
-    groupDueEntries(sources, userId, today),
+    groupBy(listDueEntries(sources, userId, today), ({ dueAt }) => dueAt),
     ([date, entries]): Reminder => ({
       kind: 'morning',
       date,
@@ -73,32 +75,26 @@ export function deriveReminders(
   return [...followUpReminders, ...morningReminders];
 }
 
-function groupDueEntries(
+function listDueEntries(
   { tasks, unclarifiedItems }: ReminderSources,
   userId: string,
   today: CalendarDate,
-): Map<CalendarDate, DueEntry[]> {
-  const entriesByDate = new Map<CalendarDate, DueEntry[]>();
-  function addEntry(date: CalendarDate, entry: DueEntry) {
-    const entries = entriesByDate.get(date) ?? [];
-    entries.push(entry);
-    entriesByDate.set(date, entries);
-  }
-
+): DueEntry[] {
+  const entries: DueEntry[] = [];
   for (const task of tasks) {
     if (task.status === 'open' && task.dueAt !== null && task.dueAt >= today) {
       const view = getTaskView(task, userId);
       if (view === 'mine' || view === 'waiting') {
-        addEntry(task.dueAt, { title: task.title, urgency: task.urgency, view });
+        entries.push({ dueAt: task.dueAt, title: task.title, urgency: task.urgency, view });
       }
     }
   }
   for (const { dueAt, title, urgency } of unclarifiedItems.map(getItemCapture)) {
     if (dueAt !== null && dueAt >= today) {
-      addEntry(dueAt, { title, urgency: urgency ?? 'normal', view: 'mine' });
+      entries.push({ dueAt, title, urgency: urgency ?? 'normal', view: 'mine' });
     }
   }
-  return entriesByDate;
+  return entries;
 }
 
 /** The title breaks a tie, so that the result does not depend on the order of the records. */
