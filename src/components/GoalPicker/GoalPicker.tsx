@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { choosePickerGoals } from '../../domain/clarify/pickerGoals';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useSheets } from '../../hooks/useSheets';
 import { selectActiveGoals } from '../../redux/selectors/goals';
 import { useStyles } from '../../theme';
 import { Button } from '../Button/Button';
@@ -40,7 +41,7 @@ export function GoalPicker({
 }: GoalPickerProps) {
   const { t } = useTranslation('inbox');
   const styles = useStyles(createStyles);
-  const [openSheet, setOpenSheet] = useState<'new' | 'search' | null>(null);
+  const { openSheet, closeSheet, getSheetProps } = useSheets<'new' | 'search'>();
   const goals = useAppSelector(selectActiveGoals);
   const [pinnedIds, setPinnedIds] = useState<string[]>([]);
   const gridGoals = choosePickerGoals(goals, pinnedIds);
@@ -53,7 +54,7 @@ export function GoalPicker({
   );
 
   function selectFromSheet(choice: GoalChoice) {
-    setOpenSheet(null);
+    closeSheet();
     onSelect(choice);
   }
 
@@ -85,7 +86,7 @@ export function GoalPicker({
             icon="search"
             variant="plain"
             label={t('picker.search')}
-            onPress={() => setOpenSheet('search')}
+            onPress={() => openSheet('search')}
           />
         )}
         {accessory}
@@ -107,7 +108,7 @@ export function GoalPicker({
           );
         })}
         <View style={[styles.cell, goals.length === 0 && styles.onlyCell]}>
-          <Touchable onPress={() => setOpenSheet('new')} style={[styles.tile, styles.newTile]}>
+          <Touchable onPress={() => openSheet('new')} style={[styles.tile, styles.newTile]}>
             <Icon name="plus" size={24} color="primary" />
             <Text
               variant="tag"
@@ -120,16 +121,8 @@ export function GoalPicker({
           </Touchable>
         </View>
       </View>
-      <NewGoalSheet
-        isOpen={openSheet === 'new'}
-        onClose={() => setOpenSheet(null)}
-        onSelect={selectFromSheet}
-      />
-      <GoalSearchSheet
-        isOpen={openSheet === 'search'}
-        onClose={() => setOpenSheet(null)}
-        onSelect={selectFromSheet}
-      />
+      <NewGoalSheet {...getSheetProps('new')} onSelect={selectFromSheet} />
+      <GoalSearchSheet {...getSheetProps('search')} onSelect={selectFromSheet} />
     </View>
   );
 }

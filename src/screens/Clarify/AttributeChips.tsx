@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '../../components/Chip/Chip';
 import { CONTEXT_ICONS } from '../../components/ContextSheet/contextIcons';
@@ -9,6 +8,7 @@ import { URGENCY_TONES } from '../../components/UrgencyTag/urgencyTones';
 import { WrapRow } from '../../components/WrapRow/WrapRow';
 import type { ItemFields } from '../../domain/clarify/itemFields';
 import { useAppSelector } from '../../hooks/useAppStore';
+import { useSheets } from '../../hooks/useSheets';
 import { useFormatters } from '../../i18n';
 import { selectContexts } from '../../redux/selectors/contexts';
 
@@ -30,8 +30,7 @@ export function AttributeChips({
   const { formatDate, formatList } = useFormatters();
   const { dueAt, urgency, contextIds } = fields;
   const contexts = useAppSelector(selectContexts).filter(({ id }) => contextIds.includes(id));
-  const [openSheet, setOpenSheet] = useState<'date' | 'urgency' | 'context' | null>(null);
-  const closeSheet = () => setOpenSheet(null);
+  const { openSheet, getSheetProps } = useSheets<'date' | 'urgency' | 'context'>();
   return (
     <WrapRow gap={8}>
       <Chip
@@ -39,20 +38,20 @@ export function AttributeChips({
         label={dueAt ? formatDate(dueAt) : t('dates.dueDate')}
         accessibilityLabel={dueAt ? t('dates.dueLabel', { date: formatDate(dueAt) }) : undefined}
         tone={dueAt ? 'tint' : undefined}
-        onPress={() => setOpenSheet('date')}
+        onPress={() => openSheet('date')}
       />
       <Chip
         icon="flag"
         label={t(`urgency.${urgency}`)}
         accessibilityLabel={t('urgency.label', { urgency: t(`urgency.${urgency}`) })}
         tone={urgency === 'normal' ? undefined : URGENCY_TONES[urgency]}
-        onPress={() => setOpenSheet('urgency')}
+        onPress={() => openSheet('urgency')}
       />
       <Chip
         icon={contexts[0] ? CONTEXT_ICONS[contexts[0].type] : 'map-pin'}
         label={formatList(contexts.map(({ name }) => name)) || t('inbox:clarify.context')}
         tone={contexts.length > 0 ? 'tint' : undefined}
-        onPress={() => setOpenSheet('context')}
+        onPress={() => openSheet('context')}
       />
       {onShareChange && (
         <Chip
@@ -63,21 +62,18 @@ export function AttributeChips({
         />
       )}
       <DatePickerSheet
-        isOpen={openSheet === 'date'}
-        onClose={closeSheet}
+        {...getSheetProps('date')}
         value={dueAt}
         onSelect={(date) => onChange({ dueAt: date })}
         onClear={() => onChange({ dueAt: null })}
       />
       <UrgencySheet
-        isOpen={openSheet === 'urgency'}
-        onClose={closeSheet}
+        {...getSheetProps('urgency')}
         value={urgency}
         onSelect={(newUrgency) => onChange({ urgency: newUrgency })}
       />
       <ContextSheet
-        isOpen={openSheet === 'context'}
-        onClose={closeSheet}
+        {...getSheetProps('context')}
         contextIds={contextIds}
         onChange={(newContextIds) => onChange({ contextIds: newContextIds })}
       />
